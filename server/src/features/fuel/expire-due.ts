@@ -1,0 +1,31 @@
+import { publishWakeTopics } from '../../notices/wake-channel.ts';
+import { selectDueRows } from '../../platform/due-work.ts';
+import type { Services } from '../../services.ts';
+import type { PaymentRequestRow } from '../../tables/payment-requests.ts';
+import type { PaymentTokenRow } from '../../tables/payment-tokens.ts';
+import { closePaymentRequest } from './close-payment-request.ts';
+
+export async function expireDueTokens({ database }: Services, now: Date): Promise<number> {
+  const dueTokens = selectDueRows<PaymentTokenRow>(database, 'paymentTokens', 'expiresAt', now);
+  const tokens = await database<PaymentTokenRow>('paymentTokens')
+    .whereIn('id', dueTokens.where({ status: 'active' }).select('id'))
+    .update({ status: 'expired' }, ['id']);
+  const tokenIds = tokens.map(({ id }) => id);
+  await publishWakeTopics(database, tokenIds);
+  return tokenIds.length;
+}
+
+export async function expireDueRequests(
+  { database, runner }: Services,
+  now: Date,
+): Promise<number> {
+  const dueRequests = selectDueRows<PaymentRequestRow>(
+    database,
+    'paymentRequests',
+    'expiresAt',
+    now,
+  );
+  const requests = await dueRequests.where({ status: 'pending' });
+  await Promise.all(requests.map((request) => runner.run(closePaymentRequest(request, 'expired'))));
+  return requests.length;
+}

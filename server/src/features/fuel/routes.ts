@@ -1,0 +1,65 @@
+import Joi from 'joi';
+import { holderAccess } from '../../access/holder-access.ts';
+import { createPinAttempt } from '../../card/pin.ts';
+import type { Feature } from '../../feature.ts';
+import { defineRoute, type Routes } from '../../http/route.ts';
+import { amountSchema, pinSchema, waitSchema } from '../../http/schemas.ts';
+import { waitForChange } from '../../notices/long-poll.ts';
+import { fuelAuditChecks } from './audit-checks.ts';
+import { closePaymentRequest } from './close-payment-request.ts';
+import { confirmPayment } from './confirm-payment.ts';
+import type { FuelApi } from './contract.ts';
+import { expireDueRequests, expireDueTokens } from './expire-due.ts';
+import { issuePaymentToken } from './issue-payment-token.ts';
+import { getHolderRequest, readTokenState } from './read-payments.ts';
+import { terminalRoutes } from './terminal-routes.ts';
+
+const holderRoutes: Routes<FuelApi> = {
+  'POST /payment-tokens': defineRoute({
+    summary: 'Issue the single-use token that the QR code shows, and invalidate the previous one',
+    access: holderAccess,
+    body: { pin: pinSchema.required() },
+    handle: ({ caller, body }, { runner, config }) =>
+      runner.run(issuePaymentToken(caller.cardId, createPinAttempt(body.pin, caller, config))),
+  }),
+
+  'GET /payment-tokens/:id': defineRoute({
+    summary: "Read a token's status and the terminal's request, as soon as either changes",
+    access: holderAccess,
+    query: { wait: waitSchema, knownStatus: Joi.string().valid('active', 'pending') },
+    handle: ({ caller, params, query: { wait = 0, knownStatus = 'active' } }, services) =>
+      waitForChange(services.wakeListener, {
+        topic: params.id,
+        waitSeconds: wait,
+        readState: () => readTokenState(params.id, caller.cardId, services),
+        hasChanged: ({ status, request }) => (request?.status ?? status) !== knownStatus,
+      }),
+  }),
+
+  'POST /payment-requests/:id/confirm': defineRoute({
+    summary: "Pay a terminal's request",
+    access: holderAccess,
+    idempotent: true,
+    body: { amountUv: amountSchema.required(), pin: pinSchema.required() },
+    async handle({ caller, params, body, key }, services) {
+      const request = await getHolderRequest(params.id, caller.cardId, services);
+      const pinAttempt = createPinAttempt(body.pin, caller, services.config);
+      return services.runner.run(confirmPayment(request, body.amountUv, pinAttempt), key);
+    },
+  }),
+
+  'POST /payment-requests/:id/decline': defineRoute({
+    summary: "Decline a terminal's request",
+    access: holderAccess,
+    async handle({ caller, params }, services) {
+      const request = await getHolderRequest(params.id, caller.cardId, services);
+      return services.runner.run(closePaymentRequest(request, 'declined'));
+    },
+  }),
+};
+
+export const fuelFeature: Feature = {
+  routes: { ...holderRoutes, ...terminalRoutes },
+  dueTasks: [expireDueTokens, expireDueRequests],
+  auditChecks: fuelAuditChecks,
+};

@@ -1,0 +1,70 @@
+import { countDaysLeftInMonth } from '@fuel-card/domain/month';
+import { getBudget, getCardMonth, getMonthSpendUv } from '../../card/spend.ts';
+import { queryRows } from '../../platform/database/connection.ts';
+import { buildColumnList } from '../../platform/database/table.ts';
+import type { Services } from '../../services.ts';
+import { cardsTable, getAvailableUv } from '../../tables/cards.ts';
+import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
+import { usersTable } from '../../tables/users.ts';
+import type { Home } from './contract.ts';
+
+const RECENT_TRANSACTION_COUNT = 5;
+const MAX_UNREAD_COUNT = 100;
+
+type JsonRow = Record<string, unknown>;
+
+interface HomeRow {
+  card: JsonRow;
+  holder: JsonRow;
+  recent: JsonRow[];
+  unreadNoticeCount: number;
+}
+
+// One statement, so that the balance and the list come from the same snapshot.
+const SELECT_HOME = `
+  select to_json(card) as card,
+    (select to_json(holder) from (
+      select ${buildColumnList(usersTable)} from users where id = card."userId"
+    ) holder) as holder,
+    (select coalesce(json_agg(recent), '[]') from (
+      select ${buildColumnList(transactionsTable)} from transactions where card_id = card.id
+      order by month desc, sequence desc limit ${RECENT_TRANSACTION_COUNT}
+    ) recent) as recent,
+    (select count(*) from (
+      select from notices where card_id = card.id
+        and sequence > coalesce((select last_read_sequence from inboxes where card_id = card.id), 0)
+      limit ${MAX_UNREAD_COUNT}
+    ) unread) as unread_notice_count
+  from (select ${buildColumnList(cardsTable)} from cards where id = ?) card`;
+
+export async function readHome(cardId: string, { database, clock }: Services): Promise<Home> {
+  const [row] = (await queryRows<HomeRow>(database, SELECT_HOME, [cardId], 'home')) as [HomeRow];
+  const card = cardsTable.parseRow(row.card);
+  const user = usersTable.parseRow(row.holder);
+  const now = clock.now();
+  const month = getCardMonth(card, now);
+  const isLockedOut = card.blockedUntil !== null && card.blockedUntil > now;
+  return {
+    profile: {
+      cardId,
+      phone: user.phone ?? '',
+      fullName: user.fullName,
+      accountType: user.accountType,
+      companyName: user.companyName ?? undefined,
+      city: user.city,
+      language: card.language,
+      timeZone: card.timeZone,
+      createdAt: user.createdAt.toISOString(),
+    },
+    cardStatus: card.status === 'active' && isLockedOut ? 'blocked' : card.status,
+    balanceUv: card.balanceUv,
+    availableUv: getAvailableUv(card),
+    pointsBalance: card.pointsBalance,
+    month,
+    daysLeftInMonth: countDaysLeftInMonth(now, card.timeZone),
+    monthSpendUv: getMonthSpendUv(card, month),
+    budget: getBudget(card),
+    unreadNoticeCount: row.unreadNoticeCount,
+    recent: row.recent.map(transactionsTable.parseRow).map(toTransaction),
+  };
+}

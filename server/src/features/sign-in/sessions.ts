@@ -1,0 +1,50 @@
+import { randomUUIDv7 } from 'node:crypto';
+import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
+import type { Database } from '../../platform/database/connection.ts';
+import { createRandomToken } from '../../platform/secrets.ts';
+import type { Services } from '../../services.ts';
+import { cardByUserId, type CardRow } from '../../tables/cards.ts';
+import { userByPhone } from '../../tables/users.ts';
+import type { SignInStep } from './contract.ts';
+
+const UNOPENED_SESSION_LIFETIME_SECONDS = DAY_SECONDS;
+
+function getNextStep(card: CardRow | undefined): SignInStep {
+  if (!card) return 'profile';
+  return card.pinHash ? 'pin' : 'create_pin';
+}
+
+/** For a number that an SMS code has just proved. The session reads nothing until it is opened. */
+export async function createSession(
+  phone: string,
+  deviceName: string | undefined,
+  { database, loader, clock, sessionTokens }: Services,
+): Promise<{ token: string; next: SignInStep }> {
+  const user = await loader.findRow(userByPhone, phone);
+  const card = user && (await loader.getRow(cardByUserId, user.id));
+  const sessionId = randomUUIDv7();
+  const now = clock.now();
+  await database('sessions').insert({
+    id: sessionId,
+    phone,
+    cardId: card?.id,
+    deviceName,
+    createdAt: now,
+    expiresAt: addSeconds(now, UNOPENED_SESSION_LIFETIME_SECONDS),
+  });
+  const token = sessionTokens.sign({ sessionId, secret: createRandomToken() });
+  return { token, next: getNextStep(card) };
+}
+
+/** A device has one token, so a second holder on the same phone takes it from the first. */
+export function savePushToken(
+  database: Database,
+  sessionId: string,
+  pushToken: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [pushToken]);
+    await transaction('sessions').where({ pushToken }).update({ pushToken: null });
+    await transaction('sessions').where({ id: sessionId }).update({ pushToken });
+  });
+}

@@ -1,0 +1,98 @@
+import { applyPosting } from '../ledger/ledger.ts';
+import { enqueuePushes } from '../notices/push-queue.ts';
+import { publishWakeTopics } from '../notices/wake-channel.ts';
+import type { Database } from '../platform/database/connection.ts';
+import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
+import type { AnyRow, Table } from '../platform/database/table.ts';
+import { writeRows, type TableChange } from '../platform/database/write-rows.ts';
+import type { Jobs } from '../platform/jobs.ts';
+import { cardsTable, type CardRow } from '../tables/cards.ts';
+import { noticesTable } from '../tables/notices.ts';
+import { operationsTable } from './idempotency.ts';
+import type { Write } from './operation.ts';
+
+/** Collects the writes of many operations, and sends their rows in one statement. */
+export interface BatchWrites {
+  /** Only a registered row can be updated. */
+  registerLockedRows: (table: Table, rows: AnyRow[]) => void;
+  apply: (write: Write) => void;
+  flush: (transaction: Database, jobs: Jobs) => Promise<void>;
+}
+
+interface TableState {
+  lockedRows: Map<string, AnyRow>;
+  updatedRows: Map<string, AnyRow>;
+  insertedRows: object[];
+}
+
+export function createBatchWrites(now: Date): BatchWrites {
+  const states = new Map<Table<object>, TableState>();
+  const queries: ((transaction: Database) => PromiseLike<unknown>)[] = [];
+  const noticeIds: string[] = [];
+  const wakeTopics: string[] = [];
+
+  function getState(table: Table<object>): TableState {
+    let state = states.get(table);
+    if (!state) {
+      state = { lockedRows: new Map(), updatedRows: new Map(), insertedRows: [] };
+      states.set(table, state);
+    }
+    return state;
+  }
+
+  function getLockedRow(table: Table, id: string): AnyRow {
+    const { updatedRows, lockedRows } = getState(table);
+    const row = updatedRows.get(id) ?? lockedRows.get(id);
+    if (!row) throw new Error(`The operation writes a row of ${table.name} that it did not lock`);
+    return row;
+  }
+
+  function applyRowWrite(write: RowWrite): void {
+    if (write.kind === 'insert') {
+      getState(write.table).insertedRows.push(write.row);
+    } else if (write.kind === 'update') {
+      const row = getLockedRow(write.table, write.id);
+      getState(write.table).updatedRows.set(write.id, { ...row, ...write.getChanges(row) });
+    } else {
+      queries.push(write.run);
+    }
+  }
+
+  const getLockedCard = (cardId: string): CardRow => getLockedRow(cardsTable, cardId) as CardRow;
+
+  function listChanges(): TableChange[] {
+    // Two batches may insert the same keys. In sorted order, one waits instead of deadlocking.
+    const keyRows = getState(operationsTable).insertedRows as AnyRow[];
+    keyRows.sort((first, second) => (first.id < second.id ? -1 : 1));
+    return [...states]
+      .flatMap(([table, { insertedRows, updatedRows }]): TableChange[] => [
+        { kind: 'insert', table, rows: insertedRows },
+        { kind: 'update', table, rows: [...updatedRows.values()] },
+      ])
+      .filter(({ rows }) => rows.length > 0);
+  }
+
+  return {
+    registerLockedRows(table, rows) {
+      for (const row of rows) getState(table).lockedRows.set(row.id, row);
+    },
+    apply(write) {
+      if (write.kind === 'posting') {
+        applyPosting(write.posting, { getLockedCard, applyRowWrite }, now);
+      } else if (write.kind === 'notice') {
+        applyRowWrite(insertRow(noticesTable, write.notice));
+        noticeIds.push(write.notice.id);
+      } else if (write.kind === 'wake') {
+        wakeTopics.push(write.topic);
+      } else {
+        applyRowWrite(write);
+      }
+    },
+    async flush(transaction, jobs) {
+      await writeRows(transaction, listChanges());
+      for (const runQuery of queries) await runQuery(transaction);
+      await enqueuePushes(jobs, transaction, noticeIds);
+      await publishWakeTopics(transaction, wakeTopics);
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import { RefusalError } from '@fuel-card/domain/refusal';
+import { Semaphore } from 'es-toolkit';
+import type { Database } from '../platform/database/connection.ts';
+import { isDeadlock, isUniqueViolation } from '../platform/database/errors.ts';
+import type { Jobs } from '../platform/jobs.ts';
+import { UnavailableError } from '../platform/unavailable-error.ts';
+import type { Clock } from '../ports/clock.ts';
+import { createConflictQueue, type QueueItem } from './conflict-queue.ts';
+import type { IdempotencyKey } from './idempotency.ts';
+import type { Decision, Operation } from './operation.ts';
+import { runBatch, type BatchLockMode, type Submission } from './run-batch.ts';
+
+/** A batch lane never waits for a row that an operation names. A single lane does. */
+const BATCH_LANE_COUNT = 2;
+const SINGLE_LANE_COUNT = 4;
+export const RUNNER_CONNECTION_COUNT = BATCH_LANE_COUNT + SINGLE_LANE_COUNT;
+
+const MAX_BATCH_SIZE = 128;
+export const MAX_UNFINISHED_OPERATIONS = 2_000;
+const MAX_ATTEMPT_COUNT = 3;
+
+export interface Runner {
+  /** Settles after COMMIT: with the result, or with a `RefusalError`. */
+  run: <Result>(operation: Operation<Result>, key?: IdempotencyKey) => Promise<Result>;
+}
+
+interface RunnerDependencies {
+  /** A pool of `RUNNER_CONNECTION_COUNT`, apart from the one that slow reads can exhaust. */
+  database: Database;
+  clock: Clock;
+  jobs: Jobs;
+}
+
+interface QueuedSubmission extends Submission, QueueItem {
+  decision: PromiseWithResolvers<Decision<unknown>>;
+}
+
+type Decisions = Map<Submission, Decision<unknown>>;
+
+function listConflictKeys({ operation, key }: Submission): string[] {
+  const conflictKeys = key ? [key.id] : [];
+  for (const request of Object.values(operation.rows)) {
+    if (request.kind === 'lock' && request.id) conflictKeys.push(request.id);
+  }
+  return conflictKeys;
+}
+
+/** Group commit: a free lane takes whatever is queued, and commits it as one transaction. */
+export function createRunner(dependencies: RunnerDependencies): Runner {
+  const queue = createConflictQueue<QueuedSubmission>();
+  const singleLanes = new Semaphore(SINGLE_LANE_COUNT);
+  let freeBatchLaneCount = BATCH_LANE_COUNT;
+  let unfinishedCount = 0;
+  let isDispatchScheduled = false;
+
+  /** Rejects with `UnavailableError` if BEGIN or COMMIT failed. Any other error wrote nothing. */
+  async function commitBatch(batch: Submission[], lockMode: BatchLockMode): Promise<Decisions> {
+    const progress = { isInsideTransaction: false };
+    try {
+      return await dependencies.database.transaction(async (transaction) => {
+        progress.isInsideTransaction = true;
+        const decisions = await runBatch(transaction, batch, lockMode, dependencies);
+        progress.isInsideTransaction = false;
+        return decisions;
+      });
+    } catch (error) {
+      if (progress.isInsideTransaction) throw error;
+      throw new UnavailableError('The transaction failed to begin or to commit', { cause: error });
+    }
+  }
+
+  async function runAlone(submission: Submission): Promise<Decision<unknown>> {
+    await singleLanes.acquire();
+    try {
+      for (let attempt = 1; ; attempt += 1) {
+        try {
+          const decisions = await commitBatch([submission], 'wait');
+          return decisions.get(submission) as Decision<unknown>;
+        } catch (error) {
+          // A unique violation means that another process stored the key first: a rerun replays it.
+          const isRetryable = isUniqueViolation(error) || isDeadlock(error);
+          if (!isRetryable || attempt === MAX_ATTEMPT_COUNT) throw error;
+        }
+      }
+    } finally {
+      singleLanes.release();
+    }
+  }
+
+  async function runBatchLane(batch: QueuedSubmission[]): Promise<void> {
+    freeBatchLaneCount -= 1;
+    try {
+      const decisions = await commitBatch(batch, 'skip_locked');
+      for (const item of batch) item.decision.resolve(decisions.get(item) ?? runAlone(item));
+    } catch (error) {
+      for (const item of batch) {
+        // After a failed COMMIT the outcome is unknown, so a rerun could apply an operation twice.
+        if (error instanceof UnavailableError) item.decision.reject(error);
+        else item.decision.resolve(runAlone(item));
+      }
+    } finally {
+      freeBatchLaneCount += 1;
+      scheduleDispatch();
+    }
+  }
+
+  function scheduleDispatch(): void {
+    if (isDispatchScheduled) return;
+    isDispatchScheduled = true;
+    // Lets the requests of this turn of the event loop join the batch.
+    setImmediate(() => {
+      isDispatchScheduled = false;
+      while (freeBatchLaneCount > 0) {
+        const batch = queue.take(MAX_BATCH_SIZE);
+        if (batch.length === 0) return;
+        void runBatchLane(batch);
+      }
+    });
+  }
+
+  return {
+    async run<Result>(operation: Operation<Result>, key?: IdempotencyKey) {
+      if (unfinishedCount >= MAX_UNFINISHED_OPERATIONS) {
+        throw new UnavailableError('The operation queue is full');
+      }
+      const item: QueuedSubmission = {
+        operation,
+        key,
+        conflictKeys: listConflictKeys({ operation, key }),
+        decision: Promise.withResolvers(),
+      };
+      unfinishedCount += 1;
+      queue.add(item);
+      scheduleDispatch();
+      try {
+        const decision = await item.decision.promise;
+        if (decision.outcome === 'refused') throw new RefusalError(decision.refusal);
+        return decision.result as Result;
+      } finally {
+        unfinishedCount -= 1;
+        queue.release(item);
+        scheduleDispatch();
+      }
+    },
+  };
+}

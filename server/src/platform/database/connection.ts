@@ -1,0 +1,70 @@
+import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import knex, { type Knex } from 'knex';
+import pg from 'pg';
+
+/** A pool or a transaction. Identifiers are camelCase in TypeScript and snake_case in SQL. */
+export type Database = Knex;
+
+const CONNECT_TIMEOUT_MS = 5_000;
+
+interface PoolOptions {
+  poolSize: number;
+  statementTimeoutMs?: number;
+}
+
+function parseSafeInteger(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) throw new RangeError('bigint exceeds Number.MAX_SAFE_INTEGER');
+  return value;
+}
+
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.INT8, parseSafeInteger);
+// pg would read a date as midnight in the process's time zone.
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+
+export function toColumnName(fieldName: string): string {
+  return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+const toFieldName = memoize((columnName: string) => camelCase(columnName));
+
+function renameColumns(row: unknown): unknown {
+  if (typeof row !== 'object' || row === null || row instanceof Date) return row;
+  return mapKeys(row as Record<string, unknown>, (_, columnName) => toFieldName(columnName));
+}
+
+export function connectDatabase(url: string, options: PoolOptions): Database {
+  return knex({
+    client: 'pg',
+    connection: {
+      connectionString: url,
+      types: typeParsers as Knex.PgCustomTypesConfig,
+      keepAlive: true,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      statement_timeout: options.statementTimeoutMs,
+      // A frozen process must not keep its row locks.
+      idle_in_transaction_session_timeout: options.statementTimeoutMs,
+    },
+    pool: { min: 0, max: options.poolSize },
+    acquireConnectionTimeout: CONNECT_TIMEOUT_MS,
+    // Keeps bound values out of error messages.
+    compileSqlOnError: false,
+    wrapIdentifier: (identifier, quote) => quote(toColumnName(identifier)),
+    postProcessResponse: (result: unknown) =>
+      Array.isArray(result) ? result.map(renameColumns) : renameColumns(result),
+  });
+}
+
+/** Runs raw SQL and returns its rows with camelCase fields. `statementName` prepares it. */
+export async function queryRows<Row>(
+  database: Database,
+  sql: string,
+  bindings: readonly Knex.RawBinding[] | Knex.ValueDict = [],
+  statementName?: string,
+): Promise<Row[]> {
+  const result = await database
+    .raw<{ rows: unknown[] }>(sql, bindings)
+    .options({ name: statementName });
+  return result.rows.map(renameColumns) as Row[];
+}

@@ -1,0 +1,43 @@
+import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
+import type { Database } from './connection.ts';
+import { selectRows } from './select-rows.ts';
+import type { AnyRow, Selector } from './table.ts';
+
+const MAX_BATCH_SIZE = 500;
+
+/** Unlocked look-ups. Concurrent ones share a query, and nothing is cached. */
+export interface RowLoader {
+  findRow: <Row extends AnyRow>(selector: Selector<Row>, value: string) => Promise<Row | undefined>;
+  /** For a row that a foreign key guarantees. */
+  getRow: <Row extends AnyRow>(selector: Selector<Row>, value: string) => Promise<Row>;
+}
+
+export function createRowLoader(database: Database): RowLoader {
+  const getLoader = memoize(
+    (selector: Selector) =>
+      new DataLoader<string, AnyRow | undefined>(
+        async (values) => {
+          const [rows] = await selectRows(database, [{ selector, values, lockMode: 'none' }]);
+          return values.map((value) => rows?.get(value)?.[0]);
+        },
+        { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+      ),
+  );
+
+  function findRow<Row extends AnyRow>(
+    selector: Selector<Row>,
+    value: string,
+  ): Promise<Row | undefined> {
+    return getLoader(selector).load(value) as Promise<Row | undefined>;
+  }
+
+  return {
+    findRow,
+    async getRow(selector, value) {
+      const row = await findRow(selector, value);
+      if (!row) throw new Error(`No row of ${selector.table.name} has this ${selector.field}`);
+      return row;
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { queryRows, type Database } from './connection.ts';
+import { getStatement } from './statement-cache.ts';
+import { buildSelectSql, type AnyRow, type Selector } from './table.ts';
+
+// NO KEY UPDATE lets other transactions insert rows that reference a locked one.
+const LOCK_CLAUSES = {
+  none: '',
+  wait: 'order by id for no key update',
+  skip_locked: 'for no key update skip locked',
+};
+
+export type LockMode = keyof typeof LOCK_CLAUSES;
+
+export interface Selection {
+  selector: Selector;
+  values: readonly string[];
+  lockMode: LockMode;
+}
+
+export type RowsByValue = Map<unknown, AnyRow[]>;
+
+function buildSql(selections: Selection[]): string {
+  const subqueries = selections.map(
+    ({ selector, lockMode }) =>
+      `(select coalesce(json_agg(selected), '[]')
+        from (${buildSelectSql(selector)} ${LOCK_CLAUSES[lockMode]}) selected)`,
+  );
+  return `select json_build_array(${subqueries.join(', ')}) as row_sets`;
+}
+
+function describeShape({ selector, lockMode }: Selection): string {
+  return `${selector.table.name} ${selector.field} ${selector.condition ?? ''} ${lockMode}`;
+}
+
+/** Runs all `selections` in one statement, in order, and groups each one's rows by value. */
+export async function selectRows(
+  database: Database,
+  selections: Selection[],
+): Promise<RowsByValue[]> {
+  if (selections.length === 0) return [];
+  const { sql, name } = getStatement(selections.map(describeShape).join(), () =>
+    buildSql(selections),
+  );
+  const bindings = selections.map(({ values }) => [...values]);
+  const [result] = await queryRows<{ rowSets: Record<string, unknown>[][] }>(
+    database,
+    sql,
+    bindings,
+    name,
+  );
+  return selections.map(({ selector }, index) => {
+    const rows = result?.rowSets[index]?.map(selector.table.parseRow) ?? [];
+    return Map.groupBy(rows, (row) => row[selector.field as keyof AnyRow]);
+  });
+}

@@ -1,0 +1,126 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createAdaptorServer } from '@hono/node-server';
+import type { Hono } from 'hono';
+import { createApp } from './app.ts';
+import { features } from './features.ts';
+import type { WebApps } from './http/web-apps.ts';
+import { startPushDelivery } from './notices/push-delivery.ts';
+import { startWakeListener } from './notices/wake-channel.ts';
+import { createRunner, RUNNER_CONNECTION_COUNT } from './operations/runner.ts';
+import { ConfigError, type Config } from './platform/config.ts';
+import { connectDatabase, type Database } from './platform/database/connection.ts';
+import { listPendingMigrations } from './platform/database/migrations.ts';
+import { createRowLoader } from './platform/database/row-loader.ts';
+import { startDueWork } from './platform/due-work.ts';
+import { startJobs } from './platform/jobs.ts';
+import { createLogger, type Logger } from './platform/logger.ts';
+import { createRateLimits } from './platform/rate-limits.ts';
+import { createSessionTokens } from './platform/session-tokens.ts';
+import type { Clock } from './ports/clock.ts';
+import type { Providers } from './ports/load-providers.ts';
+import { guardGateway, guardSmsSender } from './ports/provider-guards.ts';
+import type { PushSender } from './ports/push-sender.ts';
+import type { Services } from './services.ts';
+
+const STATEMENT_TIMEOUT_MS = 30_000;
+const DRAIN_TIMEOUT_MS = 10_000;
+const IDLE_SWEEP_INTERVAL_MS = 50;
+
+export interface ServerCore {
+  services: Services;
+  runDueWork: (now: Date) => Promise<void>;
+}
+
+export interface ServerOptions extends Providers {
+  config: Config;
+  push: PushSender;
+  clock: Clock;
+  logger?: Logger;
+  webApps?: WebApps;
+  /** Returns an app whose middleware and routes come before the server's own, on the same port. */
+  createBaseApp?: (core: ServerCore) => Hono;
+}
+
+export interface RunningServer extends ServerCore {
+  port: number;
+  /** Stops accepting requests, finishes those under way, and closes every connection. */
+  stop: () => Promise<void>;
+}
+
+async function startServices(
+  options: ServerOptions,
+  cleanup: AsyncDisposableStack,
+): Promise<Services> {
+  const { config, clock, logger = createLogger(config.logLevel) } = options;
+  function openPool(poolSize: number): Database {
+    const poolOptions = { poolSize, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
+    return cleanup.adopt(connectDatabase(config.databaseUrl, poolOptions), (pool) =>
+      pool.destroy(),
+    );
+  }
+
+  const database = openPool(config.databasePoolSize);
+  const runnerDatabase = openPool(RUNNER_CONNECTION_COUNT);
+  if ((await listPendingMigrations(database)).length > 0) {
+    throw new ConfigError([
+      'The database at DATABASE_URL has pending migrations: run npm run migrate',
+    ]);
+  }
+  const jobs = await startJobs(config.databaseUrl, logger);
+  cleanup.defer(() => jobs.stop({ timeout: DRAIN_TIMEOUT_MS }));
+  const wakeListener = await startWakeListener(config.databaseUrl, logger);
+  cleanup.defer(wakeListener.stop);
+
+  return {
+    config,
+    logger,
+    clock,
+    database,
+    jobs,
+    wakeListener,
+    loader: createRowLoader(database),
+    runner: createRunner({ database: runnerDatabase, clock, jobs }),
+    sessionTokens: createSessionTokens(config.sessionSecret),
+    rateLimits: createRateLimits(config),
+    sms: guardSmsSender(options.sms, logger),
+    mobileMoney: guardGateway(options.mobileMoney, logger),
+  };
+}
+
+async function drainHttpServer(server: Server, { wakeListener }: Services): Promise<void> {
+  const closed = once(server.close(), 'close');
+  // close() leaves open a keep-alive connection that becomes idle later.
+  const sweepTimer = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  // This answers the long polls at once.
+  await wakeListener.stop();
+  await closed;
+  clearInterval(sweepTimer);
+  clearTimeout(deadlineTimer);
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const cleanup = new AsyncDisposableStack();
+  try {
+    const services = await startServices(options, cleanup);
+    await startPushDelivery({ ...services, push: options.push });
+    for (const feature of features) await feature.startWorkers?.(services);
+    const dueTasks = features.flatMap((feature) => feature.dueTasks ?? []);
+    const dueWork = startDueWork(dueTasks, services);
+    cleanup.defer(dueWork.stop);
+
+    const core = { services, runDueWork: dueWork.runDueWork };
+    const app = createApp(services, options.webApps ?? {}, options.createBaseApp?.(core));
+    const server = createAdaptorServer({ fetch: app.fetch }) as Server;
+    await once(server.listen(options.config.port, options.config.host), 'listening');
+    cleanup.defer(() => drainHttpServer(server, services));
+
+    const { port } = server.address() as AddressInfo;
+    return { ...core, port, stop: () => cleanup.disposeAsync() };
+  } catch (error) {
+    await cleanup.disposeAsync();
+    throw error;
+  }
+}
