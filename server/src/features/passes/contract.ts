@@ -1,0 +1,3 @@
+export interface PassesApi {}
+
+export interface TerminalPassesApi {}

@@ -1,0 +1,3 @@
+export interface ShopApi {}
+
+export interface TerminalShopApi {}

@@ -1,0 +1,3 @@
+export interface SupportApi {}
+
+export interface StaffSupportApi {}
