@@ -1,0 +1,4 @@
+import { createApp } from '@fuel-card/mobile/create-app.tsx';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(createApp());
