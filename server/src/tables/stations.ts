@@ -1,4 +1,4 @@
-import type { FuelPrice } from '@fuel-card/domain/fuel';
+import type { FuelPrice, FuelType } from '@fuel-card/domain/fuel';
 import { defineTable } from '../platform/database/table.ts';
 
 export interface StationRow {
@@ -9,6 +9,7 @@ export interface StationRow {
   lng: string;
   openingHours: string;
   fuels: FuelPrice[];
+  outOfStockFuels: FuelType[];
   active: boolean;
 }
 
@@ -22,7 +23,8 @@ export const stationsTable = defineTable<StationRow>()({
     lng: 'numeric',
     openingHours: 'text',
     fuels: 'jsonb',
+    outOfStockFuels: 'jsonb',
     active: 'boolean',
   },
-  mutableFields: [],
+  mutableFields: ['outOfStockFuels'],
 });

@@ -5,6 +5,13 @@ export interface TerminalRow {
   stationId: string;
   name: string;
   credentialHash: string;
+  /** Who is signed in. */
+  attendantId: string | null;
+  /** The open shift. */
+  shiftId: string | null;
+  /** The wrong codes of the window that ends at `wrongCodesResetAt`. */
+  wrongCodeCount: number;
+  wrongCodesResetAt: Date | null;
   createdAt: Date;
   revokedAt: Date | null;
 }
@@ -16,10 +23,14 @@ export const terminalsTable = defineTable<TerminalRow>()({
     stationId: 'uuid',
     name: 'text',
     credentialHash: 'text',
+    attendantId: 'uuid',
+    shiftId: 'uuid',
+    wrongCodeCount: 'integer',
+    wrongCodesResetAt: 'timestamptz',
     createdAt: 'timestamptz',
     revokedAt: 'timestamptz',
   },
-  mutableFields: [],
+  mutableFields: ['attendantId', 'shiftId', 'wrongCodeCount', 'wrongCodesResetAt'],
 });
 
 export const terminalByCredentialHash = defineSelector(terminalsTable, 'credentialHash');
