@@ -1,0 +1,30 @@
+import type { Language, Localized } from '@fuel-card/domain/language';
+import Papa from 'papaparse';
+
+/** A string is text, a number is an integer, and `decimal` is an exact decimal such as `2.5`. */
+export type CsvCell = string | number | { decimal: string } | null;
+
+// Excel splits a file on the list separator of its own locale.
+const DIALECTS: Localized<{ delimiter: string; decimalSeparator: string }> = {
+  fr: { delimiter: ';', decimalSeparator: ',' },
+  en: { delimiter: ',', decimalSeparator: '.' },
+};
+
+// Without it, Excel reads UTF-8 as Windows-1252.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** What a spreadsheet would evaluate. A plain negative number is not a formula. */
+const FORMULA_PATTERN = /^(?!-\d+(?:[.,]\d+)?$)(?:[\t\r]|\s*[=+\-@])/;
+
+export function writeCsv(rows: CsvCell[][], language: Language): Buffer {
+  const { delimiter, decimalSeparator } = DIALECTS[language];
+  const values = rows.map((row) =>
+    row.map((cell) =>
+      cell !== null && typeof cell === 'object'
+        ? cell.decimal.replace('.', decimalSeparator)
+        : cell,
+    ),
+  );
+  const text = Papa.unparse(values, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+}
