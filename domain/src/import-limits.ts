@@ -1,0 +1,3 @@
+export const MAX_IMPORT_MEGABYTES = 20;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 200_000;

@@ -1,0 +1,89 @@
+import { MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
+import { mapValues } from 'es-toolkit';
+import { detectDecimalSeparator, type Cell, type ColumnFormat } from './cells.ts';
+import type { ColumnMapping, ImportPreview } from './contract.ts';
+import { detectDateOrder } from './date-cells.ts';
+import { createFileRefusal } from './file-refusal.ts';
+import {
+  adaptMapping,
+  countFilledCells,
+  findHeaderRow,
+  nameColumns,
+  suggestMapping,
+  type KnownHeaders,
+} from './headers.ts';
+import { readSheet } from './read-sheet.ts';
+
+const MAX_COLUMN_COUNT = 500;
+const EXAMPLE_ROW_COUNT = 3;
+const MAX_EXAMPLE_LENGTH = 60;
+const TOTALS_LABEL = /^(?:grand )?(?:totals?|totaux|somme|sum)(?: g[ée]n[ée]ral)? ?:?$/i;
+
+export interface TableRequest {
+  bytes: Buffer;
+  knownHeaders: KnownHeaders;
+  /** Used if the file has all of its columns. */
+  preferredMapping: ColumnMapping | undefined;
+}
+
+export interface TableLayout extends Pick<ImportPreview, 'columns' | 'mapping' | 'ignoredSheets'> {
+  formats: Record<string, ColumnFormat>;
+  hasTotalsRow: boolean;
+}
+
+export interface TableRow {
+  rowNumber: number;
+  /** By field. */
+  cells: Record<string, Cell>;
+  /** The row is wider than the header, as after an unquoted separator. */
+  hasExtraCells: boolean;
+}
+
+/** A station may be named Total, so the label must be the row's only text. */
+function isTotalsRow(cells: Cell[]): boolean {
+  const [label, ...otherTexts] = cells.map(String).filter((text) => /^\p{L}/u.test(text));
+  return label !== undefined && otherTexts.length === 0 && TOTALS_LABEL.test(label);
+}
+
+/** Finds the table in a file, and keeps its mapped columns. */
+export async function extractTable({
+  bytes,
+  knownHeaders,
+  preferredMapping,
+}: TableRequest): Promise<{ layout: TableLayout; rows: TableRow[] }> {
+  const sheet = await readSheet(bytes, knownHeaders);
+  const headerIndex = findHeaderRow(sheet.rows, knownHeaders).index;
+  const headerRow = sheet.rows[headerIndex] ?? [];
+  const columnNames = nameColumns(headerRow.slice(0, MAX_COLUMN_COUNT));
+
+  const dataRows = sheet.rows
+    .map((cells, index) => ({ cells, rowNumber: index + 1 }))
+    .filter(({ cells }, index) => index > headerIndex && countFilledCells(cells) > 0);
+  const hasTotalsRow = isTotalsRow(dataRows.at(-1)?.cells ?? []);
+  if (hasTotalsRow) dataRows.pop();
+  if (dataRows.length === 0) throw createFileRefusal('no_rows');
+  if (dataRows.length > MAX_IMPORT_ROWS) throw createFileRefusal('too_many_rows');
+
+  const mapping =
+    (preferredMapping && adaptMapping(preferredMapping, columnNames)) ??
+    suggestMapping(columnNames, knownHeaders);
+  const columnIndexes = mapValues(mapping, (name = '') => columnNames.indexOf(name));
+  const formats = mapValues(columnIndexes, (index) => {
+    const cells = dataRows.map((row) => row.cells[index] ?? '');
+    return { decimalSeparator: detectDecimalSeparator(cells), dateOrder: detectDateOrder(cells) };
+  });
+  const columns = columnNames.map((name, index) => ({
+    name,
+    examples: dataRows
+      .slice(0, EXAMPLE_ROW_COUNT)
+      .map(({ cells }) => String(cells[index] ?? '').slice(0, MAX_EXAMPLE_LENGTH)),
+  }));
+  return {
+    layout: { columns, mapping, formats, hasTotalsRow, ignoredSheets: sheet.ignoredSheets },
+    rows: dataRows.map(({ cells, rowNumber }) => ({
+      rowNumber,
+      cells: mapValues(columnIndexes, (index) => cells[index] ?? ''),
+      hasExtraCells: countFilledCells(cells.slice(headerRow.length)) > 0,
+    })),
+  };
+}
