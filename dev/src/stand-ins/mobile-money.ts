@@ -34,6 +34,7 @@ export interface MobileMoneyStandIn extends MobileMoneyGateway {
   ) => Promise<CallbackEvent | undefined>;
   /** Sends a signed callback, and returns the HTTP status of the server's answer. */
   sendCallback: (event: CallbackEvent) => Promise<number>;
+  findCollection: (reference: string) => Promise<Collection | undefined>;
   /** Newest first. */
   listCollections: (maxCount: number) => Promise<Collection[]>;
 }
@@ -87,9 +88,7 @@ export function createMobileMoneyStandIn(
       return { reference, status: 'pending', nextAction: getNextAction(request, getServerUrl()) };
     },
     async getStatus(reference) {
-      const collection = await database<Collection>('standIns.collections')
-        .where({ reference })
-        .first();
+      const collection = await standIn.findCollection(reference);
       return collection ? toEvent(collection) : { status: 'not_found' };
     },
     async settleCollection(reference, { status, amount }) {
@@ -106,6 +105,8 @@ export function createMobileMoneyStandIn(
       await response.arrayBuffer();
       return response.status;
     },
+    findCollection: (reference) =>
+      database<Collection>('standIns.collections').where({ reference }).first(),
     listCollections: (maxCount) =>
       database<Collection>('standIns.collections').orderBy('sequence', 'desc').limit(maxCount),
   };

@@ -25,5 +25,7 @@ export async function createStandInSchema(database: Database): Promise<void> {
       amount bigint not null,
       currency text not null,
       status text not null
-    );`);
+    );
+    create table if not exists stand_ins.clock_advances (duration_ms bigint not null);
+    create table if not exists stand_ins.applied_seeds (name text primary key);`);
 }

@@ -1,0 +1,53 @@
+export interface Town {
+  name: string;
+  lat: number;
+  lng: number;
+}
+
+/** Towns of Benin, largest first. Data from GeoNames (geonames.org), CC BY 4.0, rounded. */
+export const TOWNS: Town[] = [
+  { name: 'Cotonou', lat: 6.365, lng: 2.418 },
+  { name: 'Abomey-Calavi', lat: 6.449, lng: 2.356 },
+  { name: 'Djougou', lat: 9.709, lng: 1.666 },
+  { name: 'Porto-Novo', lat: 6.496, lng: 2.604 },
+  { name: 'Parakou', lat: 9.337, lng: 2.63 },
+  { name: 'Bohicon', lat: 7.178, lng: 2.067 },
+  { name: 'Kandi', lat: 11.134, lng: 2.939 },
+  { name: 'Savé', lat: 8.034, lng: 2.487 },
+  { name: 'Lokossa', lat: 6.639, lng: 1.717 },
+  { name: 'Ouidah', lat: 6.363, lng: 2.085 },
+  { name: 'Abomey', lat: 7.183, lng: 1.991 },
+  { name: 'Natitingou', lat: 10.304, lng: 1.38 },
+  { name: 'Nikki', lat: 9.94, lng: 3.211 },
+  { name: 'Cové', lat: 7.221, lng: 2.34 },
+  { name: 'Dogbo', lat: 6.799, lng: 1.781 },
+  { name: 'Malanville', lat: 11.868, lng: 3.383 },
+  { name: 'Pobé', lat: 6.98, lng: 2.665 },
+  { name: 'Savalou', lat: 7.928, lng: 1.976 },
+  { name: 'Sakété', lat: 6.736, lng: 2.659 },
+  { name: 'Comé', lat: 6.408, lng: 1.882 },
+  { name: 'Bembèrèkè', lat: 10.228, lng: 2.663 },
+  { name: 'Bassila', lat: 9.008, lng: 1.665 },
+  { name: 'Banikoara', lat: 11.298, lng: 2.439 },
+  { name: 'Kétou', lat: 7.363, lng: 2.6 },
+  { name: 'Dassa-Zoumé', lat: 7.75, lng: 2.183 },
+  { name: 'Tchaourou', lat: 8.886, lng: 2.598 },
+  { name: 'Allada', lat: 6.665, lng: 2.151 },
+  { name: 'Aplahoué', lat: 6.933, lng: 1.683 },
+  { name: 'Tanguiéta', lat: 10.621, lng: 1.267 },
+  { name: 'Hévié', lat: 6.417, lng: 2.25 },
+  { name: 'Bétérou', lat: 9.199, lng: 2.259 },
+  { name: 'Grand-Popo', lat: 6.28, lng: 1.823 },
+  { name: 'Guilmaro', lat: 10.566, lng: 1.724 },
+  { name: 'Hinvi', lat: 6.767, lng: 2.167 },
+  { name: 'Zagnanado', lat: 7.221, lng: 2.383 },
+  { name: 'Sé', lat: 6.754, lng: 2.104 },
+  { name: 'Pahou', lat: 6.388, lng: 2.214 },
+  { name: 'Ouinhi', lat: 7.084, lng: 2.483 },
+  { name: 'Goumori', lat: 11.181, lng: 2.293 },
+  { name: 'Banigbé', lat: 6.648, lng: 2.707 },
+  { name: 'Avakpa', lat: 6.662, lng: 2.042 },
+  { name: 'Angara-Débou', lat: 11.325, lng: 3.059 },
+  { name: 'Adjohon', lat: 6.719, lng: 2.478 },
+  { name: 'Kpomassè', lat: 6.462, lng: 1.994 },
+];
