@@ -40,7 +40,9 @@ function renderPage(collection: Collection): ReturnType<typeof html> {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${operatorName} checkout</title>
-        <style>${raw(STYLESHEET)}</style>
+        <style>
+          ${raw(STYLESHEET)}
+        </style>
       </head>
       <body>
         <main>

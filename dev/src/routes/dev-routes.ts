@@ -6,10 +6,10 @@ import { amountSchema, uuidSchema } from '@fuel-card/server/http/schemas';
 import { validateInput } from '@fuel-card/server/http/validate';
 import type { ServerCore } from '@fuel-card/server/start';
 import Joi from 'joi';
-import { createReadyTerminal } from '../demo/terminals.ts';
 import type { DevClock } from '../dev-clock.ts';
 import type { StandIns } from '../stand-ins/create-stand-ins.ts';
 import type { DevApi } from './contract.ts';
+import { createDevTerminal } from './create-dev-terminal.ts';
 import { settleCollection } from './settle-collection.ts';
 
 const MAX_LISTED_COLLECTIONS = 100;
@@ -86,7 +86,7 @@ export function createDevRoutes({ standIns, clock, runDueWork }: DevCore): Route
         const body = (await context.req.text()) === '' ? {} : await readJsonBody(context);
         const options = { convert: false, context: services.config };
         const { stationId } = validateInput(terminalBodySchema, body, options);
-        return createReadyTerminal(services, stationId as string | undefined);
+        return createDevTerminal(stationId as string | undefined, services);
       },
     }),
   };

@@ -1,0 +1,15 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Fails if axe finds a WCAG 2.2 AA violation outside `excludedSelectors`. */
+export async function expectAccessible(page: Page, excludedSelectors: string[] = []) {
+  const builder = new AxeBuilder({ page }).withTags(WCAG_AA_TAGS);
+  for (const selector of excludedSelectors) builder.exclude(selector);
+  const { violations } = await builder.analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+  expect(descriptions).toEqual([]);
+}
