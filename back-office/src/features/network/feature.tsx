@@ -1,0 +1,3 @@
+import type { BackOfficeFeature } from '../../feature.ts';
+
+export const networkFeature: BackOfficeFeature = {};

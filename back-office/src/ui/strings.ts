@@ -1,0 +1,32 @@
+import { defineStrings } from '../platform/strings.ts';
+
+export const uiStrings = defineStrings({
+  fr: {
+    loading: 'Chargement',
+    retry: 'Réessayer',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    save: 'Enregistrer',
+    saved: 'Enregistré',
+    search: 'Rechercher',
+    all: 'Tous',
+    noResults: 'Aucun résultat. Modifiez la recherche ou les filtres.',
+    copy: 'Copier',
+    copied: 'Copié',
+    roles: { admin: 'Administration', finance: 'Finance', support: 'Assistance' },
+  },
+  en: {
+    loading: 'Loading',
+    retry: 'Try again',
+    cancel: 'Cancel',
+    close: 'Close',
+    save: 'Save',
+    saved: 'Saved',
+    search: 'Search',
+    all: 'All',
+    noResults: 'No results. Change the search or the filters.',
+    copy: 'Copy',
+    copied: 'Copied',
+    roles: { admin: 'Admin', finance: 'Finance', support: 'Support' },
+  },
+});
