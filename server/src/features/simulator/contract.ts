@@ -1,1 +1,20 @@
-export interface SimulatorApi {}
+import type { FuelType } from '@fuel-card/domain/fuel';
+import type { EmptyResponse, IdParams, List } from '../../http/endpoint.ts';
+
+export interface VehicleFields {
+  label: string;
+  /** An exact decimal. */
+  lPer100km: string;
+  fuelType: FuelType;
+}
+
+export interface Vehicle extends VehicleFields {
+  id: string;
+}
+
+export interface SimulatorApi {
+  'GET /vehicles': { response: List<Vehicle> };
+  /** Creates or replaces. The client chooses the id, so a repeated request saves one vehicle. */
+  'PUT /vehicles/:id': { params: IdParams; body: VehicleFields; response: Vehicle };
+  'DELETE /vehicles/:id': { params: IdParams; response: EmptyResponse };
+}

@@ -1,0 +1,51 @@
+import { RefusalError } from '@fuel-card/domain/refusal';
+import { MAX_SAVED_VEHICLES } from '@fuel-card/domain/vehicle';
+import type { Database } from '../../platform/database/connection.ts';
+import type { Services } from '../../services.ts';
+import { cardsTable } from '../../tables/cards.ts';
+import { vehiclesTable, type VehicleRow } from '../../tables/vehicles.ts';
+import type { Vehicle } from './contract.ts';
+
+export async function listVehicles(cardId: string, database: Database): Promise<Vehicle[]> {
+  const rows = await database<VehicleRow>(vehiclesTable.name)
+    .where({ cardId })
+    .orderBy(['createdAt', 'label']);
+  return rows.map(({ id, label, litresPerHundredKm, fuelType }) => ({
+    id,
+    label,
+    lPer100km: litresPerHundredKm,
+    fuelType,
+  }));
+}
+
+export async function saveVehicle(
+  cardId: string,
+  vehicle: Vehicle,
+  { database, clock }: Services,
+): Promise<Vehicle> {
+  const { id, label, lPer100km, fuelType } = vehicle;
+  await database.transaction(async (transaction) => {
+    // The card's lock keeps concurrent saves within the limit.
+    await transaction(cardsTable.name).select('id').where({ id: cardId }).forNoKeyUpdate();
+    const savedVehicles = await listVehicles(cardId, transaction);
+    if (savedVehicles.filter((saved) => saved.id !== id).length >= MAX_SAVED_VEHICLES) {
+      throw new RefusalError({
+        code: 'limit_reached',
+        reason: 'saved_vehicles',
+        figures: { limit: MAX_SAVED_VEHICLES },
+      });
+    }
+    const fields = { label, litresPerHundredKm: lPer100km, fuelType };
+    const writtenRows = await transaction<VehicleRow>(vehiclesTable.name)
+      .insert({ id, cardId, createdAt: clock.now(), ...fields }, ['id'])
+      .onConflict('id')
+      .merge(fields)
+      .where('vehicles.cardId', cardId);
+    if (writtenRows.length === 0) throw new RefusalError({ code: 'not_found' });
+  });
+  return vehicle;
+}
+
+export async function deleteVehicle(cardId: string, id: string, database: Database): Promise<void> {
+  await database<VehicleRow>(vehiclesTable.name).where({ id, cardId }).delete();
+}
