@@ -4,30 +4,44 @@ create table payment_tokens (
   holder_card_id uuid not null references cards,
   paying_card_id uuid not null references cards,
   token_hash text collate "C" not null unique,
+  short_code_hash text collate "C" not null,
   status text not null check (status in ('active', 'used', 'replaced', 'expired')),
   request_id uuid,
   expires_at timestamptz not null
 );
 create index on payment_tokens (holder_card_id) where status = 'active';
 create index on payment_tokens (expires_at) where status = 'active';
+create unique index on payment_tokens (short_code_hash) where status = 'active';
 
 create table payment_requests (
   id uuid primary key,
-  token_id uuid not null,
+  kind text not null check (kind in ('fixed', 'fill', 'pass')),
+  token_id uuid,
   holder_card_id uuid not null references cards,
   paying_card_id uuid not null references cards,
-  terminal_id uuid not null references terminals,
+  -- No foreign keys on these four: every sale would take a shared lock on their rows.
+  terminal_id uuid not null,
   station_id uuid not null,
+  shift_id uuid not null,
+  attendant_id uuid not null,
   station_name text not null,
   fuel_type text not null check (fuel_type in ('petrol', 'diesel')),
-  litres numeric not null check (litres > 0),
+  litres numeric not null check (litres >= 0),
   unit_price_uv bigint not null,
-  amount_uv bigint not null check (amount_uv > 0),
-  status text not null check (status in ('pending', 'paid', 'declined', 'cancelled', 'expired')),
+  amount_uv bigint not null check (amount_uv >= 0),
+  hold_id uuid references holds,
+  ceiling_uv bigint,
+  status text not null check (
+    status in ('pending', 'authorized', 'paid', 'declined', 'cancelled', 'expired', 'voided',
+      'lapsed', 'in_review', 'written_off', 'rejected')
+  ),
   transaction_id uuid,
   created_at timestamptz not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  constraint charge_stays_within_the_ceiling check (amount_uv <= ceiling_uv)
 );
+create index on payment_requests (shift_id);
 create index on payment_requests (holder_card_id) where status = 'pending';
-create index on payment_requests (expires_at) where status = 'pending';
+create index on payment_requests (expires_at) where status in ('pending', 'authorized');
+create unique index on payment_requests (hold_id) where status = 'authorized';
 `;

@@ -1,12 +1,16 @@
+import { findExceededLimit } from '@fuel-card/domain/budget';
 import { insertHold, markHoldReleased } from '../ledger/ledger.ts';
 import type { Account } from '../ledger/accounts.ts';
 import type { Write } from '../operations/operation.ts';
+import { defineSelector } from '../platform/database/table.ts';
 import type { CardRow } from '../tables/cards.ts';
-import type { HoldRow } from '../tables/holds.ts';
+import { holdsTable, type HoldRow } from '../tables/holds.ts';
 import type { TransactionRow } from '../tables/transactions.ts';
 import { settleDebit } from './debit.ts';
-import { countSpend, getCardMonth } from './spend.ts';
+import { countSpend, getBudget, getCardMonth, getMonthSpendUv } from './spend.ts';
 import { createTransaction, type TransactionDraft } from './transactions.ts';
+
+export const openHoldsByCard = defineSelector(holdsTable, 'cardId', 'released_at is null');
 
 /** Sets aside the amount of an authorized debit. It counts against this month's budget at once. */
 export function placeHold(holdId: string, authorizedDebit: TransactionRow): Write[] {
@@ -33,17 +37,17 @@ export function chargeHold(
   charge: { draft: TransactionDraft; payee: Account },
   now: Date,
 ): { transaction: TransactionRow; writes: Write[] } {
-  if (-charge.draft.amountUv > hold.amountUv) {
+  const chargeUv = -charge.draft.amountUv;
+  if (chargeUv > hold.amountUv) {
     throw new RangeError(`The charge exceeds the amountUv of hold ${hold.id}`);
   }
-  const transaction = createTransaction(
-    card,
-    { ...charge.draft, spendMonth: hold.spendMonth },
-    now,
-  );
-  // The budget alert must not count both the hold and its charge.
-  const heldSpendUv = hold.spendMonth === card.month ? hold.amountUv : 0;
+  // The budget's warning and alert must not count both the hold and its charge.
+  const { spendMonth } = hold;
+  const heldSpendUv = spendMonth === card.month ? hold.amountUv : 0;
   const releasedCard = { ...card, monthSpendUv: card.monthSpendUv - heldSpendUv };
+  const otherSpendUv = getMonthSpendUv(releasedCard, spendMonth);
+  const isOverBudget = findExceededLimit(getBudget(card), otherSpendUv, chargeUv) !== undefined;
+  const transaction = createTransaction(card, { ...charge.draft, spendMonth, isOverBudget }, now);
   return {
     transaction,
     writes: [

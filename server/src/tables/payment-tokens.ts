@@ -7,6 +7,7 @@ export interface PaymentTokenRow {
   /** The card that is debited. For a company's driver, it is not `holderCardId`. */
   payingCardId: string;
   tokenHash: string;
+  shortCodeHash: string;
   status: 'active' | 'used' | 'replaced' | 'expired';
   /** The request that used the token. */
   requestId: string | null;
@@ -20,6 +21,7 @@ export const paymentTokensTable = defineTable<PaymentTokenRow>()({
     holderCardId: 'uuid',
     payingCardId: 'uuid',
     tokenHash: 'text',
+    shortCodeHash: 'text',
     status: 'text',
     requestId: 'uuid',
     expiresAt: 'timestamptz',
@@ -32,5 +34,12 @@ export const paymentTokenByHash = defineSelector(paymentTokensTable, 'tokenHash'
 export const activeTokensByHolder = defineSelector(
   paymentTokensTable,
   'holderCardId',
+  `status = 'active'`,
+);
+
+/** A short code is unique only among active tokens. */
+export const activeTokenByShortCodeHash = defineSelector(
+  paymentTokensTable,
+  'shortCodeHash',
   `status = 'active'`,
 );

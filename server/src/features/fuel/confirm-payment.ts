@@ -10,34 +10,22 @@ import {
   refuseOperation,
   type Operation,
 } from '../../operations/operation.ts';
-import { lockRow, readRow } from '../../operations/row-requests.ts';
-import { cardsTable } from '../../tables/cards.ts';
-import { paymentRequestsTable, type PaymentRequestRow } from '../../tables/payment-requests.ts';
-import { POINTS_RULE_ID, pointsRuleTable } from '../../tables/points-rule.ts';
 import { toTransaction } from '../../tables/transactions.ts';
-import { createFuelDraft, expireRequest, setRequestStatus } from './payment-request.ts';
+import { createFuelDraft, lockSaleRows, updateRequest, type SaleIds } from '../../wallet/sale.ts';
+import { findAnswerRefusal } from './pending-request.ts';
 
 export function confirmPayment(
-  ids: Pick<PaymentRequestRow, 'id' | 'holderCardId' | 'payingCardId'>,
+  ids: SaleIds,
   displayedAmountUv: number,
   pinAttempt: PinAttempt,
 ): Operation<Transaction> {
   return defineOperation({
     name: 'confirm-payment',
-    rows: {
-      holderCard: lockRow(cardsTable, ids.holderCardId),
-      payingCard: lockRow(cardsTable, ids.payingCardId),
-      request: lockRow(paymentRequestsTable, ids.id),
-      pointsRule: readRow(pointsRuleTable, POINTS_RULE_ID),
-    },
-    decide({ holderCard, payingCard, request, pointsRule }, now) {
-      if (request.status !== 'pending') {
-        return refuseOperation({ code: 'conflict', reason: `request_${request.status}` });
-      }
-      if (request.expiresAt <= now) {
-        const writes = expireRequest(request, payingCard, now);
-        return refuseOperation({ code: 'conflict', reason: 'request_expired' }, writes);
-      }
+    rows: lockSaleRows(ids),
+    decide(rows, now) {
+      const { holderCard, payingCard, request, pointsRule } = rows;
+      const answerRefusal = findAnswerRefusal(rows, 'fixed', now);
+      if (answerRefusal) return answerRefusal;
       if (request.amountUv !== displayedAmountUv) {
         return refuseOperation({
           code: 'figures_changed',
@@ -51,14 +39,15 @@ export function confirmPayment(
         const { code, transaction: failed } = authorization.refusal;
         if (code === 'wrong_pin') return authorization;
         // The terminal learns that the sale is declined, and never why.
-        return appendWrites(authorization, setRequestStatus(request, 'declined', failed?.id));
+        const changes = { status: 'declined' as const, transactionId: failed?.id ?? null };
+        return appendWrites(authorization, updateRequest(request, changes));
       }
 
       const transaction = authorization.result;
       return acceptOperation(toTransaction(transaction), [
         ...authorization.writes,
         ...settleDebit(payingCard, transaction, getStationAccount(request.stationId)),
-        ...setRequestStatus(request, 'paid', transaction.id),
+        ...updateRequest(request, { status: 'paid', transactionId: transaction.id }),
       ]);
     },
   });

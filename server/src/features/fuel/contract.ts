@@ -1,53 +1,38 @@
-import type { FuelPrice, FuelType } from '@fuel-card/domain/fuel';
+import type { FuelType } from '@fuel-card/domain/fuel';
+import type { FuelQuantity, PaymentRequest } from '@fuel-card/domain/payment-request';
 import type { Transaction } from '@fuel-card/domain/transaction';
 import type { IdParams } from '../../http/endpoint.ts';
+
+export type { PaymentRequest, PaymentRequestStatus } from '@fuel-card/domain/payment-request';
 
 export interface PaymentToken {
   id: string;
   /** What the QR code holds. */
   token: string;
+  /** Digits that an attendant can type in place of `token`. */
+  shortCode: string;
   expiresInSeconds: number;
 }
 
 export type PaymentTokenStatus = 'active' | 'used' | 'replaced' | 'expired';
 
-export type PaymentRequestStatus = 'pending' | 'paid' | 'declined' | 'cancelled' | 'expired';
-
-/** The holder and the terminal both see this, so it says nothing about the holder. */
-export interface PaymentRequest {
-  id: string;
-  status: PaymentRequestStatus;
-  stationId: string;
-  stationName: string;
-  fuelType: FuelType;
-  litres: string;
-  unitPriceUv: number;
-  amountUv: number;
-  /** Whether the litres at the station's price are too far from the amount. */
-  hasPriceMismatch: boolean;
-  expiresInSeconds: number;
-  /** Present once paid. */
-  receiptNumber?: string;
-}
-
 export interface PaymentTokenState {
   status: PaymentTokenStatus;
   expiresInSeconds: number;
   request?: PaymentRequest;
+  /** The receipt of a paid fill. */
+  transaction?: Transaction;
 }
 
-export interface FuelSale {
-  amountUv: number;
-  litres: string;
-  fuelType: FuelType;
-}
+/** The statuses that a request leaves without its reader's doing. */
+type OpenStatus = 'pending' | 'authorized';
 
 export interface FuelApi {
   'POST /payment-tokens': { body: { pin: string }; response: PaymentToken };
   /** Waits until the request's status, or else the token's, is not `knownStatus` (`active`). */
   'GET /payment-tokens/:id': {
     params: IdParams;
-    query: { wait?: number; knownStatus?: 'active' | 'pending' };
+    query: { wait?: number; knownStatus?: 'active' | OpenStatus };
     response: PaymentTokenState;
   };
   /** A closed request is refused with `conflict`, and a reason such as `request_cancelled`. */
@@ -57,29 +42,45 @@ export interface FuelApi {
     body: { amountUv: number; pin: string };
     response: Transaction;
   };
-  /** Answers with the request's final state, which is not `declined` if it had already closed. */
+  /** A ceiling that the balance or the budget refuses leaves the fill open for a lower one. */
+  'POST /payment-requests/:id/approve': {
+    idempotent: true;
+    params: IdParams;
+    body: { ceilingUv: number; pin: string };
+    response: PaymentRequest;
+  };
+  /** Answers with the request's state, which is not `declined` if it had already been answered. */
   'POST /payment-requests/:id/decline': { params: IdParams; response: PaymentRequest };
 }
 
-export interface TerminalStation {
-  terminalName: string;
-  stationName: string;
-  fuels: FuelPrice[];
+export interface SaleInput {
+  /** The token from the QR code, or its short code. */
+  token: string;
+  fuelType: FuelType;
 }
 
 export interface TerminalFuelApi {
-  'GET /terminal/station': { response: TerminalStation };
   'POST /terminal/payment-requests': {
     idempotent: true;
-    body: FuelSale & { token: string };
+    body: SaleInput & FuelQuantity;
     response: PaymentRequest;
   };
-  /** Waits while the request is pending. */
+  'POST /terminal/fills': { idempotent: true; body: SaleInput; response: PaymentRequest };
+  /** Waits until the request's status is not `knownStatus` (`pending`). */
   'GET /terminal/payment-requests/:id': {
     params: IdParams;
-    query: { wait?: number };
+    query: { wait?: number; knownStatus?: OpenStatus };
     response: PaymentRequest;
   };
-  /** Answers with the request's final state, which is `paid` if the holder confirmed first. */
+  /** Answers with the request's state: `paid` or `authorized` if the holder answered first. */
   'POST /terminal/payment-requests/:id/cancel': { params: IdParams; response: PaymentRequest };
+  /** Answers `paid`, or `in_review` if the hold had lapsed. */
+  'POST /terminal/payment-requests/:id/charge': {
+    idempotent: true;
+    params: IdParams;
+    body: FuelQuantity;
+    response: PaymentRequest;
+  };
+  /** Answers with the request's state, which is `voided` only if it was authorized. */
+  'POST /terminal/payment-requests/:id/void': { params: IdParams; response: PaymentRequest };
 }

@@ -3,6 +3,7 @@ import { selectDueRows } from '../../platform/due-work.ts';
 import type { Services } from '../../services.ts';
 import type { PaymentRequestRow } from '../../tables/payment-requests.ts';
 import type { PaymentTokenRow } from '../../tables/payment-tokens.ts';
+import { closeAuthorizedSale } from './close-authorized-sale.ts';
 import { closePaymentRequest } from './close-payment-request.ts';
 
 export async function expireDueTokens({ database }: Services, now: Date): Promise<number> {
@@ -15,6 +16,7 @@ export async function expireDueTokens({ database }: Services, now: Date): Promis
   return tokenIds.length;
 }
 
+/** A pending request expires, and an authorized one lapses. */
 export async function expireDueRequests(
   { database, runner }: Services,
   now: Date,
@@ -25,7 +27,12 @@ export async function expireDueRequests(
     'expiresAt',
     now,
   );
-  const requests = await dueRequests.where({ status: 'pending' });
-  await Promise.all(requests.map((request) => runner.run(closePaymentRequest(request, 'expired'))));
+  const requests = await dueRequests.whereIn('status', ['pending', 'authorized']);
+  const operations = requests.map((request) =>
+    request.status === 'pending'
+      ? closePaymentRequest(request, 'expired')
+      : closeAuthorizedSale(request, 'lapsed'),
+  );
+  await Promise.all(operations.map((operation) => runner.run(operation)));
   return requests.length;
 }

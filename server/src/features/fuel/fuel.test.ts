@@ -13,6 +13,7 @@ import {
   issueToken,
   openRequest,
   payForFuel,
+  readRequestStatus,
   submitSale,
 } from '../../../testing/fuel-fixtures.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
@@ -29,10 +30,6 @@ beforeAll(async () => {
 beforeEach(async () => {
   holder = await createHolder(server, { balanceUv: 4_900 });
 });
-
-async function readRequestStatus({ id }) {
-  return (await terminal.get(`/terminal/payment-requests/${id}`)).body.status;
-}
 
 describe('a confirmed sale', () => {
   test('debits the amount and earns points', async () => {
@@ -61,7 +58,7 @@ describe('a confirmed sale', () => {
   test('is paid on the terminal', async () => {
     const request = await openRequest(holder, terminal, 3_000);
     await confirmRequest(holder, request);
-    expect(await readRequestStatus(request)).toBe('paid');
+    expect(await readRequestStatus(terminal, request)).toBe('paid');
   });
 
   test('cannot be paid again under a new key', async () => {
@@ -139,7 +136,7 @@ describe('a request', () => {
     const request = await openRequest(holder, terminal, 3_000);
     await closeRequest(request);
     expect((await confirmRequest(holder, request)).body.reason).toBe(`request_${status}`);
-    expect(await readRequestStatus(request)).toBe(status);
+    expect(await readRequestStatus(terminal, request)).toBe(status);
     expect((await readHome(holder)).balanceUv).toBe(4_900);
   });
 
@@ -161,7 +158,7 @@ describe('a request', () => {
     const request = await openRequest(holder, terminal, 3_000);
     const { body } = await confirmRequest(holder, { ...request, amountUv: 300 });
     expect(body).toMatchObject({ code: 'figures_changed', figures: { amountUv: 3_000 } });
-    expect(await readRequestStatus(request)).toBe('pending');
+    expect(await readRequestStatus(terminal, request)).toBe('pending');
   });
 
   test('can be paid under the same key after a wrong PIN', async () => {

@@ -1,10 +1,29 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { countSecondsUntil } from '@fuel-card/domain/time';
+import type { Transaction } from '@fuel-card/domain/transaction';
+import { hashToken } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
 import { paymentRequestsTable, type PaymentRequestRow } from '../../tables/payment-requests.ts';
-import { paymentTokensTable } from '../../tables/payment-tokens.ts';
+import {
+  activeTokenByShortCodeHash,
+  paymentTokenByHash,
+  paymentTokensTable,
+  type PaymentTokenRow,
+} from '../../tables/payment-tokens.ts';
+import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
+import { toPaymentRequest } from '../../wallet/sale.ts';
 import type { PaymentTokenState } from './contract.ts';
-import { toPaymentRequest } from './payment-request.ts';
+import { hashShortCode, isShortCode } from './short-code.ts';
+
+/** `code` is a token or its short code. */
+export function findPaymentToken(
+  code: string,
+  { loader, config }: Services,
+): Promise<PaymentTokenRow | undefined> {
+  return isShortCode(code)
+    ? loader.findRow(activeTokenByShortCodeHash, hashShortCode(code, config))
+    : loader.findRow(paymentTokenByHash, hashToken(code));
+}
 
 export async function getHolderRequest(
   requestId: string,
@@ -16,29 +35,30 @@ export async function getHolderRequest(
   return request;
 }
 
-export async function getStationRequest(
-  requestId: string,
-  stationId: string,
+/** A fixed sale's receipt is the answer to its confirmation, so it needs no second read. */
+async function findFillReceipt(
+  { kind, status, transactionId }: PaymentRequestRow,
   { loader }: Services,
-): Promise<PaymentRequestRow> {
-  const request = await loader.findRow(paymentRequestsTable.byId, requestId);
-  if (request?.stationId !== stationId) throw new RefusalError({ code: 'not_found' });
-  return request;
+): Promise<Transaction | undefined> {
+  if (kind !== 'fill' || status !== 'paid' || !transactionId) return undefined;
+  return toTransaction(await loader.getRow(transactionsTable.byId, transactionId));
 }
 
 export async function readTokenState(
   tokenId: string,
   cardId: string,
-  { loader, clock }: Services,
+  services: Services,
 ): Promise<PaymentTokenState> {
+  const { loader, clock } = services;
   const token = await loader.findRow(paymentTokensTable.byId, tokenId);
   if (token?.holderCardId !== cardId) throw new RefusalError({ code: 'not_found' });
-  const request =
-    token.requestId && (await loader.getRow(paymentRequestsTable.byId, token.requestId));
+  const { status, requestId, expiresAt } = token;
+  const request = requestId ? await loader.getRow(paymentRequestsTable.byId, requestId) : undefined;
   const now = clock.now();
   return {
-    status: token.status,
-    expiresInSeconds: countSecondsUntil(token.expiresAt, now),
-    request: request ? toPaymentRequest(request, now) : undefined,
+    status,
+    expiresInSeconds: countSecondsUntil(expiresAt, now),
+    request: request && toPaymentRequest(request, now),
+    transaction: request && (await findFillReceipt(request, services)),
   };
 }

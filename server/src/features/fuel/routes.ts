@@ -5,6 +5,7 @@ import type { Feature } from '../../feature.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
 import { amountSchema, pinSchema, waitSchema } from '../../http/schemas.ts';
 import { waitForChange } from '../../notices/long-poll.ts';
+import { approveFill } from './approve-fill.ts';
 import { fuelAuditChecks } from './audit-checks.ts';
 import { closePaymentRequest } from './close-payment-request.ts';
 import { confirmPayment } from './confirm-payment.ts';
@@ -19,14 +20,16 @@ const holderRoutes: Routes<FuelApi> = {
     summary: 'Issue the single-use token that the QR code shows, and invalidate the previous one',
     access: holderAccess,
     body: { pin: pinSchema.required() },
-    handle: ({ caller, body }, { runner, config }) =>
-      runner.run(issuePaymentToken(caller.cardId, createPinAttempt(body.pin, caller, config))),
+    handle({ caller, body }, { runner, config }) {
+      const pinAttempt = createPinAttempt(body.pin, caller, config);
+      return runner.run(issuePaymentToken(caller.cardId, pinAttempt, config));
+    },
   }),
 
   'GET /payment-tokens/:id': defineRoute({
     summary: "Read a token's status and the terminal's request, as soon as either changes",
     access: holderAccess,
-    query: { wait: waitSchema, knownStatus: Joi.string().valid('active', 'pending') },
+    query: { wait: waitSchema, knownStatus: Joi.string().valid('active', 'pending', 'authorized') },
     handle: ({ caller, params, query: { wait = 0, knownStatus = 'active' } }, services) =>
       waitForChange(services.wakeListener, {
         topic: params.id,
@@ -45,6 +48,18 @@ const holderRoutes: Routes<FuelApi> = {
       const request = await getHolderRequest(params.id, caller.cardId, services);
       const pinAttempt = createPinAttempt(body.pin, caller, services.config);
       return services.runner.run(confirmPayment(request, body.amountUv, pinAttempt), key);
+    },
+  }),
+
+  'POST /payment-requests/:id/approve': defineRoute({
+    summary: 'Approve a fill, and hold its ceiling',
+    access: holderAccess,
+    idempotent: true,
+    body: { ceilingUv: amountSchema.required(), pin: pinSchema.required() },
+    async handle({ caller, params, body, key }, services) {
+      const request = await getHolderRequest(params.id, caller.cardId, services);
+      const pinAttempt = createPinAttempt(body.pin, caller, services.config);
+      return services.runner.run(approveFill(request, body.ceilingUv, pinAttempt), key);
     },
   }),
 

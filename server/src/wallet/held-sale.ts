@@ -1,0 +1,107 @@
+import {
+  HOLD_LIFETIME_MINUTES,
+  type FuelQuantity,
+  type PaymentRequest,
+} from '@fuel-card/domain/payment-request';
+import { addSeconds, MINUTE_SECONDS } from '@fuel-card/domain/time';
+import { chargeHold, openHoldsByCard, releaseHold } from '../card/holds.ts';
+import { addEarnedPoints } from '../card/sales.ts';
+import { getStationAccount } from '../ledger/accounts.ts';
+import { createHoldReleasedTexts } from '../notices/hold-texts.ts';
+import { sendNotice } from '../notices/notice-writes.ts';
+import {
+  appendWrites,
+  refuseOperation,
+  type Accepted,
+  type Decision,
+  type Write,
+} from '../operations/operation.ts';
+import { lockOwnedRows, type RowRequest } from '../operations/row-requests.ts';
+import type { HoldRow } from '../tables/holds.ts';
+import { keepLateCharge } from './late-charge.ts';
+import {
+  acceptRequestChanges,
+  createFuelDraft,
+  lockSaleRows,
+  refuseRequestStatus,
+  type RequestChanges,
+  type SaleIds,
+  type SaleRows,
+} from './sale.ts';
+
+/** A sale that is charged against a hold: a fill or a pass. */
+export interface HeldSaleRows extends SaleRows {
+  openHolds: HoldRow[];
+}
+
+/** The hold is found under the card's lock, since it may be placed after `ids` were read. */
+export function lockHeldSaleRows(ids: SaleIds): {
+  [Name in keyof HeldSaleRows]: RowRequest<HeldSaleRows[Name]>;
+} {
+  return { ...lockSaleRows(ids), openHolds: lockOwnedRows(openHoldsByCard, ids.payingCardId) };
+}
+
+/** The fields that let the station pour up to the amount of `hold`. */
+export function createAuthorization(
+  hold: Pick<HoldRow, 'id' | 'amountUv'>,
+  now: Date,
+): Required<Pick<RequestChanges, 'status' | 'holdId' | 'ceilingUv' | 'expiresAt'>> {
+  const expiresAt = addSeconds(now, HOLD_LIFETIME_MINUTES * MINUTE_SECONDS);
+  return { status: 'authorized', holdId: hold.id, ceilingUv: hold.amountUv, expiresAt };
+}
+
+function getHold({ request, openHolds }: HeldSaleRows): HoldRow {
+  const hold = openHolds.find(({ id }) => id === request.holdId);
+  if (!hold) throw new Error(`Authorized payment request ${request.id} has no open hold`);
+  return hold;
+}
+
+/** A pass keeps its hold, and so can be claimed again. */
+function releaseUnchargedHold(rows: HeldSaleRows, now: Date): Write[] {
+  const { request, payingCard } = rows;
+  if (request.kind === 'pass') return [];
+  const hold = getHold(rows);
+  const texts = createHoldReleasedTexts(hold.amountUv, request.stationName);
+  return [...releaseHold(payingCard, hold, now), sendNotice({ cardId: payingCard.id, texts }, now)];
+}
+
+/** Ends an authorized sale with no charge. */
+export function endAuthorization(
+  rows: HeldSaleRows,
+  status: 'voided' | 'lapsed',
+  now: Date,
+): Accepted<PaymentRequest> {
+  const accepted = acceptRequestChanges(rows.request, { status }, now);
+  return appendWrites(accepted, releaseUnchargedHold(rows, now));
+}
+
+/** Charges what was poured. Status, balance and budget were checked when the hold was placed. */
+export function chargeHeldSale(
+  rows: HeldSaleRows,
+  { amountUv, litres }: FuelQuantity,
+  now: Date,
+): Decision<PaymentRequest> {
+  const { request, payingCard, pointsRule } = rows;
+  if (request.status !== 'authorized' && request.status !== 'lapsed') {
+    return refuseRequestStatus(request);
+  }
+  const ceilingUv = request.ceilingUv ?? 0;
+  if (amountUv > ceilingUv) {
+    return refuseOperation({
+      code: 'limit_reached',
+      reason: 'above_ceiling',
+      figures: { ceilingUv },
+    });
+  }
+  const poured = { amountUv, litres };
+  if (request.status === 'lapsed') return keepLateCharge(request, poured, now);
+  if (request.expiresAt <= now) {
+    return appendWrites(keepLateCharge(request, poured, now), releaseUnchargedHold(rows, now));
+  }
+
+  const draft = addEarnedPoints(createFuelDraft({ ...request, ...poured }), pointsRule);
+  const payee = getStationAccount(request.stationId);
+  const { transaction, writes } = chargeHold(payingCard, getHold(rows), { draft, payee }, now);
+  const changes = { ...poured, status: 'paid' as const, transactionId: transaction.id };
+  return appendWrites(acceptRequestChanges(request, changes, now), writes);
+}
