@@ -66,14 +66,13 @@ export async function readPage<Item extends { id: string }>(
   if (q && searchFields) applySearch(matches, searchFields, q);
 
   const offset = (page - 1) * perPage;
-  const rows = await matches
+  const rows = (await matches
     .clone()
     .orderBy([...new Set([sort, 'id'])].map((column) => ({ column, order })))
     .offset(offset)
-    .limit(perPage + 1)
-    .select<Item[]>();
+    .limit(perPage + 1)) as Item[];
   const countedRows = matches.clone().select('id').limit(MAX_COUNTED_ROWS).as('counted');
-  const [{ count }] = await database.from(countedRows).count<[{ count: number }]>();
+  const [{ count }] = (await database.from(countedRows).count()) as [{ count: number }];
   return {
     items: rows.slice(0, perPage),
     hasNextPage: rows.length > perPage,
@@ -87,7 +86,7 @@ export async function readItem<Item extends { id: string }>(
   source: Knex.QueryBuilder,
   id: Item['id'],
 ): Promise<Item> {
-  const [item] = await database.from(source.as('items')).where({ id }).select<Item[]>();
+  const [item] = (await database.from(source.as('items')).where({ id })) as Item[];
   if (!item) throw new RefusalError({ code: 'not_found' });
   return item;
 }
