@@ -86,7 +86,7 @@ function layOutTable({ title, columns, rows, emptyText }: PdfTable): Content {
   const table = {
     headerRows: 1,
     dontBreakRows: true,
-    widths: columns.map(({ width }) => width ?? '*'),
+    widths: columns.map(({ width }) => width),
     body: [
       columns.map((column) => ({ text: column.title, alignment: column.alignment, bold: true })),
       ...rows.map((row) => columns.map((column, index) => layOutCell(row[index] ?? '', column))),

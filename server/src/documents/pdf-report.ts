@@ -2,8 +2,8 @@ import type { Language } from '@fuel-card/domain/language';
 
 export interface PdfColumn {
   title: string;
-  /** In points, of about 515 in all. Columns without one share the rest. */
-  width?: number;
+  /** In points. With a gap of 8 between columns, a table is 515 wide. */
+  width: number;
   alignment?: 'left' | 'right';
 }
 

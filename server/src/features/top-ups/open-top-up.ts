@@ -9,7 +9,8 @@ import {
   refuseOperation,
   type Operation,
 } from '../../operations/operation.ts';
-import { lockRow, readRow, readRows } from '../../operations/row-requests.ts';
+import { lockRow, readRow, readRows, readWithQuery } from '../../operations/row-requests.ts';
+import type { Database } from '../../platform/database/connection.ts';
 import { insertRow } from '../../platform/database/row-writes.ts';
 import type { OperatorCapabilities } from '../../ports/mobile-money-gateway.ts';
 import type { Services } from '../../services.ts';
@@ -17,6 +18,12 @@ import { cardsTable } from '../../tables/cards.ts';
 import { operatorsTable, type OperatorRow } from '../../tables/operators.ts';
 import { pendingTopUpsByCard, topUpsTable } from '../../tables/top-ups.ts';
 import { toTransaction } from '../../tables/transactions.ts';
+import {
+  findCeilingRefusal,
+  readBalanceAllowance,
+  readTopUpAllowance,
+  type CeilingServices,
+} from '../../wallet/ceilings.ts';
 import type { TopUpRequest } from './contract.ts';
 import { getNextPollTime, TOP_UP_TIMEOUT_SECONDS } from './poll-schedule.ts';
 
@@ -37,20 +44,40 @@ function findRequestRefusal(
   return undefined;
 }
 
+/** Ceilings apply here and never at settlement, when the operator has already taken the money. */
+async function readCeilingRefusal(
+  database: Database,
+  cardId: string,
+  netUv: number,
+  services: CeilingServices,
+): Promise<Refusal | undefined> {
+  const balanceAllowance = await readBalanceAllowance(database, cardId);
+  const monthlyAllowance = await readTopUpAllowance(database, cardId, services);
+  return (
+    findCeilingRefusal(balanceAllowance, netUv, 'balance_ceiling') ??
+    findCeilingRefusal(monthlyAllowance, netUv, 'monthly_top_up_ceiling')
+  );
+}
+
 /** Commits the pending top-up. It moves no money. */
 export function openTopUp(
   { id, cardId }: { id: string; cardId: string },
   request: TopUpRequest,
-  { mobileMoney, config }: Pick<Services, 'mobileMoney' | 'config'>,
+  services: Pick<Services, 'mobileMoney' | 'config' | 'clock'>,
 ): Operation<Transaction> {
+  const { mobileMoney, config } = services;
+  const { amount, feeUv, operatorId } = request;
   return defineOperation({
     name: 'open-top-up',
     rows: {
       card: lockRow(cardsTable, cardId),
       operator: readRow(operatorsTable, request.operatorId),
       pendingTopUps: readRows(pendingTopUpsByCard, cardId),
+      ceilingRefusal: readWithQuery((database) =>
+        readCeilingRefusal(database, cardId, amount - feeUv, services),
+      ),
     },
-    decide({ card, operator, pendingTopUps }, now) {
+    decide({ card, operator, pendingTopUps, ceilingRefusal }, now) {
       if (card.status === 'closed')
         return refuseOperation({ code: 'card_blocked', reason: 'closed' });
       const refusal = findRequestRefusal(request, operator, mobileMoney.capabilities(operator));
@@ -59,8 +86,8 @@ export function openTopUp(
         const figures = { limit: MAX_PENDING_TOP_UPS };
         return refuseOperation({ code: 'limit_reached', reason: 'pending_top_ups', figures });
       }
+      if (ceilingRefusal) return refuseOperation(ceilingRefusal);
 
-      const { amount, feeUv, operatorId } = request;
       const transaction = createTransaction(
         card,
         {

@@ -1,0 +1,85 @@
+import type { Language } from '@fuel-card/domain/language';
+import type { Month } from '@fuel-card/domain/month';
+import { formatPhone } from '@fuel-card/domain/phone';
+import { RefusalError } from '@fuel-card/domain/refusal';
+import { compact } from 'es-toolkit';
+import { DateTime } from 'luxon';
+import { getCardMonth } from '../../card/spend.ts';
+import { createFieldError } from '../../http/validate.ts';
+import { queryRows } from '../../platform/database/connection.ts';
+import type { Services } from '../../services.ts';
+import { cardsTable } from '../../tables/cards.ts';
+import type { TransactionRow } from '../../tables/transactions.ts';
+import { usersTable } from '../../tables/users.ts';
+
+export interface StatementLine extends TransactionRow {
+  /** When the balance changed, in the holder's time zone. */
+  postedAt: DateTime;
+  balanceAfterUv: number;
+}
+
+export interface Statement {
+  language: Language;
+  networkName: string;
+  /** The name, then the company and the number. */
+  holderDetails: string[];
+  month: Month;
+  issuedAt: DateTime;
+  openingUv: number;
+  closingUv: number;
+  lines: StatementLine[];
+}
+
+interface StatementRequest {
+  cardId: string;
+  month: Month;
+  maxLineCount: number;
+}
+
+type LineRow = Omit<StatementLine, 'postedAt'> & { postedAt: Date };
+
+// A top-up changes the balance when it settles, which may be long after its row was created.
+const SELECT_LINES = `
+  select transactions.*, coalesce(top_ups.settled_at, transactions.created_at) as posted_at
+  from transactions left join top_ups using (id, card_id)
+  where card_id = ? and month = ? and transactions.status = 'succeeded'
+  order by posted_at, sequence limit ?`;
+
+const SELECT_OPENING_BALANCE = `
+  select coalesce(sum(amount_uv), 0)::bigint as opening_uv from transactions
+  where card_id = ? and month < ? and status = 'succeeded'`;
+
+export async function readStatement(
+  { cardId, month, maxLineCount }: StatementRequest,
+  { database, loader, clock, config }: Services,
+): Promise<Statement> {
+  const now = clock.now();
+  const card = await loader.getRow(cardsTable.byId, cardId);
+  if (month > getCardMonth(card, now)) throw createFieldError('month', 'in_the_future');
+  const rows = await queryRows<LineRow>(database, SELECT_LINES, [cardId, month, maxLineCount + 1]);
+  if (rows.length > maxLineCount) {
+    const figures = { limit: maxLineCount };
+    throw new RefusalError({ code: 'limit_reached', reason: 'statement_lines', figures });
+  }
+  const [{ openingUv }] = (await queryRows(database, SELECT_OPENING_BALANCE, [cardId, month])) as [
+    { openingUv: number },
+  ];
+  const { fullName, companyName, phone } = await loader.getRow(usersTable.byId, card.userId);
+
+  const toLocalTime = (instant: Date): DateTime =>
+    DateTime.fromJSDate(instant, { zone: card.timeZone });
+  return {
+    language: card.language,
+    networkName: config.network.name,
+    holderDetails: compact([
+      fullName,
+      companyName,
+      phone && formatPhone(phone, config.network.country),
+    ]),
+    month,
+    issuedAt: toLocalTime(now),
+    openingUv,
+    closingUv: rows.reduce((balanceUv, { amountUv }) => balanceUv + amountUv, openingUv),
+    lines: rows.map((row) => ({ ...row, postedAt: toLocalTime(row.postedAt) })),
+  };
+}

@@ -1,0 +1,48 @@
+import type { Localized } from '@fuel-card/domain/language';
+
+const ENGLISH_TEXTS = {
+  fileName: 'statement',
+  title: 'Card statement',
+  openingBalance: 'Opening balance',
+  closingBalance: 'Closing balance',
+  moneyIn: 'Money in',
+  moneyOut: 'Money out',
+  date: 'Date',
+  receipt: 'Receipt no.',
+  operation: 'Transaction',
+  counterparty: 'With',
+  note: 'Note',
+  fuel: 'Fuel',
+  litres: 'Litres',
+  fee: 'Fee',
+  points: 'Points',
+  amount: 'Amount (UV)',
+  balance: 'Balance (UV)',
+  empty: 'No transactions this month.',
+  issuedOn: 'Issued on',
+};
+
+export const STATEMENT_TEXTS: Localized<typeof ENGLISH_TEXTS> = {
+  en: ENGLISH_TEXTS,
+  fr: {
+    fileName: 'releve',
+    title: 'Relevé de carte',
+    openingBalance: 'Solde d’ouverture',
+    closingBalance: 'Solde de clôture',
+    moneyIn: 'Entrées',
+    moneyOut: 'Sorties',
+    date: 'Date',
+    receipt: 'N° de reçu',
+    operation: 'Opération',
+    counterparty: 'Avec',
+    note: 'Note',
+    fuel: 'Carburant',
+    litres: 'Litres',
+    fee: 'Frais',
+    points: 'Points',
+    amount: 'Montant (UV)',
+    balance: 'Solde (UV)',
+    empty: 'Aucune opération ce mois-ci.',
+    issuedOn: 'Édité le',
+  },
+};

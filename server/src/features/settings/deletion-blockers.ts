@@ -1,0 +1,24 @@
+import { queryRows, type Database } from '../../platform/database/connection.ts';
+import type { DeletionBlocker } from './contract.ts';
+
+/** An account cannot be deleted while one of these selects a row. A pending refund is no obstacle. */
+const BLOCKER_QUERIES: Record<DeletionBlocker, string> = {
+  held_funds: `select from cards where id = :cardId and held_uv > 0`,
+  balance: `select from cards where id = :cardId and balance_uv > held_uv`,
+  pending_top_up: `select from top_ups where card_id = :cardId and status = 'pending'`,
+  pending_payment: `select from payment_requests
+    where status = 'pending' and (holder_card_id = :cardId or paying_card_id = :cardId)`,
+  open_order: `select from orders where card_id = :cardId and status in ('placed', 'ready')`,
+};
+
+export async function listDeletionBlockers(
+  database: Database,
+  cardId: string,
+): Promise<DeletionBlocker[]> {
+  const blockers: DeletionBlocker[] = [];
+  for (const [blocker, sql] of Object.entries(BLOCKER_QUERIES)) {
+    const rows = await queryRows(database, `${sql} limit 1`, { cardId });
+    if (rows.length > 0) blockers.push(blocker as DeletionBlocker);
+  }
+  return blockers;
+}
