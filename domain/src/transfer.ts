@@ -5,16 +5,16 @@ export const MAX_NOTE_LENGTH = 140;
 export const MAX_RECIPIENTS_PER_DAY = 30;
 
 const MAX_MASKED_WORDS = 3;
+const MAX_VISIBLE_LETTERS = 2;
+// A fixed width hides each word's length.
 const MASK = '•••';
 
-/** `Awa Dossou` becomes `A••• D•••`. The mask has a fixed width, which hides each word's length. */
+function maskWord(word: string): string {
+  const letters = Array.from(word);
+  return letters.slice(0, Math.min(MAX_VISIBLE_LETTERS, letters.length - 1)).join('') + MASK;
+}
+
+/** `Awa Dossou` becomes `Aw••• Do•••`. No word is ever shown whole. */
 export function maskName(fullName: string): string {
-  const initials = fullName
-    .normalize('NFC')
-    .split(/\s+/)
-    .flatMap((word) => Array.from(word).slice(0, 1));
-  return initials
-    .slice(0, MAX_MASKED_WORDS)
-    .map((initial) => initial.toUpperCase() + MASK)
-    .join(' ');
+  return fullName.normalize('NFC').trim().split(/\s+/, MAX_MASKED_WORDS).map(maskWord).join(' ');
 }

@@ -16,15 +16,18 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** What a spreadsheet would evaluate. A plain negative number is not a formula. */
 const FORMULA_PATTERN = /^(?!-\d+(?:[.,]\d+)?$)(?:[\t\r]|\s*[=+\-@])/;
 
+/** In the other language's Excel, a separator inside a text starts a new cell, quoted or not. */
+const EMBEDDED_FORMULA_PATTERN = /[,;\r\n](?=["\s]*=|"*[+\-@])/g;
+
+function formatCell(cell: CsvCell, language: Language): string | number | null {
+  if (typeof cell === 'string') return cell.replace(EMBEDDED_FORMULA_PATTERN, "$&'");
+  if (typeof cell === 'number' || cell === null) return cell;
+  return cell.decimal.replace('.', DIALECTS[language].decimalSeparator);
+}
+
 export function writeCsv(rows: CsvCell[][], language: Language): Buffer {
-  const { delimiter, decimalSeparator } = DIALECTS[language];
-  const values = rows.map((row) =>
-    row.map((cell) =>
-      cell !== null && typeof cell === 'object'
-        ? cell.decimal.replace('.', decimalSeparator)
-        : cell,
-    ),
-  );
+  const values = rows.map((row) => row.map((cell) => formatCell(cell, language)));
+  const { delimiter } = DIALECTS[language];
   const text = Papa.unparse(values, { delimiter, escapeFormulae: FORMULA_PATTERN });
   return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

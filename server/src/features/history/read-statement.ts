@@ -15,7 +15,8 @@ import { usersTable } from '../../tables/users.ts';
 export interface StatementLine extends TransactionRow {
   /** When the balance changed, in the holder's time zone. */
   postedAt: DateTime;
-  balanceAfterUv: number;
+  /** The opening balance plus the lines so far. */
+  runningBalanceUv: number;
 }
 
 export interface Statement {
@@ -36,7 +37,7 @@ interface StatementRequest {
   maxLineCount: number;
 }
 
-type LineRow = Omit<StatementLine, 'postedAt'> & { postedAt: Date };
+type LineRow = TransactionRow & { postedAt: Date };
 
 // A top-up changes the balance when it settles, which may be long after its row was created.
 const SELECT_LINES = `
@@ -68,6 +69,11 @@ export async function readStatement(
 
   const toLocalTime = (instant: Date): DateTime =>
     DateTime.fromJSDate(instant, { zone: card.timeZone });
+  let runningBalanceUv = openingUv;
+  const lines = rows.map((row) => {
+    runningBalanceUv += row.amountUv;
+    return { ...row, postedAt: toLocalTime(row.postedAt), runningBalanceUv };
+  });
   return {
     language: card.language,
     networkName: config.network.name,
@@ -79,7 +85,7 @@ export async function readStatement(
     month,
     issuedAt: toLocalTime(now),
     openingUv,
-    closingUv: rows.reduce((balanceUv, { amountUv }) => balanceUv + amountUv, openingUv),
-    lines: rows.map((row) => ({ ...row, postedAt: toLocalTime(row.postedAt) })),
+    closingUv: runningBalanceUv,
+    lines,
   };
 }

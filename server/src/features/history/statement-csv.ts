@@ -36,7 +36,7 @@ function toRecord(line: StatementLine, language: Language): CsvRecord {
     fee: line.feeUv,
     points: line.pointsEarned - (line.pointsConverted ?? 0),
     amount: line.amountUv,
-    balance: line.balanceAfterUv,
+    balance: line.runningBalanceUv,
   };
 }
 

@@ -30,7 +30,7 @@ function toRow(line: StatementLine, language: Language): PdfCell[] {
     { text: TRANSACTION_TYPE_NAMES[language][line.type], detail: describeLine(line, language) },
     getReceiptNumber(line.id),
     (line.amountUv > 0 ? '+' : '') + formatNumber(line.amountUv, language),
-    formatNumber(line.balanceAfterUv, language),
+    formatNumber(line.runningBalanceUv, language),
   ];
 }
 

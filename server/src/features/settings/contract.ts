@@ -18,7 +18,8 @@ export interface RefundRequest {
   /** Also the id of its `refund` transaction. */
   id: string;
   amountUv: number;
-  status: 'pending' | 'paid' | 'cancelled';
+  /** `approved` means that staff are sending the money: it can no longer be cancelled. */
+  status: 'pending' | 'approved' | 'paid' | 'cancelled';
   createdAt: string;
   closedAt?: string;
 }
@@ -34,7 +35,7 @@ export interface SettingsApi {
   /** The latest sign-in first. */
   'GET /devices': { response: List<SignedInDevice> };
   'POST /devices/:id/sign-out': { params: IdParams; response: EmptyResponse };
-  /** The pending ones first, then the newest. */
+  /** The unpaid ones first, then the newest. */
   'GET /refunds': { response: List<RefundRequest> };
   /** `amountUv` is the available balance that the screen showed: another is `figures_changed`. */
   'POST /refunds': {
@@ -42,7 +43,7 @@ export interface SettingsApi {
     body: { amountUv: number; pin: string };
     response: Transaction;
   };
-  /** A closed refund is a `conflict`: `refund_paid` or `refund_cancelled`. */
+  /** Unless pending, it is a `conflict`: `refund_approved`, `refund_paid` or `refund_cancelled`. */
   'POST /refunds/:id/cancel': { idempotent: true; params: IdParams; response: Transaction };
   /** What the holder has to settle before the account can be deleted. */
   'GET /account/deletion': { response: { blockers: DeletionBlocker[] } };

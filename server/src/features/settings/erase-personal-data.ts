@@ -40,7 +40,7 @@ const ERASURE_STATEMENTS = [
   `update gateway_events set reason = null
     where top_up_id in (select id from top_ups where card_id = :cardId)`,
   `update review_items set details = details - 'reason' where card_id = :cardId`,
-  `update refunds set payee_phone = null where card_id = :cardId and status <> 'pending'`,
+  `update refunds set payee_phone = null where card_id = :cardId and status in ('paid', 'cancelled')`,
   `delete from sessions where card_id = :cardId or (card_id is null and phone = :phone)`,
   `delete from sms_codes where phone = :phone`,
   `update users set phone = null, full_name = '', account_type = 'individual', company_name = null, city = ''

@@ -7,7 +7,7 @@ const MAX_LISTED_REFUNDS = 50;
 export async function listRefunds(database: Database, cardId: string): Promise<RefundRequest[]> {
   const refunds = await database<RefundRow>('refunds')
     .where({ cardId })
-    .orderByRaw(`status = 'pending' desc, created_at desc, id desc`)
+    .orderByRaw('closed_at is null desc, created_at desc, id desc')
     .limit(MAX_LISTED_REFUNDS);
   return refunds.map(({ id, amountUv, status, createdAt, closedAt }) => ({
     id,

@@ -1,0 +1,174 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, describe, expect, test } from '@jest/globals';
+import {
+  completeTopUp,
+  createHolder,
+  createOperator,
+  readHome,
+  requestTopUp,
+  WRONG_PIN,
+} from '../../../testing/fixtures.ts';
+import {
+  createTerminal,
+  issueToken,
+  openRequest,
+  payForFuel,
+  submitSale,
+} from '../../../testing/fuel-fixtures.ts';
+import { requireSuccess } from '../../../testing/http-client.ts';
+import { useTestServer } from '../../../testing/test-server.ts';
+import {
+  addDevice,
+  createShopItem,
+  deleteAccount,
+  listItems,
+  placeOrder,
+  readBalance,
+  requestRefund,
+  sendTransfer,
+} from '../../../testing/wallet-fixtures.ts';
+import { queryRows } from '../../platform/database/connection.ts';
+
+const server = useTestServer();
+let terminal;
+let operator;
+let item;
+
+beforeAll(async () => {
+  terminal = await createTerminal(server);
+  operator = await createOperator(server);
+  item = await createShopItem(server, { priceUv: 1_000 });
+});
+
+/** Scans every row of every table, except the stand-ins' own, which play outside services. */
+async function listTablesContaining(text) {
+  const tables = await queryRows(
+    server.database,
+    `select tablename as name from pg_tables
+     where case when schemaname not in ('pg_catalog', 'information_schema', 'stand_ins') then
+       strpos(query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text, ?) > 0
+     end order by name`,
+    [text],
+  );
+  return tables.map(({ name }) => name);
+}
+
+test.each([
+  ['balance', 1, () => undefined],
+  ['pending_top_up', 0, (holder) => requestTopUp(holder, operator, 5_000)],
+  ['pending_payment', 0, (holder) => openRequest(holder, terminal, 750)],
+  ['open_order', 1_000, (holder) => placeOrder(holder, terminal.stationId, [item])],
+])('deletion is refused for the blocker %s', async (blocker, balanceUv, createBlocker) => {
+  const holder = await createHolder(server, { balanceUv });
+  await createBlocker(holder);
+  expect((await holder.get('/account/deletion')).body.blockers).toEqual([blocker]);
+  expect((await deleteAccount(holder)).body).toMatchObject({ code: 'conflict', reason: blocker });
+});
+
+test('deletion takes the PIN', async () => {
+  const holder = await createHolder(server);
+  expect((await deleteAccount(holder, { pin: WRONG_PIN })).body.code).toBe('wrong_pin');
+});
+
+describe('a deleted account that used every feature', () => {
+  const PERSONAL_DATA = {
+    phone: '0196424242',
+    name: 'Quenum',
+    maskedName: 'Qu•••',
+    company: 'Transports Zinsou',
+    city: 'Tanguiéta',
+    note: 'Loyer de Xavière',
+    pushToken: 'ExponentPushToken[planted]',
+    vehicle: 'Peugeot de maman',
+  };
+  const tablesBeforeDeletion = {};
+  let holder;
+  let otherDevice;
+  let counterparty;
+  let paymentToken;
+
+  beforeAll(async () => {
+    const { note } = PERSONAL_DATA;
+    holder = await createHolder(server, {
+      phone: `+229${PERSONAL_DATA.phone}`,
+      fullName: `"Xavière" ${PERSONAL_DATA.name}`,
+      accountType: 'pro',
+      companyName: PERSONAL_DATA.company,
+      city: PERSONAL_DATA.city,
+      balanceUv: 1_000,
+    });
+    counterparty = await createHolder(server);
+    otherDevice = await addDevice(server, holder);
+    await holder.put('/push-token', { token: PERSONAL_DATA.pushToken });
+    await holder.put(`/vehicles/${randomUUID()}`, {
+      label: PERSONAL_DATA.vehicle,
+      lPer100km: '7',
+      fuelType: 'diesel',
+    });
+    await sendTransfer(holder, counterparty, 500, { note });
+    await sendTransfer(counterparty, holder, 250, { note });
+    const senderWithoutFunds = await createHolder(server);
+    await sendTransfer(senderWithoutFunds, holder, 100, { note });
+    const refund = await requireSuccess(requestRefund(holder, 750));
+    await holder.post(`/refunds/${refund.id}/cancel`);
+    await payForFuel(holder, terminal, 750);
+    paymentToken = (await issueToken(holder)).token;
+
+    for (const text of Object.values(PERSONAL_DATA)) {
+      tablesBeforeDeletion[text] = await listTablesContaining(text);
+    }
+    await requireSuccess(deleteAccount(holder));
+  });
+
+  test.each(Object.entries(PERSONAL_DATA))('leaves its %s in no table', async (_, text) => {
+    expect(tablesBeforeDeletion[text]).not.toEqual([]);
+    expect(await listTablesContaining(text)).toEqual([]);
+  });
+
+  test('is signed out on every device', async () => {
+    expect((await otherDevice.get('/home')).body.code).toBe('unauthenticated');
+  });
+
+  test('has no valid payment token', async () => {
+    expect((await submitSale(terminal, paymentToken, 750)).body.code).toBe('token_invalid');
+  });
+
+  test("stays in a counterparty's inbox as amounts without a name", async () => {
+    expect(await listItems(counterparty, '/notices')).toMatchObject([
+      { title: 'Transfer sent', body: '250\u00A0UV' },
+      { title: 'Transfer received', body: '500\u00A0UV' },
+    ]);
+  });
+
+  test('receives no transfer', async () => {
+    expect((await sendTransfer(counterparty, holder, 100)).body.code).toBe('unknown_recipient');
+    expect(await readBalance(counterparty)).toBe(250);
+  });
+});
+
+test("a deleted account's number signs up with an empty history", async () => {
+  const holder = await createHolder(server, { balanceUv: 750 });
+  await payForFuel(holder, terminal, 750);
+  await requireSuccess(deleteAccount(holder));
+  const newHolder = await createHolder(server, { phone: holder.phone });
+  expect((await readHome(newHolder)).recent).toEqual([]);
+});
+
+test('a pending refund allows deletion, and alone keeps the number', async () => {
+  const holder = await createHolder(server, { balanceUv: 1_900 });
+  await requestRefund(holder, 1_900);
+  await requireSuccess(deleteAccount(holder));
+  expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+});
+
+test('a timed-out top-up that is collected after deletion is owed to its payer', async () => {
+  const holder = await createHolder(server);
+  const topUp = await requireSuccess(requestTopUp(holder, operator, 5_000));
+  await server.advanceClock(600);
+  await requireSuccess(deleteAccount(holder));
+  await completeTopUp(server, topUp.id);
+  expect(await server.database('refunds').where({ cardId: holder.cardId })).toMatchObject([
+    { amountUv: 4_900, payeePhone: holder.phone, status: 'pending' },
+  ]);
+  expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+});
