@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHolder, creditCard, readHome, setPointsRule } from '../../testing/fixtures.ts';
 import { createTerminal, payForFuel } from '../../testing/fuel-fixtures.ts';
 import { useTestServer } from '../../testing/test-server.ts';

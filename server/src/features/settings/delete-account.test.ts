@@ -9,6 +9,7 @@ import {
   WRONG_PIN,
 } from '../../../testing/fixtures.ts';
 import {
+  authorizeFill,
   createTerminal,
   issueToken,
   openRequest,
@@ -55,6 +56,7 @@ async function listTablesContaining(text) {
 
 test.each([
   ['balance', 1, () => undefined],
+  ['held_funds', 750, (holder) => authorizeFill(holder, terminal, 750)],
   ['pending_top_up', 0, (holder) => requestTopUp(holder, operator, 5_000)],
   ['pending_payment', 0, (holder) => openRequest(holder, terminal, 750)],
   ['open_order', 1_000, (holder) => placeOrder(holder, terminal.stationId, [item])],
