@@ -1,8 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { parentPort, workerData } from 'node:worker_threads';
+import { cloneDeepWith } from 'es-toolkit';
 import pdfmake from 'pdfmake';
 import { layOutReport } from './pdf-layout.ts';
 import type { PdfReport } from './pdf-report.ts';
+import { toPrintableText } from './pdf-text.ts';
 
 function resolveFontPath(weight: string): string {
   return fileURLToPath(
@@ -16,5 +18,8 @@ pdfmake.setFonts({ Barlow: fontPaths });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
 
-const pdf = pdfmake.createPdf(layOutReport(workerData as PdfReport));
+const report = cloneDeepWith(workerData as PdfReport, (value: unknown) =>
+  typeof value === 'string' ? toPrintableText(value) : undefined,
+);
+const pdf = pdfmake.createPdf(layOutReport(report));
 parentPort?.postMessage(await pdf.getBuffer());

@@ -3,7 +3,6 @@ import type { Month } from '@fuel-card/domain/month';
 import { formatPhone } from '@fuel-card/domain/phone';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { compact } from 'es-toolkit';
-import { DateTime } from 'luxon';
 import { getCardMonth } from '../../card/spend.ts';
 import { createFieldError } from '../../http/validate.ts';
 import { queryRows } from '../../platform/database/connection.ts';
@@ -13,8 +12,8 @@ import type { TransactionRow } from '../../tables/transactions.ts';
 import { usersTable } from '../../tables/users.ts';
 
 export interface StatementLine extends TransactionRow {
-  /** When the balance changed, in the holder's time zone. */
-  postedAt: DateTime;
+  /** When the balance changed. */
+  postedAt: Date;
   /** The opening balance plus the lines so far. */
   runningBalanceUv: number;
 }
@@ -25,7 +24,8 @@ export interface Statement {
   /** The name, then the company and the number. */
   holderDetails: string[];
   month: Month;
-  issuedAt: DateTime;
+  timeZone: string;
+  issuedAt: Date;
   openingUv: number;
   closingUv: number;
   lines: StatementLine[];
@@ -37,7 +37,7 @@ interface StatementRequest {
   maxLineCount: number;
 }
 
-type LineRow = TransactionRow & { postedAt: Date };
+type LineRow = Omit<StatementLine, 'runningBalanceUv'>;
 
 // A top-up changes the balance when it settles, which may be long after its row was created.
 const SELECT_LINES = `
@@ -67,12 +67,10 @@ export async function readStatement(
   ];
   const { fullName, companyName, phone } = await loader.getRow(usersTable.byId, card.userId);
 
-  const toLocalTime = (instant: Date): DateTime =>
-    DateTime.fromJSDate(instant, { zone: card.timeZone });
   let runningBalanceUv = openingUv;
   const lines = rows.map((row) => {
     runningBalanceUv += row.amountUv;
-    return { ...row, postedAt: toLocalTime(row.postedAt), runningBalanceUv };
+    return { ...row, runningBalanceUv };
   });
   return {
     language: card.language,
@@ -83,7 +81,8 @@ export async function readStatement(
       phone && formatPhone(phone, config.network.country),
     ]),
     month,
-    issuedAt: toLocalTime(now),
+    timeZone: card.timeZone,
+    issuedAt: now,
     openingUv,
     closingUv: runningBalanceUv,
     lines,

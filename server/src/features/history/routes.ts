@@ -21,7 +21,7 @@ const MAX_MONTH_COUNT = 24;
 
 const STATEMENT_WRITERS = {
   csv: { maxLineCount: 10_000, writeStatement: writeStatementCsv },
-  pdf: { maxLineCount: 2_000, writeStatement: writeStatementPdf },
+  pdf: { maxLineCount: 1_000, writeStatement: writeStatementPdf },
 };
 
 const routes: Routes<HistoryApi> = {
@@ -66,7 +66,6 @@ const routes: Routes<HistoryApi> = {
         .required(),
     },
     async handle({ caller: { cardId }, query: { month, format } }, services) {
-      await services.rateLimits.countDocumentRequest(cardId);
       const { maxLineCount, writeStatement } = STATEMENT_WRITERS[format];
       const statement = await readStatement({ cardId, month, maxLineCount }, services);
       const baseName = `${STATEMENT_TEXTS[statement.language].fileName}-${month}`;

@@ -21,9 +21,13 @@ const COLUMNS = [
 
 type CsvRecord = Partial<Record<(typeof COLUMNS)[number], CsvCell>>;
 
-function toRecord(line: StatementLine, language: Language): CsvRecord {
+function toRecord(
+  line: StatementLine,
+  language: Language,
+  timeFormat: Intl.DateTimeFormat,
+): CsvRecord {
   return {
-    date: line.postedAt.toFormat('yyyy-MM-dd HH:mm'),
+    date: timeFormat.format(line.postedAt),
     receipt: getReceiptNumber(line.id),
     operation: TRANSACTION_TYPE_NAMES[language][line.type],
     counterparty: line.counterpartyName,
@@ -40,12 +44,19 @@ function toRecord(line: StatementLine, language: Language): CsvRecord {
   };
 }
 
-export function writeStatementCsv({ language, openingUv, closingUv, lines }: Statement): Buffer {
+export function writeStatementCsv(statement: Statement): Buffer {
+  const { language, timeZone, openingUv, closingUv, lines } = statement;
+  // This locale writes `2027-01-31 23:30`, which Excel reads as a date in every language.
+  const timeFormat = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   const texts = STATEMENT_TEXTS[language];
   const records: CsvRecord[] = [
     texts,
     { operation: texts.openingBalance, balance: openingUv },
-    ...lines.map((line) => toRecord(line, language)),
+    ...lines.map((line) => toRecord(line, language, timeFormat)),
     { operation: texts.closingBalance, balance: closingUv },
   ];
   const rows = records.map((record) => COLUMNS.map((column) => record[column] ?? null));

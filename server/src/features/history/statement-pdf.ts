@@ -24,9 +24,10 @@ function describeLine(line: StatementLine, language: Language): string {
   ]).join(' · ');
 }
 
-function toRow(line: StatementLine, language: Language): PdfCell[] {
+function toRow(line: StatementLine, { language, timeZone }: Statement): PdfCell[] {
+  const postedAt = DateTime.fromJSDate(line.postedAt, { zone: timeZone });
   return [
-    { text: line.postedAt.toFormat(DATE_FORMAT), detail: line.postedAt.toFormat('HH:mm') },
+    { text: postedAt.toFormat(DATE_FORMAT), detail: postedAt.toFormat('HH:mm') },
     { text: TRANSACTION_TYPE_NAMES[language][line.type], detail: describeLine(line, language) },
     getReceiptNumber(line.id),
     (line.amountUv > 0 ? '+' : '') + formatNumber(line.amountUv, language),
@@ -40,6 +41,7 @@ export function writeStatementPdf(statement: Statement): Promise<Buffer> {
   const moneyInUv = sumBy(lines, ({ amountUv }) => Math.max(0, amountUv));
   const moneyOutUv = sumBy(lines, ({ amountUv }) => Math.max(0, -amountUv));
   const monthName = DateTime.fromISO(statement.month, { locale: language }).toFormat('LLLL yyyy');
+  const issuedAt = DateTime.fromJSDate(statement.issuedAt, { zone: statement.timeZone });
   return writePdf({
     language,
     networkName,
@@ -61,10 +63,10 @@ export function writeStatementPdf(statement: Statement): Promise<Buffer> {
           { title: texts.amount, width: 66, alignment: 'right' },
           { title: texts.balance, width: 66, alignment: 'right' },
         ],
-        rows: lines.map((line) => toRow(line, language)),
+        rows: lines.map((line) => toRow(line, statement)),
         emptyText: texts.empty,
       },
     ],
-    footer: `${networkName} · ${texts.issuedOn} ${statement.issuedAt.toFormat(DATE_FORMAT)}`,
+    footer: `${networkName} · ${texts.issuedOn} ${issuedAt.toFormat(DATE_FORMAT)}`,
   });
 }
