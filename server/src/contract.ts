@@ -48,4 +48,9 @@ export type TerminalApi = OperationsApi &
   TerminalPassesApi;
 
 /** What the back office calls. */
-export type BackOfficeApi = StaffApi & NetworkApi & BooksApi & DashboardApi & StaffSupportApi;
+export type BackOfficeApi = OperationsApi &
+  StaffApi &
+  NetworkApi &
+  BooksApi &
+  DashboardApi &
+  StaffSupportApi;

@@ -3,6 +3,9 @@ import { HOUR_SECONDS, MINUTE_SECONDS } from '@fuel-card/domain/time';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from './config.ts';
 
+/** Generating a statement counts as this many ordinary requests. */
+const DOCUMENT_REQUEST_WEIGHT = 60;
+
 /** Counts one use for `key`, and rejects with `rate_limited` past the limit. */
 type RateLimit = (key: string) => Promise<unknown>;
 
@@ -11,6 +14,7 @@ export interface RateLimits {
   countAddressRequest: RateLimit;
   countSessionRequest: RateLimit;
   countAddressSms: RateLimit;
+  countDocumentRequest: RateLimit;
 }
 
 function createRateLimit(points: number, duration: number): RateLimit {
@@ -23,9 +27,13 @@ function createRateLimit(points: number, duration: number): RateLimit {
 }
 
 export function createRateLimits(config: Config): RateLimits {
+  const documentsPerMinute = Math.ceil(
+    config.requestsPerSessionPerMinute / DOCUMENT_REQUEST_WEIGHT,
+  );
   return {
     countAddressRequest: createRateLimit(config.requestsPerAddressPerMinute, MINUTE_SECONDS),
     countSessionRequest: createRateLimit(config.requestsPerSessionPerMinute, MINUTE_SECONDS),
     countAddressSms: createRateLimit(config.smsPerAddressPerHour, HOUR_SECONDS),
+    countDocumentRequest: createRateLimit(documentsPerMinute, MINUTE_SECONDS),
   };
 }

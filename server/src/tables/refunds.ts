@@ -6,7 +6,8 @@ export interface RefundRow {
   cardId: string;
   amountUv: number;
   payeePhone: string | null;
-  status: 'pending' | 'paid' | 'cancelled';
+  /** Once `approved`, the money has left `refunds_owed` and the holder can no longer cancel. */
+  status: 'pending' | 'approved' | 'paid' | 'cancelled';
   createdAt: Date;
   closedAt: Date | null;
 }

@@ -1,4 +1,5 @@
 import { holderAccess } from '../../access/holder-access.ts';
+import { isStaffToken, staffAccess } from '../../access/staff-access.ts';
 import { isTerminalCredential, terminalAccess } from '../../access/terminal-access.ts';
 import type { Feature } from '../../feature.ts';
 import { defineRoute, type Access, type Routes } from '../../http/route.ts';
@@ -7,9 +8,11 @@ import type { OperationsApi } from './contract.ts';
 import { resolveKey } from './resolve-key.ts';
 
 const keyOwnerAccess: Access = {
-  callerKinds: ['holder', 'terminal'],
-  authenticate: (token, services) =>
-    (isTerminalCredential(token) ? terminalAccess : holderAccess).authenticate(token, services),
+  callerKinds: ['holder', 'terminal', ...staffAccess.callerKinds],
+  authenticate(token, services) {
+    if (isTerminalCredential(token)) return terminalAccess.authenticate(token, services);
+    return (isStaffToken(token) ? staffAccess : holderAccess).authenticate(token, services);
+  },
 };
 
 const routes: Routes<OperationsApi> = {
