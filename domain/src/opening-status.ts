@@ -33,7 +33,7 @@ function countMinutesBetween(fromWeekMinute: number, toWeekMinute: number): numb
   return (((toWeekMinute - fromWeekMinute) % WEEK_MINUTES) + WEEK_MINUTES) % WEEK_MINUTES;
 }
 
-function isOpenAt(week: OpeningWeek, weekMinute: number): boolean {
+export function isOpenAt(week: OpeningWeek, weekMinute: number): boolean {
   return week.some((intervals, dayIndex) =>
     intervals.some(
       ({ startMinute, endMinute }) =>

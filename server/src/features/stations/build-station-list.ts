@@ -16,7 +16,6 @@ export async function buildStationList({ database, config }: Services): Promise<
   const rows = await database<StationRow>('stations').where({ active: true }).orderBy('id');
   const hoursTexts = uniq(rows.map((row) => row.openingHours));
   const content = {
-    country: config.network.country,
     timeZone: config.network.timeZone,
     openingHours: hoursTexts.map((text) => ({ text, week: parseOpeningHours(text) })),
     items: rows.sort(compareByCityAndName).map((row) => ({

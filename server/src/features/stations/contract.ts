@@ -23,8 +23,6 @@ export interface ListedStation {
 export interface StationList {
   /** A hash of the other fields. */
   version: string;
-  /** The network's ISO 3166-1 alpha-2 code. */
-  country: string;
   /** The network's time zone, in which the opening hours apply. */
   timeZone: string;
   openingHours: OpeningHours[];
