@@ -1,8 +1,10 @@
 import type { Config } from '@fuel-card/server/platform/config';
 import { connectDatabase, type Database } from '@fuel-card/server/platform/database/connection';
 import { migrateDatabase } from '@fuel-card/server/platform/database/migrations';
-import { createDatabaseIfMissing } from './prerequisites/postgres.ts';
 import { createStandInSchema } from './stand-ins/schema.ts';
+
+// The demo PINs and passwords are public, so a costly hash would only slow the first start.
+const SEED_SCRYPT_COST = 4;
 
 export interface Seed {
   /** Recorded in the database, so that the seed is applied once. */
@@ -30,7 +32,7 @@ export async function applySeeds(
           .ignore();
         if (insertedRows.length === 0) return;
         reportProgress?.(`Seeding the ${name}`);
-        await apply(transaction, config);
+        await apply(transaction, { ...config, scryptCost: SEED_SCRYPT_COST });
       });
     }
   } finally {
@@ -38,13 +40,12 @@ export async function applySeeds(
   }
 }
 
-/** Creates, migrates and seeds the database, and keeps the data that it already has. */
+/** Migrates and seeds the database, and keeps the data that it already has. */
 export async function prepareDatabase(
   config: Config,
   seeds: Seed[],
   reportProgress?: ReportProgress,
 ): Promise<void> {
-  await createDatabaseIfMissing(config.databaseUrl);
   await migrateDatabase(config.databaseUrl);
   await applySeeds(config, seeds, reportProgress);
 }

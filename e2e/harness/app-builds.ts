@@ -32,7 +32,6 @@ const APPS = {
 
 type AppName = keyof typeof APPS;
 
-/** Inside the app's workspace, because Expo exports nowhere else. */
 export function getOutputDirectory(appName: AppName) {
   return join(ROOT_DIRECTORY, APPS[appName].workspace, '.cache/e2e-build');
 }

@@ -1,8 +1,23 @@
-/** Invented operators. `code` selects the flow of the Mobile Money stand-in. */
-export const DEMO_OPERATORS = {
+import type { OperatorRow } from '@fuel-card/server/tables/operators';
+
+type Flow = 'prompt' | 'redirect' | 'otp';
+
+interface DemoOperator extends Pick<
+  OperatorRow,
+  'name' | 'ratePercent' | 'minAmount' | 'maxAmount'
+> {
+  /** Selects the flow of the Mobile Money stand-in. */
+  code: Flow;
+  /** Names a file in `pictures/`. */
+  logo?: string;
+}
+
+/** Invented operators. */
+export const DEMO_OPERATORS: Record<Flow, DemoOperator> = {
   prompt: {
     name: 'Kora Money',
     code: 'prompt',
+    logo: 'kora-money',
     ratePercent: '2',
     minAmount: 100,
     maxAmount: 1_000_000,
@@ -10,6 +25,7 @@ export const DEMO_OPERATORS = {
   redirect: {
     name: 'Lagune Pay',
     code: 'redirect',
+    logo: 'lagune-pay',
     ratePercent: '1',
     minAmount: 500,
     maxAmount: 500_000,

@@ -13,7 +13,17 @@ export interface Settlement {
   callbackDelaySeconds?: number;
 }
 
+export interface DemoAccounts {
+  holders: { fullName: string; description: string; phone: string; pin: string }[];
+  attendants: { name: string; role: string; pin: string }[];
+  staff: { fullName: string; role: string; email: string }[];
+  staffPassword: string;
+  /** Valid for every demo staff member, at the server's current time. */
+  staffTotpCode: string;
+}
+
 export interface DevApi {
+  'GET /dev/accounts': { response: DemoAccounts };
   'GET /dev/sms': { response: List<SentSms> };
   'GET /dev/pushes': { response: List<SentPush> };
   'GET /dev/mobile-money': { response: List<Collection> & { collectBehavior: CollectBehavior } };

@@ -10,6 +10,7 @@ import type { DevClock } from '../dev-clock.ts';
 import type { StandIns } from '../stand-ins/create-stand-ins.ts';
 import type { DevApi } from './contract.ts';
 import { createDevTerminal } from './create-dev-terminal.ts';
+import { listDemoAccounts } from './list-demo-accounts.ts';
 import { settleCollection } from './settle-collection.ts';
 
 const MAX_LISTED_COLLECTIONS = 100;
@@ -25,6 +26,11 @@ export interface DevCore extends ServerCore {
 export function createDevRoutes({ standIns, clock, runDueWork }: DevCore): Routes<DevApi> {
   const { sms, push, mobileMoney } = standIns;
   return {
+    'GET /dev/accounts': defineRoute({
+      summary: 'List the demo accounts with their credentials',
+      access: publicAccess,
+      handle: () => listDemoAccounts(clock.now()),
+    }),
     'GET /dev/sms': defineRoute({
       summary: 'List the sent SMS messages, newest first',
       access: publicAccess,

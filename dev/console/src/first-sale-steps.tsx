@@ -1,0 +1,43 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { ScanLine } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { accountsQuery } from './api.ts';
+import { CopyButton } from './ui/copy-button.tsx';
+import { ErrorMessage } from './ui/error-message.tsx';
+import { formatDemoPhone } from './ui/format-demo-phone.ts';
+
+export function FirstSaleSteps({ scanCode }: { scanCode: () => Promise<void> }): ReactNode {
+  const holder = useQuery(accountsQuery).data?.holders[0];
+  const scan = useMutation({ mutationFn: scanCode });
+  return (
+    <section className="first-sale" aria-labelledby="first-sale-title">
+      <h2 id="first-sale-title">Your first sale</h2>
+      <ol>
+        <li>
+          <h3>Sign in</h3>
+          <p>Type this number on the phone, then the code from the SMS inbox.</p>
+          {holder && <CopyButton text={formatDemoPhone(holder.phone)} />}
+        </li>
+        <li>
+          <h3>Tap Pay</h3>
+          <p>The phone shows a QR code. Whenever it asks, the PIN is</p>
+          <strong className="pin">{holder?.pin}</strong>
+        </li>
+        <li>
+          <h3>Scan</h3>
+          <p>Carry the phone’s QR code to the terminal below.</p>
+          <button className="accent" onClick={() => scan.mutate()}>
+            <ScanLine size={18} /> Scan the code
+          </button>
+        </li>
+        <li>
+          <h3>Sell</h3>
+          <p>
+            On the terminal, pick a fuel, type an amount and request payment. Confirm on the phone.
+          </p>
+        </li>
+      </ol>
+      <ErrorMessage error={scan.error} />
+    </section>
+  );
+}
