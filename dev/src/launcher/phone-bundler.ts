@@ -8,7 +8,7 @@ const PHONE_DIRECTORY = new URL('../../phone/', import.meta.url);
 
 // Expo's banner would print a second address to open.
 const BANNER_PATTERN =
-  /Starting|Waiting on|Logs for your project|Networking has been|offline mode|headless/i;
+  /Starting|Skipping|Waiting on|Logs for your project|Networking has been|offline mode|headless/i;
 
 /** Runs Expo's dev server for the browser entry of the phone app, on loopback and offline. */
 export function startPhoneBundler(port: number): AsyncDisposable {
