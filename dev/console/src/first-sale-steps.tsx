@@ -15,12 +15,12 @@ export function FirstSaleSteps({ scanCode }: { scanCode: () => Promise<void> }):
       <ol>
         <li>
           <h3>Sign in</h3>
-          <p>Type this number on the phone, then the code from the SMS inbox.</p>
+          <p>Type this number on the phone, then the SMS code.</p>
           {holder && <CopyButton text={formatDemoPhone(holder.phone)} />}
         </li>
         <li>
           <h3>Tap Pay</h3>
-          <p>The phone shows a QR code. Whenever it asks, the PIN is</p>
+          <p>A QR code appears. The PIN is always</p>
           <strong className="pin">{holder?.pin}</strong>
         </li>
         <li>
@@ -32,9 +32,7 @@ export function FirstSaleSteps({ scanCode }: { scanCode: () => Promise<void> }):
         </li>
         <li>
           <h3>Sell</h3>
-          <p>
-            On the terminal, pick a fuel, type an amount and request payment. Confirm on the phone.
-          </p>
+          <p>Enter a fuel and an amount below. Confirm on the phone.</p>
         </li>
       </ol>
       <ErrorMessage error={scan.error} />

@@ -22,7 +22,7 @@
     content: '';
     position: absolute;
     inset: 0 auto 0 var(--space-lg);
-    width: var(--space-xxl);
+    width: var(--space-sm);
     border: solid var(--color-accent);
     border-width: 0 6px 0 18px;
     transform: skewX(-24deg);
@@ -58,7 +58,7 @@
 main {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / auto minmax(0, 1fr) 21.5rem;
+  grid-template: minmax(0, 1fr) / auto minmax(0, 1fr) 20rem;
   gap: var(--space-lg);
   min-height: 0;
   padding: var(--space-lg);
@@ -70,7 +70,8 @@ main {
   height: 100%;
   max-height: 816px;
   background: var(--color-surface);
-  border: 8px solid black;
+  border: solid black;
+  border-width: var(--space-lg) var(--space-sm);
   border-radius: var(--space-xxl);
   outline: 1px solid var(--color-border);
 }
@@ -103,7 +104,7 @@ main {
   }
   ol {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
+    grid-template-columns: repeat(4, 1fr);
     gap: var(--space-md);
     counter-reset: step;
   }
@@ -151,6 +152,9 @@ main {
 @media (width < 48rem) {
   main {
     grid-template: 44rem 60rem auto / minmax(0, 1fr);
+  }
+  .first-sale ol {
+    grid-template-columns: 1fr 1fr;
   }
   .phone-frame {
     justify-self: center;
