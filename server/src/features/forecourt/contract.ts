@@ -53,6 +53,14 @@ export interface Sale extends SaleSummary {
   corrections: SaleCorrection[];
 }
 
+export interface SalesQuery {
+  /** Any part of one. */
+  receiptNumber?: string;
+  /** Lists only the pending and authorized sales. */
+  isInProgress?: boolean;
+  cursor?: string;
+}
+
 export interface CorrectionInput {
   /** The sale's net amount as displayed. If it has changed: `figures_changed`. */
   fromAmountUv: number;
@@ -123,7 +131,7 @@ export interface ShiftsApi {
 
 export interface SalesApi {
   'GET /terminal/sales': {
-    query: { receiptNumber?: string; cursor?: string };
+    query: SalesQuery;
     response: List<SaleSummary>;
   };
   'GET /terminal/sales/:id': { params: IdParams; response: Sale };

@@ -7,7 +7,7 @@ import type { Services } from '../../services.ts';
 import type { PaymentRequestRow } from '../../tables/payment-requests.ts';
 import type { SaleCorrectionRow } from '../../tables/sale-corrections.ts';
 import { toPaymentRequest } from '../../wallet/sale.ts';
-import type { Sale, SaleSummary } from './contract.ts';
+import type { Sale, SalesQuery, SaleSummary } from './contract.ts';
 import { isWithinCorrectionWindow, toSaleCorrection } from './correct-sale.ts';
 
 const PAGE_SIZE = 30;
@@ -35,6 +35,7 @@ const SELECT_STATION_SALES = `
 const SELECT_RECENT_SALES = `${SELECT_STATION_SALES}
   and (closed_at is null or closed_at > :closedAfter)
   and status not in ('declined', 'cancelled', 'expired', 'voided')
+  and (not :isInProgress or status in ('pending', 'authorized'))
   and (:cursor::uuid is null or sales.id < :cursor)
   and strpos(coalesce(right(transaction_id::text, 12), ''), :receiptNumber) > 0
   order by sales.id desc limit ${PAGE_SIZE + 1}`;
@@ -59,18 +60,15 @@ function toSaleSummary(row: SaleRow, now: Date): SaleSummary {
   };
 }
 
-/**
- * The paid and unfinished sales of the shifts that may hold a correctable one, newest first.
- * `receiptNumber` is any part of one, in lower case and without dashes.
- */
+/** The paid and unfinished sales of the shifts that may hold a correctable one, newest first. */
 export async function listRecentSales(
   stationId: string,
-  { receiptNumber = '', cursor }: { receiptNumber?: string; cursor?: string },
+  { receiptNumber = '', isInProgress = false, cursor }: SalesQuery,
   { database, clock }: Services,
 ): Promise<List<SaleSummary>> {
   const now = clock.now();
   const closedAfter = addSeconds(now, -CORRECTION_WINDOW_HOURS * HOUR_SECONDS);
-  const bindings = { stationId, closedAfter, receiptNumber, cursor: cursor ?? null };
+  const bindings = { stationId, closedAfter, receiptNumber, isInProgress, cursor: cursor ?? null };
   const rows = await queryRows<SaleRow>(database, SELECT_RECENT_SALES, bindings);
   const items = rows.slice(0, PAGE_SIZE).map((row) => toSaleSummary(row, now));
   return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };

@@ -1,5 +1,6 @@
 import { MAX_CORRECTION_REASON_LENGTH } from '@fuel-card/domain/payment-request';
 import { RefusalError } from '@fuel-card/domain/refusal';
+import Joi from 'joi';
 import { attendantAccess } from '../../access/terminal-access.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
 import {
@@ -19,7 +20,11 @@ export const saleRoutes: Routes<SalesApi> = {
   'GET /terminal/sales': defineRoute({
     summary: "List the station's recent sales, newest first",
     access: attendantAccess,
-    query: { receiptNumber: typedCodeSchema.pattern(/^\P{Cc}*$/u), cursor: uuidSchema },
+    query: {
+      receiptNumber: typedCodeSchema.pattern(/^\P{Cc}*$/u),
+      isInProgress: Joi.boolean(),
+      cursor: uuidSchema,
+    },
     handle: ({ caller, query }, services) =>
       listRecentSales(caller.terminal.stationId, query, services),
   }),
