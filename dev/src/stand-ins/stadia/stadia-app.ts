@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { Hono } from 'hono';
 import Joi from 'joi';
 import { TOWNS } from '../../demo/towns.ts';
@@ -11,6 +13,10 @@ interface Waypoint {
   lat: number;
   lon: number;
 }
+
+const WORKER_PATH = createRequire(import.meta.url).resolve(
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+);
 
 const waypointSchema = Joi.object<Waypoint>({
   lat: Joi.number().min(-90).max(90).required(),
@@ -45,6 +51,11 @@ export function createStadiaApp(): Hono {
     mapData ??= loadMapData();
     return Response.json(await mapData);
   });
+
+  // Not a route of Stadia's: Metro cannot bundle the browser map's worker, so it is served here.
+  app.get('/maplibre-gl-worker.mjs', async (context) =>
+    context.body(await readFile(WORKER_PATH), 200, { 'content-type': 'text/javascript' }),
+  );
 
   app.post('/route/v1', async (context) => {
     const request = routeRequestSchema.validate(await context.req.json());
