@@ -1,7 +1,16 @@
 import { once } from 'es-toolkit';
 
-/** Calls `stop` once. Ctrl-C arrives twice under npm: from the terminal, and forwarded by npm. */
+const PARENT_CHECK_INTERVAL_MS = 250;
+
+/** Calls `stop` once, however many signals arrive. */
 export function onStopSignal(stop: () => Promise<void>): void {
-  const stopOnce = once(stop);
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopOnce());
+  const stopOnce = once(() => void stop());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopOnce);
+
+  // npm forwards a signal only to the script's shell, and Debian's exits without passing it on.
+  if (!process.env.npm_lifecycle_event) return;
+  const shellProcessId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shellProcessId) stopOnce();
+  }, PARENT_CHECK_INTERVAL_MS).unref();
 }

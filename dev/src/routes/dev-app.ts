@@ -1,6 +1,7 @@
 import { mountRoutes } from '@fuel-card/server/http/mount-routes';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { createStadiaApp } from '../stand-ins/stadia/stadia-app.ts';
 import { createCheckoutApp } from './checkout-page.ts';
 import { createDevRoutes, type DevCore } from './dev-routes.ts';
 import { isLoopbackUrl, requireLoopback } from './loopback.ts';
@@ -25,5 +26,6 @@ export function createDevApp(core: DevCore): Hono {
   app.use('/dev/*', requireLoopback);
   mountRoutes(app, createDevRoutes(core), services);
   app.route('/dev/checkout', createCheckoutApp(standIns.mobileMoney, services.logger));
+  app.route('/dev/stadia', createStadiaApp());
   return app;
 }
