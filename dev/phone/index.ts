@@ -1,4 +1,9 @@
-import { createApp } from '@fuel-card/mobile/create-app.tsx';
+import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { BrowserApp } from './src/browser-app.tsx';
+import { answerQrCodeRequests } from './src/console-bridge.ts';
+import { forwardDigitKeys } from './src/digit-keys.ts';
 
-registerRootComponent(createApp());
+answerQrCodeRequests();
+forwardDigitKeys();
+registerRootComponent(BrowserApp);

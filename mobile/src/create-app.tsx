@@ -1,10 +1,16 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { Device } from './platform/device.ts';
+import { ServicesProvider } from './platform/services.tsx';
 
 const routes = require.context('./routes', true, /\.tsx$/);
 
-export function createApp(): () => ReactElement {
+export function createApp(device: Device): () => ReactElement {
   return function App() {
-    return <ExpoRoot context={routes} />;
+    return (
+      <ServicesProvider device={device}>
+        <ExpoRoot context={routes} />
+      </ServicesProvider>
+    );
   };
 }

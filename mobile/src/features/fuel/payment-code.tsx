@@ -1,0 +1,66 @@
+import { RADII, SPACING } from '@fuel-card/client/design-tokens';
+import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatCountdown } from '../../platform/dates.ts';
+import { BrandSurface, Wordmark } from '../../ui/brand-surface.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { QrCode } from '../../ui/qr-code.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useNetwork } from '../../wallet/network-query.ts';
+import { useStrings } from './strings.ts';
+
+const MAX_CODE_SIZE = 320;
+/** Leaves room for the countdown on a short screen. */
+const CODE_HEIGHT_RATIO = 0.41;
+
+interface PaymentCodeProps {
+  token: PaymentToken;
+  secondsLeft: number;
+}
+
+/** The attendant looks at this screen, so it shows no balance. */
+export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElement {
+  const t = useStrings();
+  const network = useNetwork().data;
+  const { width, height } = useWindowDimensions();
+  const codeSize = Math.min(
+    MAX_CODE_SIZE,
+    width - 4 * SPACING.lg,
+    Math.round(height * CODE_HEIGHT_RATIO),
+  );
+
+  return (
+    <Column gap="md" justify="center" style={styles.content}>
+      <BrandSurface stripeSize={56} style={styles.card}>
+        <Wordmark name={network?.name} />
+        <QrCode value={token.token} label={t('qrCode')} size={codeSize} />
+        <Row gap="md" justify="space-between" accessible>
+          <Text color="textMuted">{t('expiresIn')}</Text>
+          <Text variant="title" role="timer">
+            {formatCountdown(secondsLeft)}
+          </Text>
+        </Row>
+        <ProgressBar
+          label={t('expiresIn')}
+          ratio={secondsLeft / token.expiresInSeconds}
+          color="accent"
+        />
+      </BrandSurface>
+      <Column>
+        <Text variant="label" role="heading" align="center">
+          {t('showCode')}
+        </Text>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('confirmNext')}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+});

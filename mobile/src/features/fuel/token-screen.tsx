@@ -1,0 +1,56 @@
+import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useCountdown } from '../../platform/use-countdown.ts';
+import { Button } from '../../ui/button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { MessageState } from '../../ui/states.tsx';
+import { ConnectionGate } from '../../wallet/connection-gate.tsx';
+import { PaymentCode } from './payment-code.tsx';
+import { PaymentConfirmation } from './payment-confirmation.tsx';
+import { useStrings } from './strings.ts';
+import { useTokenState } from './use-token-state.ts';
+
+interface TokenScreenProps {
+  token: PaymentToken;
+  onRenew: () => void;
+}
+
+export function TokenScreen({ token, onRenew }: TokenScreenProps): ReactElement {
+  const t = useStrings();
+  const { status, expiresInSeconds, request } = useTokenState(token);
+  const secondsLeft = useCountdown(expiresInSeconds);
+
+  if (!request && (status !== 'active' || secondsLeft === 0)) {
+    const title = t(status === 'replaced' ? 'replacedTitle' : 'expiredTitle');
+    return (
+      <Screen
+        title={t('title')}
+        footer={<Button variant="accent" label={t('generateNew')} onPress={onRenew} />}
+      >
+        <MessageState icon={Clock} tone="warning" title={title} message={t('nothingCharged')} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <ConnectionGate>
+      <Button
+        variant="text"
+        icon={MapPin}
+        label={t('findStation')}
+        onPress={() => router.navigate('/stations')}
+      />
+    </ConnectionGate>
+  );
+  return (
+    <>
+      <Screen title={t('title')} footer={footer}>
+        <PaymentCode token={token} secondsLeft={secondsLeft} />
+      </Screen>
+      {request && <PaymentConfirmation request={request} onRenew={onRenew} />}
+    </>
+  );
+}

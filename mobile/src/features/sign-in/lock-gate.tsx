@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HolderContext } from '../../platform/holder.ts';
+import { useServices, useSessionState } from '../../platform/services.tsx';
+import { PinHeading } from '../../ui/pin-pad.tsx';
+import { PinPrompt } from '../../wallet/pin-prompt.tsx';
+import { useWalletStrings } from '../../wallet/strings.ts';
+import { PinLayout } from './pin-layout.tsx';
+import { unlockSession } from './unlock-session.ts';
+
+/**
+ * Provides the holder, and hides `children` behind the PIN. They stay mounted, so that a form or a
+ * pending top-up survives a visit to another app, and Home is ready when the last digit is typed.
+ */
+export function LockGate({ children }: { children: ReactNode }): ReactElement | null {
+  const t = useWalletStrings();
+  const { session } = useServices();
+  const state = useSessionState();
+  if (!('holder' in state)) return null;
+
+  const { holder, lockError } = state;
+  const isLocked = state.status === 'locked';
+  return (
+    <HolderContext value={holder}>
+      <QueryClientProvider client={holder.queryClient}>
+        <View collapsable={false} style={isLocked ? styles.hidden : styles.visible}>
+          {children}
+        </View>
+        {isLocked && (
+          <PinLayout>
+            <PinPrompt
+              initialError={lockError}
+              onSubmit={(pin) => unlockSession(pin, holder, session)}
+            >
+              <PinHeading title={t('enterPin')} />
+            </PinPrompt>
+          </PinLayout>
+        )}
+      </QueryClientProvider>
+    </HolderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
+});

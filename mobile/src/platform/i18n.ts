@@ -1,0 +1,85 @@
+import { LANGUAGES, type Language } from '@fuel-card/domain/language';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { useCallback } from 'react';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import type { KeyValueStore } from './device.ts';
+
+const STORAGE_KEY = 'language';
+
+export const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English' };
+
+function isLanguage(code: string | null): code is Language {
+  return LANGUAGES.some((language) => language === code);
+}
+
+function getDeviceLanguage(): Language {
+  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  return languageCodes.find(isLanguage) ?? 'fr';
+}
+
+const i18n = createInstance().use(initReactI18next);
+void i18n.init({
+  lng: getDeviceLanguage(),
+  fallbackLng: false,
+  resources: {},
+  // React Native renders text, not HTML.
+  interpolation: { escapeValue: false },
+});
+
+export async function restoreLanguage(storage: KeyValueStore): Promise<void> {
+  const storedCode = await storage.getItem(STORAGE_KEY);
+  await i18n.changeLanguage(isLanguage(storedCode) ? storedCode : getDeviceLanguage());
+}
+
+/** Pass `Device.storage`: the language is needed before any holder is known. */
+export async function changeLanguage(language: Language, storage: KeyValueStore): Promise<void> {
+  if (language !== i18n.language) await i18n.changeLanguage(language);
+  await storage.setItem(STORAGE_KEY, language);
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+type Placeholder<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
+  ? Name | Placeholder<Rest>
+  : never;
+
+/** Maps each key to its placeholders. `name_one` and `name_other` become `name`, with `count`. */
+type PlaceholdersByKey<Strings> = {
+  [Key in keyof Strings as Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key]:
+    Placeholder<Strings[Key]> | (Key extends `${string}_other` ? 'count' : never);
+};
+
+type ValuesArgument<Names> = [Names] extends [never]
+  ? []
+  : [values: Record<Names & string, string | number>];
+
+export type Translate<Strings> = <Key extends keyof PlaceholdersByKey<Strings> & string>(
+  key: Key,
+  ...values: ValuesArgument<PlaceholdersByKey<Strings>[Key]>
+) => string;
+
+/**
+ * Registers strings under a unique `namespace`, and returns the hook that reads them. A key that
+ * one language lacks, or a placeholder that a caller omits, is a type error.
+ */
+export function defineStrings<const Strings extends Record<string, string>>(
+  namespace: string,
+  strings: { fr: Strings; en: NoInfer<Record<keyof Strings, string>> },
+): () => Translate<Strings> {
+  for (const language of LANGUAGES) i18n.addResourceBundle(language, namespace, strings[language]);
+
+  return function useStrings() {
+    const { t } = useTranslation(namespace);
+    return useCallback(
+      (key: string, values: Record<string, string | number> = {}) => {
+        const count = typeof values.count === 'number' ? values.count : undefined;
+        // French has a third plural form, for exact millions, which reads like `other`.
+        return t([key, `${key}_other`], { count, replace: values });
+      },
+      [t],
+    ) as Translate<Strings>;
+  };
+}

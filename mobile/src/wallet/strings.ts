@@ -1,0 +1,58 @@
+import { defineStrings } from '../platform/i18n.ts';
+
+export const useWalletStrings = defineStrings('wallet', {
+  fr: {
+    confirm: 'Confirmer',
+    enterPin: 'Saisissez votre code PIN',
+    balanceAfter: 'Solde après',
+    available: 'Solde disponible',
+    balanceTooLow: 'Il vous manque {{shortfall}}\u00A0: l’opération sera refusée.',
+    overBudget: 'Budget dépassé',
+    per_transaction_warn: 'Ce montant dépasse votre plafond par opération. Vous pouvez continuer.',
+    monthly_warn: 'Ce montant dépasse votre budget du mois. Vous pouvez continuer.',
+    per_transaction_block: 'Ce montant dépasse votre plafond par opération\u00A0: il sera refusé.',
+    monthly_block: 'Ce montant dépasse votre budget du mois\u00A0: il sera refusé.',
+    checking: 'Vérification…',
+    checkingAdvice:
+      'Nous vérifions si l’opération est passée. Ne la refaites pas\u00A0: le résultat s’affichera dès que la connexion le permet.',
+    notCompleted: 'Opération non effectuée – votre solde n’a pas changé',
+    completed: 'Opération effectuée',
+    earlierOperation: 'Voici le résultat de l’opération qui a été interrompue.',
+    refused: 'Opération refusée',
+    balanceUnchanged: 'Votre solde n’a pas changé.',
+    resumesWhenOnline: 'Vous pourrez continuer dès le retour de la connexion.',
+    offline: 'Hors connexion',
+    lastUpdated: 'Dernière mise à jour\u00A0: {{time}}',
+    signOut: 'Se déconnecter',
+    signOutTitle: 'Se déconnecter\u00A0?',
+    signOutAdvice:
+      'Votre argent reste sur votre carte. Pour revenir, il faudra un code SMS et votre code PIN.',
+  },
+  en: {
+    confirm: 'Confirm',
+    enterPin: 'Enter your PIN',
+    balanceAfter: 'Balance after',
+    available: 'Available balance',
+    balanceTooLow: 'You are {{shortfall}} short, so this will be refused.',
+    overBudget: 'Over budget',
+    per_transaction_warn: 'This exceeds your limit per transaction. You can still go ahead.',
+    monthly_warn: 'This exceeds your budget for the month. You can still go ahead.',
+    per_transaction_block: 'This exceeds your limit per transaction, so it will be refused.',
+    monthly_block: 'This exceeds your budget for the month, so it will be refused.',
+    checking: 'Checking…',
+    checkingAdvice:
+      'We are finding out whether the operation went through. Do not repeat it: the result will appear as soon as the connection allows.',
+    notCompleted: 'Operation not completed – your balance was not changed',
+    completed: 'Operation completed',
+    earlierOperation: 'This is the result of the operation that was interrupted.',
+    refused: 'Operation refused',
+    balanceUnchanged: 'Your balance was not changed.',
+    resumesWhenOnline: 'You can continue as soon as the connection is back.',
+    offline: 'Offline',
+    lastUpdated: 'Last updated {{time}}',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutAdvice:
+      'Your money stays on your card. To come back, you will need an SMS code and your PIN.',
+  },
+});
