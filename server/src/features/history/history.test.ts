@@ -19,6 +19,7 @@ import {
 import { requireSuccess } from '../../../testing/http-client.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
 import { listAllItems, listItems, sendTransfer } from '../../../testing/wallet-fixtures.ts';
+import { readStatement } from './read-statement.ts';
 
 const server = useTestServer({ now: '2027-01-31T23:30:00Z' });
 let terminal;
@@ -97,6 +98,11 @@ describe('a card with a top-up, a sale, a transfer and a failed transfer', () =>
 
   test('has a statement in which a note stays text', async () => {
     expect((await readCsvStatement(holder, '2027-02'))[3].Note).toBe("'=1+1");
+  });
+
+  test('gets a refusal instead of a truncated statement', async () => {
+    const request = { cardId: holder.cardId, month: '2027-02', maxLineCount: 2 };
+    await expect(readStatement(request, server.services)).rejects.toThrow('statement_lines');
   });
 
   test('has a statement in PDF', async () => {

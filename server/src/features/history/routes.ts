@@ -66,6 +66,7 @@ const routes: Routes<HistoryApi> = {
         .required(),
     },
     async handle({ caller: { cardId }, query: { month, format } }, services) {
+      await services.rateLimits.countDocumentRequest(cardId);
       const { maxLineCount, writeStatement } = STATEMENT_WRITERS[format];
       const statement = await readStatement({ cardId, month, maxLineCount }, services);
       const baseName = `${STATEMENT_TEXTS[statement.language].fileName}-${month}`;
