@@ -13,7 +13,7 @@ import { lockRow } from '../operations/row-requests.ts';
 import { insertRow, updateRow, writeWithQuery } from '../platform/database/row-writes.ts';
 import { cardsTable, type CardRow } from '../tables/cards.ts';
 import { gatewayEventsTable, type GatewayEventRow } from '../tables/gateway-events.ts';
-import { insertReviewItem } from '../tables/review-items.ts';
+import { closeObsoleteReviewItem, insertReviewItem } from '../tables/review-items.ts';
 import { topUpsTable, type TopUpRow } from '../tables/top-ups.ts';
 import { transactionsTable, type TransactionRow } from '../tables/transactions.ts';
 import { openRefund } from './open-refund.ts';
@@ -57,6 +57,24 @@ function refundClosedCard({ card, topUp, transaction }: TopUpRows, now: Date): W
   return openRefund(creditedCard, refund, topUp.payerPhone);
 }
 
+/** A closed card's top-up keeps its payer only while money may still be owed to them. */
+function closeTopUp({ card, topUp }: TopUpRows, status: 'succeeded' | 'failed', now: Date): Write {
+  const erasedFields = card.status === 'closed' ? { payerPhone: null, nextAction: null } : {};
+  return updateRow(topUpsTable, topUp.id, {
+    status,
+    settledAt: now,
+    nextPollAt: null,
+    ...erasedFields,
+  });
+}
+
+/** A statement may have raised a late top-up for review. One that is on time skips this query. */
+function closeStatementException({ id, status }: TopUpRow, now: Date): Write[] {
+  if (status === 'pending') return [];
+  const item = { kind: 'paid_not_credited' as const, reference: id };
+  return [writeWithQuery((database) => closeObsoleteReviewItem(database, item, now))];
+}
+
 function creditTopUp(rows: TopUpRows, settlement: Settlement, now: Date): Write[] {
   const { card, topUp, transaction } = rows;
   const operator = getOperatorAccount(topUp.operatorId);
@@ -69,9 +87,10 @@ function creditTopUp(rows: TopUpRows, settlement: Settlement, now: Date): Write[
         { unit: 'uv', amount: topUp.feeUv, from: operator, to: FEES_ACCOUNT },
       ],
     }),
-    updateRow(topUpsTable, topUp.id, { status: 'succeeded', settledAt: now, nextPollAt: null }),
+    closeTopUp(rows, 'succeeded', now),
     ...finalizeTransaction(card, transaction, { externalRef }, now),
     ...refundClosedCard(rows, now),
+    ...closeStatementException(topUp, now),
   ];
 }
 
@@ -79,7 +98,7 @@ function failTopUp(rows: TopUpRows, settlement: Settlement, now: Date): Write[] 
   const { card, topUp, transaction } = rows;
   const failureReason = settlement.source === 'collect' ? 'operator_refused' : 'operator_failed';
   return [
-    updateRow(topUpsTable, topUp.id, { status: 'failed', settledAt: now, nextPollAt: null }),
+    closeTopUp(rows, 'failed', now),
     // The holder of a timed-out top-up has already been told.
     ...(topUp.status === 'pending'
       ? finalizeTransaction(card, transaction, { failureReason }, now)

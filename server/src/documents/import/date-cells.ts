@@ -1,3 +1,4 @@
+import { addDays, type Period } from '@fuel-card/domain/period';
 import { DAY_SECONDS } from '@fuel-card/domain/time';
 import { deburr, uniq } from 'es-toolkit';
 import { acceptCell, refuseCell, type Cell, type CellParser, type ColumnFormat } from './cells.ts';
@@ -51,16 +52,27 @@ function toIsoDay([year, month, day]: DateParts): string | undefined {
   return isRealDay ? date.toISOString().slice(0, 10) : undefined;
 }
 
+function selectDaysWithin(days: string[], { firstDay, lastDay }: Period): string[] {
+  return days.filter((day) => day >= firstDay && day <= lastDay);
+}
+
 /**
- * Reads a calendar day as `2027-01-31`, and ignores any time after it. `01/02/2027` follows the
- * column's order if another cell shows it, and is otherwise the one reading within the limits.
+ * Reads a day of `period` as `2027-01-31`, and ignores any time after it. `01/02/2027` follows the
+ * column's order if another cell shows it, and is otherwise the one reading within the period.
  */
-export function createDayParser(limits: { firstDay: string; lastDay: string }): CellParser<string> {
+export function createDayParser(period: Period): CellParser<string> {
+  // The file may be dated in another time zone.
+  const widerPeriod = {
+    firstDay: addDays(period.firstDay, -1),
+    lastDay: addDays(period.lastDay, 1),
+  };
   return (cell, { dateOrder }) => {
     const readings = listReadings(String(cell).normalize('NFKC'), dateOrder);
     const days = uniq(readings.flatMap((parts) => toIsoDay(parts) ?? []));
     if (days.length === 0) return refuseCell('not_a_date');
-    const [day, otherDay] = days.filter((day) => day >= limits.firstDay && day <= limits.lastDay);
+    const daysInPeriod = selectDaysWithin(days, period);
+    const [day, otherDay] =
+      daysInPeriod.length > 0 ? daysInPeriod : selectDaysWithin(days, widerPeriod);
     if (!day) return refuseCell('outside_period');
     return otherDay ? refuseCell('ambiguous_date') : acceptCell(day);
   };

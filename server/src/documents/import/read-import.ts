@@ -17,6 +17,8 @@ export interface ImportField<Value> {
   headers: readonly string[];
   /** A required field needs a column, and a value in every row. Others may be undefined. */
   isRequired?: boolean;
+  /** The column is optional, but an empty cell in it has no safe meaning. */
+  isRequiredIfMapped?: boolean;
   parse: CellParser<Value>;
 }
 
@@ -55,10 +57,11 @@ function parseRow<Row>(
   if (hasExtraCells) return { row, errors: [{ rowNumber, problem: 'extra_cells' }] };
 
   const errors: RowError<FieldOf<Row>>[] = [];
-  for (const [field, { isRequired, parse }] of fields) {
+  for (const [field, { isRequired, isRequiredIfMapped, parse }] of fields) {
     const cell = cells[field] ?? '';
     if (cell === '') {
-      if (isRequired) errors.push({ rowNumber, field, problem: 'empty' });
+      const needsValue = isRequired === true || (isRequiredIfMapped && field in cells);
+      if (needsValue) errors.push({ rowNumber, field, problem: 'empty' });
       continue;
     }
     const text = String(cell);
