@@ -1,0 +1,113 @@
+import type { FuelType } from '@fuel-card/domain/fuel';
+import type { FuelQuantity } from '@fuel-card/domain/payment-request';
+import { Fuel } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
+import { useTerminalState } from '../../platform/terminal-state.ts';
+import { useFormatters } from '../../platform/use-formatters.ts';
+import { Banner, ErrorBanner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { ChoiceGroup } from '../../ui/choice-group.tsx';
+import { Page } from '../../ui/page.tsx';
+import { parseQuantity, type QuantityEntry } from '../../ui/quantity-entry.ts';
+import { QuantityFields } from '../../ui/quantity-fields.tsx';
+import { useStrings } from './strings.ts';
+
+export interface SaleDraft {
+  fuelType?: FuelType;
+  entry: QuantityEntry;
+}
+
+interface EntryStepProps {
+  draft: SaleDraft;
+  isBusy: boolean;
+  error: Error | null;
+  onChange: (draft: SaleDraft) => void;
+  /** A fill has no `quantity`. */
+  onSubmit: (fuelType: FuelType, quantity?: FuelQuantity) => void;
+  onBack: () => void;
+}
+
+export function EntryStep({
+  draft,
+  isBusy,
+  error,
+  onChange,
+  onSubmit,
+  onBack,
+}: EntryStepProps): ReactElement {
+  const t = useStrings();
+  const { formatFuel, formatUnitPrice } = useFormatters();
+  const { fuels } = useTerminalState();
+  const [submittedKind, setSubmittedKind] = useState<'fixed' | 'fill'>();
+
+  const stockedFuels = fuels.filter(({ isInStock }) => isInStock);
+  const fuel =
+    stockedFuels.length === 1 && !draft.fuelType
+      ? stockedFuels[0]
+      : stockedFuels.find(({ fuelType }) => fuelType === draft.fuelType);
+
+  function requestPayment(): void {
+    setSubmittedKind('fixed');
+    if (!fuel) return;
+    const quantity = parseQuantity(draft.entry, fuel.priceUv);
+    if (quantity.isValid) onSubmit(fuel.fuelType, quantity.value);
+  }
+
+  function requestFill(): void {
+    setSubmittedKind('fill');
+    if (fuel) onSubmit(fuel.fuelType);
+  }
+
+  return (
+    <Page
+      title={t('newSale')}
+      onBack={isBusy ? undefined : onBack}
+      onSubmit={requestPayment}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            type="submit"
+            variant="accent"
+            disabled={isBusy}
+            isBusy={isBusy && submittedKind === 'fixed'}
+          >
+            {t('requestPayment')}
+          </Button>
+        </>
+      }
+    >
+      {stockedFuels.length === 0 && <Banner tone="warning">{t('noFuelInStock')}</Banner>}
+      <ChoiceGroup
+        label={t('fuel')}
+        choices={fuels.map(({ fuelType, priceUv, isInStock }) => ({
+          value: fuelType,
+          label: formatFuel(fuelType),
+          detail: isInStock ? formatUnitPrice(priceUv) : t('outOfStock'),
+          isDisabled: !isInStock,
+        }))}
+        value={fuel?.fuelType}
+        onChange={(fuelType) => onChange({ ...draft, fuelType })}
+        error={submittedKind && !fuel ? t('chooseFuel') : undefined}
+      />
+      <QuantityFields
+        entry={draft.entry}
+        onChange={(entry) => onChange({ ...draft, entry })}
+        priceUv={fuel?.priceUv}
+        isSubmitted={submittedKind === 'fixed'}
+      />
+      <div className="stack">
+        <p className="caption centered">{t('fillAdvice')}</p>
+        <Button
+          variant="secondary"
+          icon={Fuel}
+          disabled={isBusy}
+          isBusy={isBusy && submittedKind === 'fill'}
+          onClick={requestFill}
+        >
+          {t('fillTank')}
+        </Button>
+      </div>
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { ArrowLeft } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import { IconButton } from './button.tsx';
+import './page.css';
+import { useCommonStrings } from './strings.ts';
+
+interface PageProps {
+  title?: string;
+  onBack?: () => void;
+  /** Makes the page a form, which a submit button or the Enter key submits. */
+  onSubmit?: () => void;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, onBack, onSubmit, footer, children }: PageProps): ReactElement {
+  const t = useCommonStrings();
+  const content = (
+    <>
+      {title && (
+        <div className="page-title screen-only">
+          {onBack && <IconButton icon={ArrowLeft} label={t('back')} onClick={onBack} />}
+          <h1>{title}</h1>
+        </div>
+      )}
+      {children}
+      {footer && <div className="page-footer screen-only">{footer}</div>}
+    </>
+  );
+  if (!onSubmit) return <div className="page">{content}</div>;
+  return (
+    <Form className="page" onSubmit={onSubmit}>
+      {content}
+    </Form>
+  );
+}
+
+interface FormProps {
+  className?: string;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function Form({ className = 'stack', onSubmit, children }: FormProps): ReactElement {
+  return (
+    <form
+      className={className}
+      noValidate
+      onSubmit={(event) => {
+        event.preventDefault();
+        onSubmit();
+      }}
+    >
+      {children}
+    </form>
+  );
+}
