@@ -1,18 +1,11 @@
-import { MAX_PIN_ATTEMPTS, PIN_LOCKOUT_MINUTES } from '@fuel-card/domain/pin';
 import type { Refusal } from '@fuel-card/domain/refusal';
-import {
-  addSeconds,
-  countSecondsUntil,
-  DAY_SECONDS,
-  HOUR_SECONDS,
-  MINUTE_SECONDS,
-} from '@fuel-card/domain/time';
+import { addSeconds, DAY_SECONDS, HOUR_SECONDS } from '@fuel-card/domain/time';
 import type { SessionCaller } from '../access/holder-access.ts';
+import { countWrongPin, findLockoutRefusal } from '../access/pin-lockout.ts';
 import {
   acceptOperation,
   refuseOperation,
   type Decision,
-  type Refused,
   type Write,
 } from '../operations/operation.ts';
 import type { Config } from '../platform/config.ts';
@@ -53,26 +46,6 @@ export function findStatusRefusal(card: CardRow): Refusal | undefined {
   return card.status === 'active' ? undefined : { code: 'card_blocked', reason: card.status };
 }
 
-function findLockoutRefusal({ blockedUntil }: CardRow, now: Date): Refusal | undefined {
-  if (!blockedUntil || blockedUntil <= now) return undefined;
-  const retryAfterSeconds = countSecondsUntil(blockedUntil, now);
-  return { code: 'card_blocked', reason: 'pin_lockout', retryAfterSeconds };
-}
-
-function countWrongPin(card: CardRow, now: Date): Refused {
-  const failedPinCount = card.failedPinCount + 1;
-  const attemptsLeft = MAX_PIN_ATTEMPTS - failedPinCount;
-  if (attemptsLeft > 0) {
-    return refuseOperation({ code: 'wrong_pin', attemptsLeft }, [
-      updateCard(card.id, { failedPinCount }),
-    ]);
-  }
-  const retryAfterSeconds = PIN_LOCKOUT_MINUTES * MINUTE_SECONDS;
-  return refuseOperation({ code: 'wrong_pin', attemptsLeft, retryAfterSeconds }, [
-    updateCard(card.id, { failedPinCount: 0, blockedUntil: addSeconds(now, retryAfterSeconds) }),
-  ]);
-}
-
 /** Written at most once an hour, so that a payment does not also update its session. */
 function extendSession(session: SessionRow, now: Date): Write[] {
   const expiresAt = addSeconds(now, SESSION_LIFETIME_SECONDS);
@@ -88,7 +61,10 @@ function extendSession(session: SessionRow, now: Date): Write[] {
 export function checkPin(card: CardRow, attempt: PinAttempt, now: Date): Decision<undefined> {
   const refusal = findStatusRefusal(card) ?? findLockoutRefusal(card, now);
   if (refusal) return refuseOperation(refusal);
-  if (!card.pinHash || !attempt.matches(card.pinHash)) return countWrongPin(card, now);
+  if (!card.pinHash || !attempt.matches(card.pinHash)) {
+    const wrongPin = countWrongPin(card, now);
+    return refuseOperation(wrongPin.refusal, [updateCard(card.id, wrongPin.changes)]);
+  }
   const resetWrites = card.failedPinCount > 0 ? [updateCard(card.id, { failedPinCount: 0 })] : [];
   return acceptOperation(undefined, [...resetWrites, ...extendSession(attempt.session, now)]);
 }

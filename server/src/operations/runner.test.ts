@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
+import { createHolder, creditCard, readHome } from '../../testing/fixtures.ts';
+import { confirmRequest, createTerminal, openRequest } from '../../testing/fuel-fixtures.ts';
+import { useTestServer } from '../../testing/test-server.ts';
+import { cardsTable, updateCard } from '../tables/cards.ts';
+import { acceptOperation, defineOperation } from './operation.ts';
+import { lockRow } from './row-requests.ts';
+import { MAX_UNFINISHED_OPERATIONS } from './runner.ts';
+
+const server = useTestServer();
+let terminal;
+let holder;
+let otherHolder;
+let key;
+
+beforeAll(async () => {
+  terminal = await createTerminal(server);
+});
+
+beforeEach(async () => {
+  holder = await createHolder(server, { balanceUv: 1_000 });
+  otherHolder = await createHolder(server, { balanceUv: 1_000 });
+  key = randomUUID();
+});
+
+function runWrites(lockedCardId, writes) {
+  const rows = lockedCardId ? { card: lockRow(cardsTable, lockedCardId) } : {};
+  const operation = defineOperation({
+    name: 'test',
+    rows,
+    decide: () => acceptOperation('done', writes),
+  });
+  return server.services.runner.run(operation);
+}
+
+describe('an idempotency key', () => {
+  test('is refused with another body', async () => {
+    const request = await openRequest(holder, terminal, 750);
+    await confirmRequest(holder, request, { key });
+    const { body } = await confirmRequest(holder, { ...request, amountUv: 100 }, { key });
+    expect(body.code).toBe('key_reused');
+  });
+
+  test('replays a refusal even after its cause is gone', async () => {
+    const request = await openRequest(holder, terminal, 1_500);
+    const refusal = await confirmRequest(holder, request, { key });
+    await creditCard(server, holder, 5_000);
+    expect((await confirmRequest(holder, request, { key })).body).toEqual(refusal.body);
+  });
+
+  test('of a refused debit resolves to its failed transaction', async () => {
+    await confirmRequest(holder, await openRequest(holder, terminal, 1_500), { key });
+    const { body } = await holder.post(`/operations/${key}/resolve`);
+    expect(body).toMatchObject({ outcome: 'refused', transaction: { status: 'failed' } });
+  });
+
+  test('cannot be cancelled by another caller', async () => {
+    await otherHolder.post(`/operations/${key}/resolve`);
+    const { status } = await confirmRequest(holder, await openRequest(holder, terminal, 750), {
+      key,
+    });
+    expect(status).toBe(200);
+  });
+
+  test('must be a UUID', async () => {
+    const { body } = await confirmRequest(holder, await openRequest(holder, terminal, 750), {
+      key: 'abc',
+    });
+    expect(body.fields).toEqual({ 'Idempotency-Key': 'not_a_uuid' });
+  });
+});
+
+describe('the runner', () => {
+  test('commits other cards while one is locked elsewhere', async () => {
+    const request = await openRequest(holder, terminal, 750);
+    const otherRequest = await openRequest(otherHolder, terminal, 750);
+    const lockTransaction = await server.database.transaction();
+    await lockTransaction('cards').where({ id: holder.cardId }).forUpdate();
+
+    const blockedConfirmation = confirmRequest(holder, request);
+    expect((await confirmRequest(otherHolder, otherRequest)).status).toBe(200);
+    await lockTransaction.commit();
+    expect((await blockedConfirmation).status).toBe(200);
+  });
+
+  test('commits the rest of a batch in which one operation violates a constraint', async () => {
+    const results = await Promise.allSettled([
+      runWrites(holder.cardId, [updateCard(holder.cardId, { monthlyLimitUv: -1 })]),
+      runWrites(otherHolder.cardId, [updateCard(otherHolder.cardId, { monthlyLimitUv: 5 })]),
+    ]);
+    expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+    expect((await readHome(otherHolder)).budget.monthlyLimitUv).toBe(5);
+  });
+
+  test('refuses a write to a row that the operation did not lock', async () => {
+    const write = updateCard(otherHolder.cardId, { monthlyLimitUv: 5 });
+    await expect(runWrites(holder.cardId, [write])).rejects.toThrow('did not lock');
+  });
+
+  test('rejects what exceeds its queue', async () => {
+    const runs = Array.from({ length: MAX_UNFINISHED_OPERATIONS + 1 }, () =>
+      runWrites(undefined, []),
+    );
+    const results = await Promise.allSettled(runs);
+    expect(results.at(-1).reason.name).toBe('UnavailableError');
+    expect(results[0].value).toBe('done');
+  });
+});
