@@ -35,6 +35,7 @@ interface WorkerFixtures {
   phoneUrl: string;
   terminalUrl: string;
   backOfficeUrl: string;
+  consoleUrl: string;
 }
 
 const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 600_000 } as const;
@@ -74,6 +75,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     async ({ server }, use) => {
       await buildApp('terminal');
       await use(`${server.url}/terminal/`);
+    },
+    WORKER_FIXTURE_OPTIONS,
+  ],
+  consoleUrl: [
+    async ({ phoneUrl, terminalUrl }, use) => {
+      await buildApp('console');
+      await use(new URL(`/dev/console/?phonePort=${new URL(phoneUrl).port}`, terminalUrl).href);
     },
     WORKER_FIXTURE_OPTIONS,
   ],

@@ -1,5 +1,4 @@
 import { ConfigError } from '@fuel-card/server/platform/config';
-import { isDatabaseUnavailable } from '@fuel-card/server/platform/database/errors';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -9,23 +8,24 @@ const INVALID_AUTHORIZATION = '28000';
 const INVALID_PASSWORD = '28P01';
 const UNKNOWN_DATABASE = '3D000';
 
-/** Returns one line that says what to do, or undefined for an error with no known remedy. */
-function diagnoseConnectionError(error: unknown, client: pg.Client): string | undefined {
-  const { code, message } = error as NodeJS.ErrnoException;
-  const { host, port, user = '' } = client;
+function isUnknownDatabase(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE;
+}
+
+/** Returns one line that says what to do. */
+function diagnoseConnectionError(error: unknown, { host, port, user = '' }: pg.Client): string {
+  const { code = '', message } = error as NodeJS.ErrnoException;
   const server = `PostgreSQL at ${host}:${port}`;
+  const createRoleCommand = `sudo -u postgres createuser --createdb --pwprompt ${user}`;
   // Without a password, pg fails the SASL exchange itself, with no SQLSTATE.
   if (code === INVALID_PASSWORD || message.startsWith('SASL')) {
-    return `${server} wants the password of role "${user}": set DATABASE_URL=postgres://${user}:PASSWORD@${host}:${port}/fuel_card`;
+    // A server that asks for passwords does not reveal whether the role exists.
+    return `${server} wants a password: set DATABASE_URL=postgres://${user}:PASSWORD@${host}:${port}/fuel_card and, if the role does not exist yet, run: ${createRoleCommand}`;
   }
   if (code === INVALID_AUTHORIZATION) {
-    return `${server} refused role "${user}" (${message}): name another in DATABASE_URL, or run: sudo -u postgres createuser --createdb --pwprompt ${user}`;
+    return `${server} refused the connection (${message}): name another role in DATABASE_URL, or run: ${createRoleCommand}`;
   }
-  if (isDatabaseUnavailable(error)) {
-    const cause = error instanceof pg.DatabaseError ? message : (code ?? message);
-    return `${server} is unreachable (${cause}): start it, or set DATABASE_URL to a running server.`;
-  }
-  return undefined;
+  return `${server} is unreachable (${message || code}): start it, or set DATABASE_URL to a running server.`;
 }
 
 async function withClient(
@@ -37,11 +37,11 @@ async function withClient(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
   try {
-    await client.connect();
+    await client.connect().catch((error: unknown) => {
+      if (isUnknownDatabase(error)) throw error;
+      throw new ConfigError([diagnoseConnectionError(error, client)]);
+    });
     await run(client);
-  } catch (error) {
-    const diagnosis = diagnoseConnectionError(error, client);
-    throw diagnosis ? new ConfigError([diagnosis]) : error;
   } finally {
     await client.end();
   }
@@ -58,7 +58,7 @@ async function hasDatabase(databaseUrl: string): Promise<boolean> {
     await withClient(databaseUrl, (client) => client.query('select 1'));
     return true;
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE) return false;
+    if (isUnknownDatabase(error)) return false;
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import type { SentPush } from '../../../src/stand-ins/push.ts';
 
 const REPLY_TIMEOUT_MS = 10_000;
 const CANVAS_SIZE = 600;
+const POSITION_IN_COTONOU = '6.372,2.41';
 
 // By default the decoder fetches its wasm from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
@@ -14,7 +15,7 @@ const phonePort = Number(
 const phoneOrigin = `http://${location.hostname}:${phonePort}`;
 
 export function getPhoneUrl(): string {
-  const settings = { apiUrl: location.origin, stadiaUrl: `${location.origin}/dev/stadia` };
+  const settings = { apiUrl: location.origin, position: POSITION_IN_COTONOU };
   return `${phoneOrigin}/?${new URLSearchParams(settings).toString()}`;
 }
 

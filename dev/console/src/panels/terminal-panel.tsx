@@ -15,7 +15,7 @@ export function TerminalPanel({ frameRef }: { frameRef: Ref<HTMLIFrameElement> }
     <Panel title="Terminal" icon={Fuel} accessory={<small>PINs: {attendantPins}</small>}>
       {pairing.isPending && <p className="empty">Pairing…</p>}
       <ErrorMessage error={pairing.error} />
-      {pairing.data && <iframe ref={frameRef} title="Terminal" src={pairing.data} />}
+      {pairing.data && <iframe ref={frameRef} title="Terminal" src={pairing.data} allow="camera" />}
     </Panel>
   );
 }

@@ -11,7 +11,7 @@ import { createStandIns, type StandIns } from '../../stand-ins/create-stand-ins.
 
 export type HolderClient = ApiClient<HolderApi>;
 
-type TerminalClient = ApiClient<TerminalApi> & { stationId: string };
+export type TerminalClient = ApiClient<TerminalApi> & { stationId: string };
 
 export interface ReplayServer extends StandIns, AsyncDisposable {
   config: Config;
