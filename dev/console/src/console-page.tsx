@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { clockQuery } from './api.ts';
 import { ClockControls } from './clock-controls.tsx';
 import { FirstSaleSteps } from './first-sale-steps.tsx';
-import { getPhoneUrl, openPush, readQrCode } from './frames/phone-frame.ts';
+import { getPhoneUrl, readQrCode } from './frames/phone-frame.ts';
 import { pasteCode } from './frames/terminal-frame.ts';
 import { HoldersPanel } from './panels/holders-panel.tsx';
 import { MobileMoneyPanel } from './panels/mobile-money-panel.tsx';
@@ -51,7 +51,7 @@ export function ConsolePage(): ReactNode {
         <div className="inbox-column">
           <SmsPanel />
           <MobileMoneyPanel />
-          <PushPanel onOpen={({ data }) => openPush(phoneFrame.current, data)} />
+          <PushPanel phoneFrame={phoneFrame} />
           <HoldersPanel />
           <small>
             The network and its people are invented. Towns: data from GeoNames (geonames.org), CC BY

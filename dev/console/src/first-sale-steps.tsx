@@ -20,7 +20,7 @@ export function FirstSaleSteps({ scanCode }: { scanCode: () => Promise<void> }):
         </li>
         <li>
           <h3>Tap Pay</h3>
-          <p>A QR code appears. The PIN is always</p>
+          <p>A QR code appears. This holder’s PIN is</p>
           <strong className="pin">{holder?.pin}</strong>
         </li>
         <li>

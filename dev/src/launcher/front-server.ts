@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { fileURLToPath } from 'node:url';
+import { isRefusal } from '@fuel-card/domain/refusal';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { Hono } from 'hono';
@@ -59,6 +60,10 @@ export async function startFrontServer(options: FrontServerOptions): Promise<Asy
     });
   }
   app.all('*', (context) => forwardToApi(context.req.raw, options.apiUrl));
+  app.onError((error, context) => {
+    if (isRefusal(error, 'not_found')) return context.notFound();
+    throw error;
+  });
   await once(server.listen(options.port, options.host), 'listening');
 
   return {

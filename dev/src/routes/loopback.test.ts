@@ -2,12 +2,15 @@ import { expect, test } from '@jest/globals';
 import { Hono } from 'hono';
 import { requireLoopback } from './loopback.ts';
 
-const app = new Hono().use(requireLoopback).get('/dev/sms', (context) => context.json({}));
+const app = new Hono()
+  .use(requireLoopback)
+  .get('/dev/sms', (context) => context.text('ok'))
+  .onError((error, context) => context.text(error.refusal.code));
 
 /** Calls the app in memory, with `peerAddress` as the socket's address. */
-async function requestStatus({ peerAddress = '127.0.0.1', host = 'localhost', headers = {} }) {
+async function requestOutcome({ peerAddress = '127.0.0.1', host = 'localhost', headers = {} }) {
   const bindings = { incoming: { socket: { remoteAddress: peerAddress } } };
-  return (await app.request(`http://${host}/dev/sms`, { headers }, bindings)).status;
+  return (await app.request(`http://${host}/dev/sms`, { headers }, bindings)).text();
 }
 
 test.each([
@@ -16,7 +19,7 @@ test.each([
   ['an IPv4-mapped loopback peer', { peerAddress: '::ffff:127.0.0.1' }],
   ['a page on another loopback port', { headers: { origin: 'http://localhost:3001' } }],
 ])('/dev answers %s', async (_, request) => {
-  expect(await requestStatus(request)).toBe(200);
+  expect(await requestOutcome(request)).toBe('ok');
 });
 
 test.each([
@@ -29,5 +32,5 @@ test.each([
   ['another host name', { host: '127.0.0.1.example.com' }],
   ['a page of another site', { headers: { origin: 'https://example.com' } }],
 ])('/dev is not found for %s', async (_, request) => {
-  expect(await requestStatus(request)).toBe(404);
+  expect(await requestOutcome(request)).toBe('not_found');
 });

@@ -1,4 +1,4 @@
-import { createRefusalResponse } from '@fuel-card/server/http/problem';
+import { RefusalError } from '@fuel-card/domain/refusal';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { MiddlewareHandler } from 'hono';
 
@@ -12,7 +12,7 @@ export function isLoopbackUrl(url: string): boolean {
  * `/dev/*` reveals sign-in codes and creates money. Besides a remote peer, this refuses a tunnel
  * (`X-Forwarded-For`), DNS rebinding (`Host`) and another site in the same browser (`Origin`).
  */
-export const requireLoopback: MiddlewareHandler = async (context, next) => {
+export const requireLoopback: MiddlewareHandler = (context, next) => {
   const { req: request } = context;
   const forwardedAddresses = request.header('x-forwarded-for')?.split(',') ?? [];
   const addresses = [getConnInfo(context).remote.address ?? '', ...forwardedAddresses];
@@ -20,5 +20,6 @@ export const requireLoopback: MiddlewareHandler = async (context, next) => {
     addresses.every((address) => LOOPBACK_HOST.test(address.trim())) &&
     isLoopbackUrl(request.url) &&
     isLoopbackUrl(request.header('origin') ?? request.url);
-  return isLoopback ? next() : createRefusalResponse({ code: 'not_found' });
+  if (!isLoopback) throw new RefusalError({ code: 'not_found' });
+  return next();
 };

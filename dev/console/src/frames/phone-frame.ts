@@ -19,6 +19,12 @@ export function getPhoneUrl(): string {
   return `${phoneOrigin}/?${new URLSearchParams(settings).toString()}`;
 }
 
+/** Makes the app refresh, as a push does on a real phone. */
+export function announcePush(frame: HTMLIFrameElement | null): void {
+  // The message holds no data, and the frame may not have reached `phoneOrigin` yet.
+  frame?.contentWindow?.postMessage({ type: 'push-arrived' }, '*');
+}
+
 /** Acts as a tap on the notification. */
 export function openPush(frame: HTMLIFrameElement | null, data: SentPush['data']): void {
   frame?.contentWindow?.postMessage({ type: 'open-push', data }, phoneOrigin);

@@ -21,7 +21,7 @@ export function HoldersPanel(): ReactNode {
           </li>
         ))}
       </ul>
-      <p className="empty">To sign up, use any other number: 01 97 12 34 56.</p>
+      <p className="empty">To sign up, try 01 97 12 34 56.</p>
     </Panel>
   );
 }
