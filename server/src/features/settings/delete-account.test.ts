@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from '@jest/globals';
+import { useBooks } from '../../../testing/books-fixtures.ts';
 import {
   completeTopUp,
   createHolder,
@@ -172,4 +173,20 @@ test('a timed-out top-up that is collected after deletion is owed to its payer',
   expect(await server.database('refunds').where({ cardId: holder.cardId })).toMatchObject([
     { amountUv: 4_900, payeePhone: holder.phone, status: 'pending' },
   ]);
+  expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+});
+
+describe('a refund that staff approved before the deletion', () => {
+  const books = useBooks(server);
+
+  test('keeps the number until it is paid', async () => {
+    const { holder } = books;
+    await books.creditTopUp(5_000);
+    const { id } = await requireSuccess(requestRefund(holder, 4_900));
+    await books.moveMoney('refund', { refundId: id });
+    await requireSuccess(deleteAccount(holder));
+    expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+    await requireSuccess(books.requester.post(`/staff/refunds/${id}/paid`));
+    expect(await listTablesContaining(holder.phone)).toEqual([]);
+  });
 });
