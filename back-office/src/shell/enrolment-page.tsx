@@ -1,7 +1,9 @@
+import { QR_COLORS } from '@fuel-card/client/design-tokens';
 import { MIN_PASSWORD_LENGTH } from '@fuel-card/domain/staff';
 import type { Enrolment } from '@fuel-card/server/features/staff/contract';
 import { Stack, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
+import { QRCodeSVG } from 'qrcode.react';
 import type { ReactElement } from 'react';
 import { minLength, required, TextInput } from 'react-admin';
 import { useParams } from 'react-router-dom';
@@ -12,17 +14,27 @@ import { RequestForm, SubmitButton } from '../ui/request-form.tsx';
 import { PublicLayout, TotpCodeInput } from './public-layout.tsx';
 import { shellStrings } from './strings.ts';
 
+const QR_QUIET_ZONE_MODULES = 4;
+
 interface EnrolmentValues {
   email: string;
   password: string;
   code: string;
 }
 
-function AuthenticatorSetup({ totpSecret }: Enrolment): ReactElement {
+function AuthenticatorSetup({ totpUri, totpSecret }: Enrolment): ReactElement {
   const strings = useStrings(shellStrings);
   return (
     <Stack spacing={1} sx={{ alignItems: 'center', mb: 2 }}>
       <Typography color="textSecondary">{strings.scanStep}</Typography>
+      <QRCodeSVG
+        value={totpUri}
+        title={strings.qrCode}
+        size={200}
+        marginSize={QR_QUIET_ZONE_MODULES}
+        fgColor={QR_COLORS.foreground}
+        bgColor={QR_COLORS.background}
+      />
       <Typography component="code" variant="body2" sx={{ fontWeight: 600, textAlign: 'center' }}>
         {totpSecret.replace(/.{4}(?=.)/g, '$& ')}
       </Typography>

@@ -90,11 +90,16 @@ export interface ShopItem extends ShopItemFields {
 
 export interface Order {
   id: string;
+  receiptNumber: string;
   items: OrderLine[];
   totalUv: number;
   stationName: string;
   status: OrderStatus;
   createdAt: string;
+}
+
+export interface OrderQuery extends PageQuery {
+  status?: OrderStatus;
 }
 
 export interface OperatorFields {
@@ -175,7 +180,7 @@ export interface ShopAdminApi {
     body: { quantityChange: number };
     response: { stock: number };
   };
-  'GET /staff/orders': { query: PageQuery & { status?: OrderStatus }; response: Page<Order> };
+  'GET /staff/orders': { query: OrderQuery; response: Page<Order> };
   'POST /staff/orders/:id/ready': { params: IdParams; response: EmptyResponse };
 }
 

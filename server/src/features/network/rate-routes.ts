@@ -26,6 +26,11 @@ const ceilingsType: RecordType<CeilingsRow> = {
   select: (database) => database('ceilings'),
 };
 
+/** The id of a table's only row is not part of the API. */
+function omitId<Row extends { id: string }>({ id, ...fields }: Row): Omit<Row, 'id'> {
+  return fields;
+}
+
 export const rateRoutes: Routes<RateAdminApi> = {
   'GET /staff/operators': defineRoute({
     summary: 'List the Mobile Money operators, inactive ones included',
@@ -62,7 +67,7 @@ export const rateRoutes: Routes<RateAdminApi> = {
   'GET /staff/points-rule': defineRoute({
     summary: 'Read the points rule',
     access: adminAccess,
-    handle: (_, { database }) => readRecord(pointsRuleType, POINTS_RULE_ID, database),
+    handle: (_, { database }) => readRecord(pointsRuleType, POINTS_RULE_ID, database).then(omitId),
   }),
 
   'PUT /staff/points-rule': defineRoute({
@@ -70,13 +75,17 @@ export const rateRoutes: Routes<RateAdminApi> = {
     access: adminAccess,
     body: pointsRuleSchemas,
     handle: ({ caller, body: changes }, services) =>
-      updateRecord(pointsRuleType, { staffId: caller.id, id: POINTS_RULE_ID, changes }, services),
+      updateRecord(
+        pointsRuleType,
+        { staffId: caller.id, id: POINTS_RULE_ID, changes },
+        services,
+      ).then(omitId),
   }),
 
   'GET /staff/ceilings': defineRoute({
     summary: 'Read the ceilings on each card',
     access: adminAccess,
-    handle: (_, { database }) => readRecord(ceilingsType, CEILINGS_ID, database),
+    handle: (_, { database }) => readRecord(ceilingsType, CEILINGS_ID, database).then(omitId),
   }),
 
   'PUT /staff/ceilings': defineRoute({
@@ -84,6 +93,8 @@ export const rateRoutes: Routes<RateAdminApi> = {
     access: adminAccess,
     body: ceilingSchemas,
     handle: ({ caller, body: changes }, services) =>
-      updateRecord(ceilingsType, { staffId: caller.id, id: CEILINGS_ID, changes }, services),
+      updateRecord(ceilingsType, { staffId: caller.id, id: CEILINGS_ID, changes }, services).then(
+        omitId,
+      ),
   }),
 };

@@ -4,8 +4,8 @@ import { adminAccess, supportAccess } from '../../access/staff-access.ts';
 import { createPageQuerySchema, readPage } from '../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
 import { changeStock, MAX_STOCK } from './change-stock.ts';
-import type { Order, ShopAdminApi, ShopItem } from './contract.ts';
-import { markOrderReadyAsStaff, selectOrders } from './orders.ts';
+import type { ShopAdminApi, ShopItem } from './contract.ts';
+import { listOrders, markOrderReadyAsStaff } from './orders.ts';
 import { createRecord, readRecord, updateRecord, type RecordType } from './records.ts';
 import { requireFields, shopItemSchemas } from './schemas.ts';
 
@@ -70,11 +70,7 @@ export const shopRoutes: Routes<ShopAdminApi> = {
       ...createPageQuerySchema(['sequence'], 'DESC'),
       status: Joi.string().valid(...ORDER_STATUSES),
     },
-    handle: ({ query }, { database }) =>
-      readPage<Order>(database, selectOrders(database), query, {
-        searchFields: ['id', 'stationName'],
-        filters: { status: query.status },
-      }),
+    handle: ({ query }, { database }) => listOrders(database, query),
   }),
 
   'POST /staff/orders/:id/ready': defineRoute({

@@ -1,5 +1,5 @@
 import type { StaffRole } from '@fuel-card/domain/staff';
-import type { EmptyResponse, IdParams } from '../../http/endpoint.ts';
+import type { EmptyResponse, IdParams, List } from '../../http/endpoint.ts';
 import type { Page, PageQuery } from '../../http/page.ts';
 
 export interface StaffIdentity {
@@ -80,4 +80,5 @@ export interface StaffApi {
   'PATCH /staff/members/:id': { params: IdParams; body: StaffMemberChanges; response: StaffMember };
   'POST /staff/members/:id/reset': { params: IdParams; response: Invitation };
   'GET /staff/log': { query: StaffLogQuery; response: Page<StaffLogEntry> };
+  'GET /staff/log-actions': { response: List<string> };
 }

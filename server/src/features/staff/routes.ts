@@ -7,7 +7,7 @@ import type { Feature } from '../../feature.ts';
 import { createPageQuerySchema, readItem, readPage } from '../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
 import { nameSchema, typedCodeSchema, uuidSchema } from '../../http/schemas.ts';
-import type { StaffApi, StaffMember } from './contract.ts';
+import type { StaffApi, StaffLogEntry, StaffMember } from './contract.ts';
 import { completeEnrolment, startEnrolment } from './enrol.ts';
 import { inviteMember, resetMemberAccess, selectMembers, updateMember } from './members.ts';
 import { readLog } from './read-log.ts';
@@ -121,6 +121,14 @@ const routes: Routes<StaffApi> = {
       cardId: uuidSchema,
     },
     handle: ({ query }, { database }) => readLog(database, query),
+  }),
+
+  'GET /staff/log-actions': defineRoute({
+    summary: 'List the actions that occur in the log',
+    access: adminAccess,
+    handle: async (_, { database }) => ({
+      items: await database<StaffLogEntry>('staffLog').groupBy('action').pluck('action'),
+    }),
   }),
 };
 

@@ -1,0 +1,94 @@
+import type { Order } from '@fuel-card/server/features/network/contract';
+import { PackageCheck } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import { api } from '../../../platform/api.ts';
+import { useStrings } from '../../../platform/strings.ts';
+import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { Amount, Instant } from '../../../ui/fields.tsx';
+import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
+import { StatusBadge } from '../../../ui/status-badge.tsx';
+import { orderStrings } from './strings.ts';
+
+const STATUS_BADGES = {
+  placed: { tone: 'warning' },
+  ready: { tone: 'success', icon: PackageCheck },
+  collected: { tone: 'success' },
+  cancelled: { tone: 'neutral' },
+} as const;
+
+const Column = DataTable.Col<Order>;
+
+function renderItems({ items }: Order): ReactElement[] {
+  return items.map(({ itemId, qty, name }) => (
+    <div key={itemId}>
+      {qty} × {name}
+    </div>
+  ));
+}
+
+function OrderActions({ order }: { order: Order }): ReactElement {
+  const strings = useStrings(orderStrings);
+  const params = { id: order.id };
+  return (
+    <>
+      {order.status === 'placed' && (
+        <ActionDialog
+          label={strings.markReady}
+          title={order.receiptNumber}
+          description={strings.markReadyEffect}
+          variant="text"
+          size="small"
+          onSubmit={() => api.request('POST /staff/orders/:id/ready', { params })}
+        />
+      )}
+    </>
+  );
+}
+
+export function OrderList(): ReactElement {
+  const strings = useStrings(orderStrings);
+  return (
+    <ListPage
+      title={strings.title}
+      description={strings.description}
+      emptyText={strings.empty}
+      sort={{ field: 'sequence', order: 'DESC' }}
+      filters={
+        <>
+          <SearchFilter label={strings.search} />
+          <SelectFilter source="status" label={strings.status} options={strings.statuses} />
+        </>
+      }
+    >
+      <Column
+        label={strings.receiptNumber}
+        render={({ receiptNumber }) => receiptNumber}
+        sx={{ fontWeight: 600, whiteSpace: 'nowrap' }}
+      />
+      <Column
+        source="sequence"
+        label={strings.date}
+        render={({ createdAt }) => <Instant instant={createdAt} />}
+      />
+      <Column label={strings.items} render={renderItems} sx={{ minWidth: 180 }} />
+      <Column label={strings.station} render={({ stationName }) => stationName} />
+      <Column
+        label={strings.total}
+        align="right"
+        render={({ totalUv }) => <Amount amountUv={totalUv} />}
+      />
+      <Column
+        label={strings.status}
+        render={({ status }) => (
+          <StatusBadge {...STATUS_BADGES[status]} label={strings.statuses[status]} />
+        )}
+      />
+      <Column
+        label={strings.actions}
+        align="right"
+        render={(order) => <OrderActions order={order} />}
+      />
+    </ListPage>
+  );
+}

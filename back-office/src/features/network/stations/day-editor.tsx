@@ -1,0 +1,111 @@
+import {
+  Box,
+  Checkbox,
+  FormControlLabel,
+  IconButton,
+  OutlinedInput,
+  Stack,
+  Tooltip,
+  Typography,
+} from '@mui/material';
+import { Copy, Plus, X, type LucideIcon } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useStrings } from '../../../platform/strings.ts';
+import { hoursStrings } from './strings.ts';
+import { DEFAULT_PERIOD, type Period } from './week-draft.ts';
+
+const MAX_PERIODS_PER_DAY = 3;
+
+function ToolButton({
+  label,
+  icon: Icon,
+  onClick,
+}: {
+  label: string;
+  icon: LucideIcon;
+  onClick: () => void;
+}): ReactElement {
+  return (
+    <Tooltip title={label} disableInteractive>
+      <IconButton onClick={onClick}>
+        <Icon size={18} />
+      </IconButton>
+    </Tooltip>
+  );
+}
+
+interface DayEditorProps {
+  dayName: string;
+  periods: Period[];
+  onChange: (periods: Period[]) => void;
+  onCopy: () => void;
+}
+
+export function DayEditor({ dayName, periods, onChange, onCopy }: DayEditorProps): ReactElement {
+  const strings = useStrings(hoursStrings);
+  const isOpen = periods.length > 0;
+
+  function renderPeriod(period: Period, index: number): ReactElement {
+    return (
+      <Box key={index} sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 1 }}>
+        {(['opens', 'closes'] as const).map((bound) => (
+          <OutlinedInput
+            key={bound}
+            type="time"
+            size="small"
+            value={period[bound]}
+            onChange={({ target }) =>
+              onChange(periods.with(index, { ...period, [bound]: target.value }))
+            }
+            inputProps={{ 'aria-label': `${dayName}, ${strings[bound]}` }}
+          />
+        ))}
+        {index > 0 && (
+          <ToolButton
+            label={strings.removePeriod}
+            icon={X}
+            onClick={() => onChange(periods.toSpliced(index, 1))}
+          />
+        )}
+        {index === 0 && <ToolButton label={strings.copyToOpenDays} icon={Copy} onClick={onCopy} />}
+        {index === 0 && periods.length < MAX_PERIODS_PER_DAY && (
+          <ToolButton
+            label={strings.addPeriod}
+            icon={Plus}
+            onClick={() => onChange([...periods, { opens: '', closes: '' }])}
+          />
+        )}
+      </Box>
+    );
+  }
+
+  return (
+    <Box
+      role="group"
+      aria-label={dayName}
+      sx={{
+        display: 'flex',
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        py: 1,
+        borderTop: 1,
+        borderColor: 'divider',
+      }}
+    >
+      <FormControlLabel
+        label={dayName}
+        control={
+          <Checkbox checked={isOpen} onChange={() => onChange(isOpen ? [] : [DEFAULT_PERIOD])} />
+        }
+        sx={{ width: 140 }}
+      />
+      <Stack spacing={1} sx={{ alignSelf: 'center' }}>
+        {isOpen ? (
+          periods.map(renderPeriod)
+        ) : (
+          <Typography color="textSecondary">{strings.closed}</Typography>
+        )}
+      </Stack>
+    </Box>
+  );
+}
