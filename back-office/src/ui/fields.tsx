@@ -7,7 +7,7 @@ import { useLanguage } from '../platform/strings.ts';
 
 export const NO_VALUE = '–';
 
-const DATE_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
+export const DATE_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
 
 export function Amount({ amountUv }: { amountUv: number | null | undefined }): ReactElement {
   const language = useLanguage();

@@ -1,4 +1,5 @@
 import { Box, Card } from '@mui/material';
+import { isEqual } from 'es-toolkit';
 import { SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -26,8 +27,8 @@ interface ListTableProps {
   /** Says what to do next when the list is empty and no filter is set. */
   emptyText: string;
   rowClick?: DataTableProps['rowClick'];
-  /** Adds checkboxes, whose state is `selectedIds` in the list context. */
-  isSelectable?: boolean;
+  /** With these filter values, the list counts as unfiltered. */
+  filterDefaultValues?: object;
   /** `DataTable.Col` elements. */
   children: ReactNode;
 }
@@ -37,7 +38,7 @@ export function ListTable({
   title,
   emptyText,
   rowClick = false,
-  isSelectable = false,
+  filterDefaultValues,
   children,
 }: ListTableProps): ReactElement {
   const strings = useStrings(uiStrings);
@@ -45,7 +46,9 @@ export function ListTable({
   if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
   if (!list.data) return <LoadingState />;
   if (list.data.length === 0) {
-    const isFiltered = Object.keys(list.filterValues as object).length > 0;
+    const isFiltered = ![{}, filterDefaultValues].some((values) =>
+      isEqual(list.filterValues, values),
+    );
     return isFiltered ? (
       <EmptyState icon={SearchX} text={strings.noResults} />
     ) : (
@@ -65,8 +68,7 @@ export function ListTable({
         <DataTable
           rowClick={rowClick}
           hover={rowClick !== false}
-          bulkActionButtons={isSelectable}
-          bulkActionsToolbar={isSelectable ? <></> : undefined}
+          bulkActionButtons={false}
           sx={{ '& tbody tr:last-of-type td': { borderBottom: fitsSmallestPage ? 0 : undefined } }}
         >
           {children}
@@ -78,10 +80,7 @@ export function ListTable({
 }
 
 interface ListPageProps
-  extends
-    PageProps,
-    ListTableProps,
-    Pick<ListBaseProps, 'resource' | 'filter' | 'filterDefaultValues'> {
+  extends PageProps, ListTableProps, Pick<ListBaseProps, 'resource' | 'filter'> {
   sort: SortPayload;
   /** Inputs whose values become query parameters, such as `SearchFilter` and `SelectFilter`. */
   filters?: ReactNode;

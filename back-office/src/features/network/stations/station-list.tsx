@@ -21,6 +21,7 @@ import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { CreateLink } from '../../../ui/record-page.tsx';
 import { ActiveBadge } from '../cells.tsx';
 import { HoursText } from './opening-hours.tsx';
+import { SelectionColumn } from './selection-column.tsx';
 import { importStrings, stationStrings } from './strings.ts';
 
 const Column = DataTable.Col<Station>;
@@ -72,7 +73,6 @@ export function StationList(): ReactElement {
       emptyText={strings.empty}
       sort={{ field: 'name', order: 'ASC' }}
       rowClick="edit"
-      isSelectable
       actions={
         <>
           <PriceChangeButton />
@@ -94,6 +94,7 @@ export function StationList(): ReactElement {
         </>
       }
     >
+      <SelectionColumn />
       <Column
         source="name"
         label={strings.name}

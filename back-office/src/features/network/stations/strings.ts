@@ -19,6 +19,7 @@ export const stationStrings = defineStrings({
     status: 'État',
     statuses: { true: 'En service', false: 'Hors service' },
     activeHint: 'Hors service, la station disparaît de l’application et ne vend plus.',
+    selectPage: 'Cocher toute la page',
     priceChange: {
       label: 'Changer un prix',
       describeScope: (selectedCount: number): string =>
@@ -52,6 +53,7 @@ export const stationStrings = defineStrings({
     status: 'Status',
     statuses: { true: 'In service', false: 'Out of service' },
     activeHint: 'Out of service, the station leaves the app and stops selling.',
+    selectPage: 'Tick the whole page',
     priceChange: {
       label: 'Change a price',
       describeScope: (selectedCount) =>
