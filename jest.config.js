@@ -1,4 +1,7 @@
 import { availableParallelism } from 'node:os';
+import { createPhoneProject } from './mobile/testing/jest-project.mjs';
+
+const NODE_ROOTS = ['domain', 'client', 'server', 'terminal/src', 'dev/src', 'tools/src'];
 
 export default {
   testTimeout: 60_000,
@@ -7,10 +10,12 @@ export default {
   projects: [
     {
       displayName: 'node',
-      roots: ['domain', 'client', 'server', 'dev/src'].map((path) => `<rootDir>/${path}`),
+      roots: NODE_ROOTS.map((path) => `<rootDir>/${path}`),
       testMatch: ['**/*.test.ts'],
       extensionsToTreatAsEsm: ['.ts'],
       transform: { '\\.ts$': '<rootDir>/server/testing/strip-types.js' },
     },
+    createPhoneProject('android'),
+    createPhoneProject('ios'),
   ],
 };

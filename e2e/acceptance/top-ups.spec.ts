@@ -26,12 +26,12 @@ async function sendTopUp(phone: Phone) {
 }
 
 async function listPushTexts(server) {
-  const tokens = await server
+  const { pushToken } = await server
     .database('sessions')
     .where({ cardId: holder.cardId })
-    .pluck('pushToken');
-  const { items } = await requireSuccess(server.anonymous.get('/dev/pushes'));
-  return items.filter(({ to }) => tokens.includes(to)).map(({ title, body }) => `${title} ${body}`);
+    .whereNotNull('pushToken')
+    .first();
+  return (await server.push.listPushes(pushToken)).map(({ title, body }) => `${title} ${body}`);
 }
 
 test('check 2: 5,000 at 2% previews a fee of 100 and 4,900 net while typing', async ({ phone }) => {

@@ -1,0 +1,42 @@
+import { jest } from '@jest/globals';
+import type { Device } from '../src/platform/device.ts';
+
+export const API_URL = 'http://api.test';
+
+export function createMemoryStore() {
+  const entries = new Map<string, string>();
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}
+
+function createSubscriber() {
+  return jest.fn(() => () => undefined);
+}
+
+export function createTestDevice() {
+  return {
+    settings: { apiUrl: API_URL },
+    name: 'Test phone',
+    secrets: createMemoryStore(),
+    storage: createMemoryStore(),
+    push: {
+      requestToken: jest.fn(async () => undefined),
+      unregister: jest.fn(async () => undefined),
+      subscribeToArrivals: createSubscriber(),
+      subscribeToTaps: createSubscriber(),
+    },
+    subscribeToConnectivity: createSubscriber(),
+    subscribeToUncaughtErrors: createSubscriber(),
+    preventScreenCapture: createSubscriber(),
+    showToast: jest.fn(),
+    shareText: jest.fn(async () => undefined),
+    shareFile: jest.fn(async () => undefined),
+    deleteSharedFiles: jest.fn(),
+    openUrl: jest.fn(async () => undefined),
+  } satisfies Device;
+}
