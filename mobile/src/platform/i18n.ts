@@ -1,17 +1,12 @@
+import { createTranslate, isLanguage, type Translate } from '@fuel-card/client/translate';
 import { LANGUAGES, type Language } from '@fuel-card/domain/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import type { KeyValueStore } from './device.ts';
 
 const STORAGE_KEY = 'language';
-
-export const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English' };
-
-function isLanguage(code: string | null): code is Language {
-  return LANGUAGES.some((language) => language === code);
-}
 
 function getDeviceLanguage(): Language {
   const languageCodes = getLocales().map((locale) => locale.languageCode);
@@ -42,25 +37,6 @@ export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;
 }
 
-type Placeholder<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
-  ? Name | Placeholder<Rest>
-  : never;
-
-/** Maps each key to its placeholders. `name_one` and `name_other` become `name`, with `count`. */
-type PlaceholdersByKey<Strings> = {
-  [Key in keyof Strings as Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key]:
-    Placeholder<Strings[Key]> | (Key extends `${string}_other` ? 'count' : never);
-};
-
-type ValuesArgument<Names> = [Names] extends [never]
-  ? []
-  : [values: Record<Names & string, string | number>];
-
-export type Translate<Strings> = <Key extends keyof PlaceholdersByKey<Strings> & string>(
-  key: Key,
-  ...values: ValuesArgument<PlaceholdersByKey<Strings>[Key]>
-) => string;
-
 /**
  * Registers strings under a unique `namespace`, and returns the hook that reads them. A key that
  * one language lacks, or a placeholder that a caller omits, is a type error.
@@ -73,13 +49,6 @@ export function defineStrings<const Strings extends Record<string, string>>(
 
   return function useStrings() {
     const { t } = useTranslation(namespace);
-    return useCallback(
-      (key: string, values: Record<string, string | number> = {}) => {
-        const count = typeof values.count === 'number' ? values.count : undefined;
-        // French has a third plural form, for exact millions, which reads like `other`.
-        return t([key, `${key}_other`], { count, replace: values });
-      },
-      [t],
-    ) as Translate<Strings>;
+    return useMemo(() => createTranslate<Strings>(t), [t]);
   };
 }

@@ -1,7 +1,7 @@
+import { formatDate, formatMonth, type DateStyle, type MonthStyle } from '@fuel-card/client/dates';
 import { formatLitres, formatNumber, formatUv } from '@fuel-card/domain/format';
 import type { Month } from '@fuel-card/domain/month';
 import { useMemo } from 'react';
-import { formatDate, formatMonth, type DateStyle, type MonthStyle } from './dates.ts';
 import { useLanguage } from './i18n.ts';
 
 export interface Formatters {

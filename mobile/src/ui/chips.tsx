@@ -28,7 +28,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactElem
       ]}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text variant="caption" color={color} isStrong>
+      <Text variant="label" color={color}>
         {label}
       </Text>
     </Touchable>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.control,
   },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },

@@ -19,6 +19,15 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   variant?: TextVariant;
 }
 
+/** Hidden from screen readers, which read the control's own label. */
+export function FieldLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text variant="caption" isStrong aria-hidden>
+      {label}
+    </Text>
+  );
+}
+
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <Row gap="xs" role="alert" aria-live="polite" accessible>
@@ -48,9 +57,7 @@ export function TextField({
 
   return (
     <Column gap="xs">
-      <Text variant="caption" isStrong aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       <Row
         gap="sm"
         style={[

@@ -1,8 +1,8 @@
+import { formatCountdown } from '@fuel-card/client/dates';
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
 import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { formatCountdown } from '../../platform/dates.ts';
 import { BrandSurface, Wordmark } from '../../ui/brand-surface.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';

@@ -27,7 +27,7 @@ export function usePushRegistration(): void {
       return { isRegistered: token !== undefined };
     },
     enabled: useSessionState().status === 'unlocked',
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
 }
 

@@ -1,6 +1,7 @@
+import { LANGUAGE_NAMES } from '@fuel-card/client/translate';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
-import { changeLanguage, LANGUAGE_NAMES, useLanguage } from '../../platform/i18n.ts';
+import { changeLanguage, useLanguage } from '../../platform/i18n.ts';
 import { useDevice } from '../../platform/services.tsx';
 import { Button } from '../../ui/button.tsx';
 

@@ -10,10 +10,11 @@ import type { SignIn } from '../../platform/session.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { bindField } from '../../ui/bind-field.ts';
 import { Button } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { useCommonStrings, useInputProblemStrings } from '../../ui/strings.ts';
-import { TextField } from '../../ui/text-field.tsx';
+import { FieldLabel, TextField } from '../../ui/text-field.tsx';
 import { useErrorMessages } from '../../wallet/error-messages.ts';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
@@ -96,12 +97,15 @@ export function ProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
       <form.Field name="accountType">
         {(field) => (
           <>
-            <SegmentedControl
-              label={t('accountType')}
-              options={ACCOUNT_TYPES.map((value) => ({ value, label: t(value) }))}
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
+            <Column gap="xs">
+              <FieldLabel label={t('accountType')} />
+              <SegmentedControl
+                label={t('accountType')}
+                options={ACCOUNT_TYPES.map((value) => ({ value, label: t(value) }))}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
+            </Column>
             {field.state.value === 'pro' && renderNameField('companyName')}
           </>
         )}

@@ -1,6 +1,6 @@
+import { formatCountdown } from '@fuel-card/client/dates';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { formatCountdown } from '../../platform/dates.ts';
 import { useLanguage } from '../../platform/i18n.ts';
 import { useServices } from '../../platform/services.tsx';
 import { useCountdown } from '../../platform/use-countdown.ts';

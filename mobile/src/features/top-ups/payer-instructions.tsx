@@ -1,7 +1,7 @@
+import { formatCountdown } from '@fuel-card/client/dates';
 import type { TopUpProgress } from '@fuel-card/server/features/top-ups/contract';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { formatCountdown } from '../../platform/dates.ts';
 import { goHome } from '../../platform/navigation.ts';
 import { useDevice } from '../../platform/services.tsx';
 import { useCountdown } from '../../platform/use-countdown.ts';
