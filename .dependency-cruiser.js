@@ -1,6 +1,7 @@
 // Within each list, a layer may import only the layers after it.
 const SERVER_LAYERS = [
   'features',
+  'monitoring',
   'wallet',
   'card',
   'access',

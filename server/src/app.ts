@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { RefusalError } from '@fuel-card/domain/refusal';
 import { once } from 'es-toolkit';
 import { Hono } from 'hono';
 import { publicAccess } from './access/public-access.ts';
 import { features } from './features.ts';
 import { mountRoutes } from './http/mount-routes.ts';
 import { buildOpenApiDocument } from './http/openapi.ts';
-import { createErrorResponse, createRefusalResponse } from './http/problem.ts';
+import { createProblemResponse } from './http/responses.ts';
 import { defineRoute, type Route, type Routes } from './http/route.ts';
 import { mountWebApps, type WebApps } from './http/web-apps.ts';
 import type { Services } from './services.ts';
@@ -43,7 +45,9 @@ export function createApp(services: Services, webApps: WebApps, app: Hono = new 
   if (duplicate) throw new Error(`Two features define the route ${duplicate[0]}`);
   mountRoutes(app, routeTable, services);
   mountWebApps(app, webApps);
-  app.notFound(() => createRefusalResponse({ code: 'not_found' }));
-  app.onError((error) => createErrorResponse(error, 'unlisted', services.logger));
+  const answerError = (error: unknown): Response =>
+    createProblemResponse(error, { requestId: randomUUID(), route: 'unlisted' }, services);
+  app.notFound(() => answerError(new RefusalError({ code: 'not_found' })));
+  app.onError(answerError);
   return app;
 }

@@ -5,6 +5,7 @@ import type { Database } from './platform/database/connection.ts';
 import type { RowLoader } from './platform/database/row-loader.ts';
 import type { Jobs } from './platform/jobs.ts';
 import type { Logger } from './platform/logger.ts';
+import type { Metrics } from './platform/metrics.ts';
 import type { RateLimits } from './platform/rate-limits.ts';
 import type { SessionTokens } from './platform/session-tokens.ts';
 import type { Clock } from './ports/clock.ts';
@@ -15,6 +16,7 @@ import type { SmsSender } from './ports/sms-sender.ts';
 export interface Services {
   config: Config;
   logger: Logger;
+  metrics: Metrics;
   clock: Clock;
   database: Database;
   loader: RowLoader;

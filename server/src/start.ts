@@ -4,18 +4,25 @@ import type { AddressInfo } from 'node:net';
 import { createAdaptorServer } from '@hono/node-server';
 import type { Hono } from 'hono';
 import { createApp } from './app.ts';
-import { features } from './features.ts';
+import { auditChecks, features } from './features.ts';
 import type { WebApps } from './http/web-apps.ts';
+import { registerDatabaseGauges } from './monitoring/database-gauges.ts';
+import { startNightlyAudit } from './monitoring/nightly-audit.ts';
 import { startPushDelivery } from './notices/push-delivery.ts';
 import { startWakeListener } from './notices/wake-channel.ts';
 import { createRunner, RUNNER_CONNECTION_COUNT } from './operations/runner.ts';
 import { ConfigError, type Config } from './platform/config.ts';
-import { connectDatabase, type Database } from './platform/database/connection.ts';
+import {
+  connectDatabase,
+  type Database,
+  type PoolOptions,
+} from './platform/database/connection.ts';
 import { listPendingMigrations } from './platform/database/migrations.ts';
 import { createRowLoader } from './platform/database/row-loader.ts';
 import { startDueWork } from './platform/due-work.ts';
 import { startJobs } from './platform/jobs.ts';
 import { createLogger, type Logger } from './platform/logger.ts';
+import { createMetrics, serveMetrics } from './platform/metrics.ts';
 import { createRateLimits } from './platform/rate-limits.ts';
 import { createSessionTokens } from './platform/session-tokens.ts';
 import type { Clock } from './ports/clock.ts';
@@ -24,6 +31,7 @@ import { guardGateway, guardSmsSender } from './ports/provider-guards.ts';
 import type { PushSender } from './ports/push-sender.ts';
 import type { Services } from './services.ts';
 
+const LOADER_CONNECTION_COUNT = 2;
 const STATEMENT_TIMEOUT_MS = 30_000;
 const DRAIN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
@@ -54,15 +62,19 @@ async function startServices(
   cleanup: AsyncDisposableStack,
 ): Promise<Services> {
   const { config, clock, logger = createLogger(config.logLevel) } = options;
-  function openPool(poolSize: number): Database {
-    const poolOptions = { poolSize, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
+  function openPool(sizing: PoolOptions): Database {
+    const poolOptions = { ...sizing, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
     return cleanup.adopt(connectDatabase(config.databaseUrl, poolOptions), (pool) =>
       pool.destroy(),
     );
   }
 
-  const database = openPool(config.databasePoolSize);
-  const runnerDatabase = openPool(RUNNER_CONNECTION_COUNT);
+  const database = openPool({ poolSize: config.databasePoolSize });
+  // Payments have their own pool, which no report or list can exhaust.
+  const paymentDatabase = openPool({
+    poolSize: RUNNER_CONNECTION_COUNT + LOADER_CONNECTION_COUNT,
+    isKeyedAccessOnly: true,
+  });
   if ((await listPendingMigrations(database)).length > 0) {
     throw new ConfigError([
       'The database at DATABASE_URL has pending migrations: run npm run migrate',
@@ -73,20 +85,29 @@ async function startServices(
   const wakeListener = await startWakeListener(config.databaseUrl, logger);
   cleanup.defer(wakeListener.stop);
 
+  const metrics = createMetrics();
   return {
     config,
     logger,
+    metrics,
     clock,
     database,
     jobs,
     wakeListener,
-    loader: createRowLoader(database),
-    runner: createRunner({ database: runnerDatabase, clock, jobs }),
+    loader: createRowLoader(paymentDatabase),
+    runner: createRunner({ database: paymentDatabase, clock, jobs, metrics }),
     sessionTokens: createSessionTokens(config.sessionSecret),
     rateLimits: createRateLimits(config),
     sms: guardSmsSender(options.sms, logger),
     mobileMoney: guardGateway(options.mobileMoney, logger),
   };
+}
+
+async function startMonitoring(services: Services, cleanup: AsyncDisposableStack): Promise<void> {
+  const { metricsHost, metricsPort } = services.config;
+  registerDatabaseGauges(services);
+  await startNightlyAudit(auditChecks, services);
+  if (metricsPort) cleanup.use(await serveMetrics(services.metrics, metricsHost, metricsPort));
 }
 
 async function drainHttpServer(server: Server, { wakeListener }: Services): Promise<void> {
@@ -106,6 +127,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     const services = await startServices(options, cleanup);
     await startPushDelivery({ ...services, push: options.push });
+    await startMonitoring(services, cleanup);
     for (const feature of features) await feature.startWorkers?.(services);
     const dueTasks = features.flatMap((feature) => feature.dueTasks ?? []);
     const dueWork = startDueWork(dueTasks, services);

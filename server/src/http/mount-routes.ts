@@ -1,9 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Context, Env, Hono } from 'hono';
 import Joi from 'joi';
 import { getKeyId } from '../operations/idempotency.ts';
 import type { Services } from '../services.ts';
 import { createAddressResolver } from './client-address.ts';
-import { createErrorResponse } from './problem.ts';
 import {
   computeFingerprint,
   enforceBodyLimit,
@@ -12,6 +12,7 @@ import {
   readPathIds,
   readQuery,
 } from './read-request.ts';
+import { createJsonResponse, createProblemResponse } from './responses.ts';
 import type { Route } from './route.ts';
 import { validateInput } from './validate.ts';
 
@@ -31,6 +32,7 @@ function createHandler(
   const bodyOptions = { ...queryOptions, convert: false };
 
   return async (context) => {
+    const label = { requestId: randomUUID(), route: name };
     try {
       const clientAddress = getClientAddress(context);
       await rateLimits.countAddressRequest(clientAddress);
@@ -49,12 +51,10 @@ function createHandler(
 
       const request = { params, query, body, key, caller, clientAddress, context };
       const answer = await route.handle(request, services);
-      if (answer instanceof Response) return answer;
-      return new Response(JSON.stringify(answer), {
-        headers: { 'content-type': 'application/json', 'cache-control': 'no-store' },
-      });
+      logger.debug(label, 'request answered');
+      return answer instanceof Response ? answer : createJsonResponse(answer, label);
     } catch (error) {
-      return createErrorResponse(error, name, logger);
+      return createProblemResponse(error, label, services);
     }
   };
 }

@@ -3,6 +3,7 @@ import { Semaphore } from 'es-toolkit';
 import type { Database } from '../platform/database/connection.ts';
 import { isDeadlock, isUniqueViolation } from '../platform/database/errors.ts';
 import type { Jobs } from '../platform/jobs.ts';
+import type { Metrics } from '../platform/metrics.ts';
 import { UnavailableError } from '../platform/unavailable-error.ts';
 import type { Clock } from '../ports/clock.ts';
 import { createConflictQueue, type QueueItem } from './conflict-queue.ts';
@@ -25,10 +26,11 @@ export interface Runner {
 }
 
 interface RunnerDependencies {
-  /** A pool of `RUNNER_CONNECTION_COUNT`, apart from the one that slow reads can exhaust. */
+  /** At least `RUNNER_CONNECTION_COUNT` connections, apart from those that slow reads use. */
   database: Database;
   clock: Clock;
   jobs: Jobs;
+  metrics: Metrics;
 }
 
 interface QueuedSubmission extends Submission, QueueItem {
@@ -132,11 +134,14 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
       unfinishedCount += 1;
       queue.add(item);
       scheduleDispatch();
+      let outcome = 'error';
       try {
         const decision = await item.decision.promise;
+        outcome = decision.outcome;
         if (decision.outcome === 'refused') throw new RefusalError(decision.refusal);
         return decision.result as Result;
       } finally {
+        dependencies.metrics.operationCount.inc({ operation: operation.name, outcome });
         unfinishedCount -= 1;
         queue.release(item);
         scheduleDispatch();

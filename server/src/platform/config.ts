@@ -13,6 +13,9 @@ export interface Config {
   databasePoolSize: number;
   host: string;
   port: number;
+  metricsHost: string;
+  /** 0 turns the metrics listener off. */
+  metricsPort: number;
   logLevel: string;
   network: NetworkSettings;
   sessionSecret: string;
@@ -62,6 +65,8 @@ const SETTING_SCHEMAS = {
   DATABASE_POOL_SIZE: countSchema.default(8),
   HOST: Joi.string().hostname().default('127.0.0.1'),
   PORT: Joi.number().port().default(3000),
+  METRICS_HOST: Joi.string().hostname().default('127.0.0.1'),
+  METRICS_PORT: Joi.number().port().default(0),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   NETWORK_NAME: Joi.string().max(30).required(),
   NETWORK_COUNTRY: createCheckedString(isSupportedCountry, 'a country code such as BJ').required(),
@@ -118,6 +123,8 @@ export function readConfig(environment: Environment): Config {
     databasePoolSize: Number(settings.DATABASE_POOL_SIZE),
     host: settings.HOST,
     port: Number(settings.PORT),
+    metricsHost: settings.METRICS_HOST,
+    metricsPort: Number(settings.METRICS_PORT),
     logLevel: settings.LOG_LEVEL,
     network: {
       name: settings.NETWORK_NAME,

@@ -13,17 +13,29 @@ export interface RowLoader {
   getRow: <Row extends AnyRow>(selector: Selector<Row>, value: string) => Promise<Row>;
 }
 
-export function createRowLoader(database: Database): RowLoader {
-  const getLoader = memoize(
-    (selector: Selector) =>
-      new DataLoader<string, AnyRow | undefined>(
-        async (values) => {
-          const [rows] = await selectRows(database, [{ selector, values, lockMode: 'none' }]);
-          return values.map((value) => rows?.get(value)?.[0]);
-        },
-        { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
-      ),
+/** Runs one query at a time. The look-ups that arrive meanwhile form the next one. */
+function createSelectorLoader(
+  database: Database,
+  selector: Selector,
+): DataLoader<string, AnyRow | undefined> {
+  let runningQuery: Promise<unknown> = Promise.resolve();
+  return new DataLoader(
+    async (values) => {
+      const query = selectRows(database, [{ selector, values, lockMode: 'none' }]);
+      runningQuery = Promise.allSettled([query]);
+      const [rows] = await query;
+      return values.map((value) => rows?.get(value)?.[0]);
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: (dispatch) => void runningQuery.then(() => setImmediate(dispatch)),
+    },
   );
+}
+
+export function createRowLoader(database: Database): RowLoader {
+  const getLoader = memoize((selector: Selector) => createSelectorLoader(database, selector));
 
   function findRow<Row extends AnyRow>(
     selector: Selector<Row>,
