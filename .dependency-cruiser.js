@@ -63,7 +63,7 @@ export default {
     {
       name: 'only-tests-import-dev',
       severity: 'error',
-      from: { pathNot: `^(dev|e2e|bench)/|${TEST_FILES}` },
+      from: { pathNot: `^(dev|e2e|bench|faults)/|${TEST_FILES}` },
       to: { path: '^dev/' },
     },
     {

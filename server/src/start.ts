@@ -63,7 +63,7 @@ async function startServices(
 ): Promise<Services> {
   const { config, clock, logger = createLogger(config.logLevel) } = options;
   function openPool(sizing: PoolOptions): Database {
-    const poolOptions = { ...sizing, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
+    const poolOptions = { ...sizing, logger, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
     return cleanup.adopt(connectDatabase(config.databaseUrl, poolOptions), (pool) =>
       pool.destroy(),
     );

@@ -1,6 +1,7 @@
 import { camelCase, mapKeys, memoize } from 'es-toolkit';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
+import type { Logger } from '../logger.ts';
 
 /** A pool or a transaction. Identifiers are camelCase in TypeScript and snake_case in SQL. */
 export type Database = Knex;
@@ -18,6 +19,8 @@ export interface PoolOptions {
   statementTimeoutMs?: number;
   /** For a pool whose statements all find their rows by key. */
   isKeyedAccessOnly?: boolean;
+  /** Without it, knex prints its warnings as plain text. */
+  logger?: Logger;
 }
 
 function parseSafeInteger(text: string): number {
@@ -43,8 +46,12 @@ function renameColumns(row: unknown): unknown {
 }
 
 export function connectDatabase(url: string, options: PoolOptions): Database {
+  const { logger } = options;
+  const logWarning =
+    logger && ((message: string): void => logger.warn({ error: new Error(message) }, 'knex'));
   return knex({
     client: 'pg',
+    log: { warn: logWarning, error: logWarning },
     connection: {
       connectionString: url,
       types: typeParsers as Knex.PgCustomTypesConfig,
