@@ -18,7 +18,8 @@ create table top_ups (
   constraint amount_covers_its_fee check (amount > fee_uv and fee_uv >= 0)
 );
 create index on top_ups (card_id);
-create index on top_ups (expires_at) where status = 'pending';
+-- "is not null" keeps a look-up by card from scanning this index when it seems to be empty.
+create index on top_ups (expires_at) where status = 'pending' and expires_at is not null;
 create index on top_ups (next_poll_at) where next_poll_at is not null;
 
 create table gateway_events (

@@ -46,18 +46,18 @@ interface ReceiptJob {
   deliveries: (Delivery & { receiptId: string })[];
 }
 
+// "offset 0" keeps each subquery a look-up by key, even when the tables' statistics are stale.
 const SELECT_OUTGOING_PUSHES = `
-  select notices.id as notice_id, sessions.id as session_id,
+  select notice.id as notice_id, session.id as session_id,
     coalesce(target."retryCount", 0) as retry_count,
-    sessions.push_token, md5(sessions.push_token) as token_digest,
-    notices.texts->cards.language as text, notices.transaction_id, notices.link
-  from json_to_recordset(?::json) as target("noticeId" uuid, "sessionId" uuid, "retryCount" integer)
-  join notices on notices.id = target."noticeId"
-  join cards on cards.id = notices.card_id
-  join sessions on sessions.card_id = cards.id
-    and sessions.id = coalesce(target."sessionId", sessions.id)
-  where sessions.push_token is not null and sessions.revoked_at is null and sessions.expires_at > ?
-  order by notices.sequence`;
+    session.push_token, md5(session.push_token) as token_digest, notice.transaction_id, notice.link,
+    notice.texts->(select language from cards where id = notice.card_id) as text
+  from json_to_recordset(?::json) as target("noticeId" uuid, "sessionId" uuid, "retryCount" integer),
+    lateral (select * from notices where id = target."noticeId" offset 0) notice,
+    lateral (select * from sessions where card_id = notice.card_id offset 0) session
+  where session.id = coalesce(target."sessionId", session.id)
+    and session.push_token is not null and session.revoked_at is null and session.expires_at > ?
+  order by notice.sequence`;
 
 async function handleFailures(
   { database, jobs, logger }: PushDependencies,

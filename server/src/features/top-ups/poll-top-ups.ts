@@ -9,11 +9,16 @@ import { getNextPollTime } from './poll-schedule.ts';
 function claimDueTopUps({ database }: Services, now: Date): Promise<TopUpRow[]> {
   return database.transaction(async (transaction) => {
     const topUps = await selectDueRows<TopUpRow>(transaction, 'topUps', 'nextPollAt', now);
-    for (const { id, createdAt } of topUps) {
-      // The last poll repeats until the gateway has answered it.
-      const nextPollAt = getNextPollTime(createdAt, now) ?? addSeconds(now, HOUR_SECONDS);
-      await transaction('topUps').where({ id }).update({ nextPollAt });
-    }
+    if (topUps.length === 0) return [];
+    // The last poll repeats until the gateway has answered it.
+    const pollTimes = topUps.map(
+      ({ createdAt }) => getNextPollTime(createdAt, now) ?? addSeconds(now, HOUR_SECONDS),
+    );
+    await transaction.raw(
+      `update top_ups set next_poll_at = claim.poll_time
+       from unnest(?::uuid[], ?::timestamptz[]) as claim(id, poll_time) where top_ups.id = claim.id`,
+      [topUps.map(({ id }) => id), pollTimes],
+    );
     return topUps;
   });
 }
