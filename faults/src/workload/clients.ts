@@ -1,0 +1,53 @@
+import { RefusalError } from '@fuel-card/domain/refusal';
+import { range } from 'es-toolkit';
+import type { Random } from '../random.ts';
+import { createActionContext, type ActionContext } from './action-context.ts';
+import { ACTIONS, type Action } from './actions.ts';
+import type { Journal } from './journal.ts';
+import type { Population } from './population.ts';
+import { topUpCard } from './wallet-actions.ts';
+
+const CLIENT_COUNT = 64;
+
+const WEIGHTED_ACTIONS = ACTIONS.flatMap((action) => range(action.weight).map(() => action));
+
+interface Workload {
+  population: Population;
+  journal: Journal;
+  random: Random;
+}
+
+async function runAction(run: Action['run'], context: ActionContext): Promise<void> {
+  try {
+    await run(context);
+    context.journal.completedActionCounts.increment(run.name);
+  } catch (error) {
+    if (!(error instanceof RefusalError)) throw error;
+  }
+}
+
+/** Starts one top-up for each card. Some fail, which leaves cards that refuse debits. */
+export async function fundCards({ population, journal, random }: Workload): Promise<void> {
+  const sharedIterator = [...population.hotHolders, ...population.coldHolders].values();
+  async function runClient(clientRandom: Random): Promise<void> {
+    for (const holder of sharedIterator) {
+      const context = createActionContext(population, journal, clientRandom);
+      await runAction(topUpCard, { ...context, holder });
+    }
+  }
+  await Promise.all(range(CLIENT_COUNT).map(() => runClient(random.createChild())));
+}
+
+/** Each client runs random actions for as long as `admitAction` resolves to true. */
+export async function runClients(
+  { population, journal, random }: Workload,
+  admitAction: () => Promise<boolean>,
+): Promise<void> {
+  async function runClient(clientRandom: Random): Promise<void> {
+    while (await admitAction()) {
+      const context = createActionContext(population, journal, clientRandom);
+      await runAction(clientRandom.pickItem(WEIGHTED_ACTIONS).run, context);
+    }
+  }
+  await Promise.all(range(CLIENT_COUNT).map(() => runClient(random.createChild())));
+}
