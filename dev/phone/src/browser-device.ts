@@ -5,6 +5,8 @@ import type {
   Unsubscribe,
 } from '@fuel-card/mobile/platform/device.ts';
 import { toast } from 'burnt';
+import { createLocationService } from './browser-location.ts';
+import { BrowserMapView } from './browser-map-view.tsx';
 import { readSettings } from './browser-settings.ts';
 import { subscribeToConsole } from './console-bridge.ts';
 
@@ -52,6 +54,8 @@ export const browserDevice: Device = {
     subscribeToTaps: (listener) =>
       subscribeToConsole('open-push', (data) => listener(data as PushData)),
   },
+  location: createLocationService(),
+  MapView: BrowserMapView,
   subscribeToConnectivity,
   subscribeToUncaughtErrors,
   preventScreenCapture: () => () => undefined,

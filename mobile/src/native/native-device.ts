@@ -10,6 +10,8 @@ import { Linking, Platform } from 'react-native';
 import type { Device, Unsubscribe } from '../platform/device.ts';
 import { createConnectivitySubscriber } from './connectivity.ts';
 import { keychainStore } from './keychain.ts';
+import { nativeLocation } from './location.ts';
+import { NativeMapView } from './map-view.tsx';
 import { createPushService } from './push.ts';
 import { readSettings } from './settings.ts';
 import { deleteSharedFiles, shareFile, shareText } from './sharing.ts';
@@ -40,6 +42,8 @@ export function createNativeDevice(): Device {
     secrets: keychainStore,
     storage: AsyncStorage,
     push: createPushService(),
+    location: nativeLocation,
+    MapView: NativeMapView,
     subscribeToConnectivity: createConnectivitySubscriber(settings.apiUrl),
     subscribeToUncaughtErrors,
     preventScreenCapture,

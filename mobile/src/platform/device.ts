@@ -1,4 +1,7 @@
 import type { FileResponse } from '@fuel-card/server/http/endpoint';
+import type { ComponentType } from 'react';
+import type { LocationService } from './location.ts';
+import type { MapViewProps, StadiaSettings } from './map.ts';
 
 export type Unsubscribe = () => void;
 
@@ -14,6 +17,7 @@ export interface AppSettings {
   /** Without a key, no analytics client is created. */
   postHogKey?: string;
   postHogHost?: string;
+  stadia: StadiaSettings;
 }
 
 /** The `data` of a push message: `noticeId`, and optionally `transactionId` and `link`. */
@@ -39,6 +43,8 @@ export interface Device {
   /** Unencrypted. A holder's data belongs in `Holder.storage`, which sign-out wipes. */
   storage: KeyValueStore;
   push: PushService;
+  location: LocationService;
+  MapView: ComponentType<MapViewProps>;
   subscribeToConnectivity: (listener: (isConnected: boolean) => void) => Unsubscribe;
   subscribeToUncaughtErrors: (listener: (error: unknown) => void) => Unsubscribe;
   /** Blocks screenshots and recordings until the returned function is called. */
