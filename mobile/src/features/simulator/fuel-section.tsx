@@ -1,0 +1,81 @@
+import { FUEL_NAMES, FUEL_TYPES } from '@fuel-card/domain/fuel';
+import type { ReactElement } from 'react';
+import { useLanguage } from '../../platform/i18n.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { AmountField } from '../../ui/number-fields.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { formatDistance } from '../../wallet/stations/format-distance.ts';
+import type { StationPrice } from './station-price.ts';
+import { useStrings } from './strings.ts';
+import { parsePrice, type TripSectionProps } from './trip-form.ts';
+import { useNumberText } from './use-number-text.ts';
+
+interface FuelSectionProps extends TripSectionProps {
+  priceText: string;
+  stationPrice: StationPrice | undefined;
+}
+
+export function FuelSection({
+  form,
+  onChange,
+  priceText,
+  stationPrice,
+}: FuelSectionProps): ReactElement {
+  const t = useStrings();
+  const language = useLanguage();
+  const { getFieldError } = useNumberText();
+  const fuelNames = FUEL_NAMES[language];
+  const isPriceTyped = form.typedPrices[form.fuelType] !== undefined;
+
+  function setTypedPrice(text: string | undefined): void {
+    onChange({ typedPrices: { ...form.typedPrices, [form.fuelType]: text } });
+  }
+
+  function describePriceSource(): string {
+    if (!stationPrice) return t('noStationPrice');
+    const { station, distanceKm } = stationPrice;
+    return distanceKm === undefined
+      ? t('stationPrice', { station: station.name })
+      : t('nearbyStationPrice', {
+          station: station.name,
+          distance: formatDistance(distanceKm, language),
+        });
+  }
+
+  return (
+    <Column gap="md">
+      <SegmentedControl
+        label={t('fuel')}
+        options={FUEL_TYPES.map((value) => ({ value, label: fuelNames[value] }))}
+        value={form.fuelType}
+        onChange={(fuelType) => onChange({ fuelType })}
+      />
+      <AmountField
+        label={t('price')}
+        variant="heading"
+        value={priceText}
+        onChangeText={setTypedPrice}
+        hint={isPriceTyped ? undefined : describePriceSource()}
+        error={getFieldError(parsePrice(priceText))}
+      />
+      {isPriceTyped && stationPrice && (
+        <Button
+          variant="text"
+          label={t('useStationPrice')}
+          onPress={() => setTypedPrice(undefined)}
+        />
+      )}
+      {stationPrice?.outOfStockStation && (
+        <Banner
+          tone="warning"
+          message={t('outOfStock', {
+            fuel: fuelNames[form.fuelType],
+            station: stationPrice.outOfStockStation.name,
+          })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,104 @@
+import type { VehicleRecord } from '@fuel-card/domain/vehicle';
+import type { Vehicle } from '@fuel-card/server/features/simulator/contract';
+import CarFront from 'lucide-react-native/icons/car-front';
+import { useState, type ReactElement } from 'react';
+import { useLanguage } from '../../platform/i18n.ts';
+import { Button } from '../../ui/button.tsx';
+import { Chip, ChipRow } from '../../ui/chips.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { DecimalField } from '../../ui/number-fields.tsx';
+import { RemoveVehicleSheet } from './vehicles/remove-vehicle-sheet.tsx';
+import { SaveVehicleSheet } from './vehicles/save-vehicle-sheet.tsx';
+import { useStrings } from './strings.ts';
+import { parseConsumption, type TripSectionProps } from './trip-form.ts';
+import { useNumberText } from './use-number-text.ts';
+import { useSavedVehicles } from './vehicles/use-saved-vehicles.ts';
+import { formatVehicle } from './vehicles/vehicle-names.ts';
+import { VehiclePicker } from './vehicles/vehicle-picker.tsx';
+import { useVehicleStrings } from './vehicles/vehicle-strings.ts';
+
+const NO_VEHICLE = { record: undefined, savedVehicle: undefined };
+
+export function VehicleSection({ form, onChange }: TripSectionProps): ReactElement {
+  const t = useVehicleStrings();
+  const fieldLabel = useStrings()('consumption');
+  const language = useLanguage();
+  const { toFieldText, getFieldError } = useNumberText();
+  const savedVehicles = useSavedVehicles();
+  const [dialog, setDialog] = useState<'picker' | 'save' | 'remove'>();
+  const { record, savedVehicle, fuelType } = form;
+  const consumption = parseConsumption(form.consumptionText);
+  const recordName = record ? formatVehicle(record, language) : '';
+
+  function closeDialog(): void {
+    setDialog(undefined);
+  }
+
+  function selectVehicle(vehicle: Vehicle | VehicleRecord): void {
+    onChange({
+      ...NO_VEHICLE,
+      ...('id' in vehicle ? { savedVehicle: vehicle } : { record: vehicle }),
+      consumptionText: toFieldText(vehicle.lPer100km),
+      fuelType: vehicle.fuelType,
+    });
+    closeDialog();
+  }
+
+  function deselectVehicle(): void {
+    onChange(NO_VEHICLE);
+    closeDialog();
+  }
+
+  return (
+    <Column gap="sm">
+      <DecimalField
+        label={fieldLabel}
+        unit="L/100 km"
+        value={form.consumptionText}
+        onChangeText={(consumptionText) => onChange({ consumptionText, ...NO_VEHICLE })}
+        hint={record && `${recordName}. ${t(record.source)}`}
+        error={getFieldError(consumption)}
+      />
+      {savedVehicles.length > 0 && (
+        <ChipRow>
+          {savedVehicles.map((vehicle) => (
+            <Chip
+              key={vehicle.id}
+              label={vehicle.label}
+              isSelected={vehicle.id === savedVehicle?.id}
+              onPress={() => selectVehicle(vehicle)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <Button
+        variant="secondary"
+        icon={CarFront}
+        label={t('title')}
+        onPress={() => setDialog('picker')}
+      />
+      {savedVehicle && (
+        <Button variant="text" label={t('remove')} onPress={() => setDialog('remove')} />
+      )}
+      {!savedVehicle && consumption.isValid && consumption.value !== '0' && (
+        <Button variant="text" label={t('save')} onPress={() => setDialog('save')} />
+      )}
+
+      {dialog === 'picker' && <VehiclePicker onSelect={selectVehicle} onClose={closeDialog} />}
+      {dialog === 'save' && consumption.isValid && (
+        <SaveVehicleSheet
+          fields={{ label: recordName, lPer100km: consumption.value, fuelType }}
+          onSaved={selectVehicle}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'remove' && savedVehicle && (
+        <RemoveVehicleSheet
+          vehicle={savedVehicle}
+          onRemoved={deselectVehicle}
+          onClose={closeDialog}
+        />
+      )}
+    </Column>
+  );
+}

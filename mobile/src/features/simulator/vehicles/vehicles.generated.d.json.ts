@@ -1,0 +1,6 @@
+import type { VehicleRecord } from '@fuel-card/domain/vehicle';
+
+/** Sorted by make, model and year. `npm run vehicles:build` writes the file. */
+declare const records: VehicleRecord[];
+
+export default records;
