@@ -1,0 +1,84 @@
+import { SPACING } from '@fuel-card/client/design-tokens';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '../platform/connection.ts';
+import type { PagedQuery } from '../platform/use-paged-query.ts';
+import { Button } from './button.tsx';
+import { Divider } from './layout.tsx';
+import { usePagedListStrings } from './paged-list-strings.ts';
+import { QueryState } from './states.tsx';
+import { Text } from './text.tsx';
+
+function getItemId({ id }: { id: string }): string {
+  return id;
+}
+
+function ListFooter({ query }: Pick<PagedQuery<unknown>, 'query'>): ReactElement | null {
+  const t = usePagedListStrings();
+  const isOnline = useIsOnline();
+  if (!isOnline && (query.hasNextPage || query.isError)) {
+    return (
+      <Text variant="caption" color="textMuted" align="center" style={styles.offlineNote}>
+        {t('moreWhenOnline')}
+      </Text>
+    );
+  }
+  if (!query.hasNextPage) return null;
+  // Scrolling fetches the next page. The button retries after a failure.
+  return (
+    <Button
+      variant="text"
+      label={t('showMore')}
+      isBusy={query.isFetching}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
+}
+
+interface PagedListProps<Item> extends PagedQuery<Item> {
+  renderItem: ListRenderItem<Item>;
+  emptyState: ReactElement;
+}
+
+/** A virtualized list that fetches its next page as the end nears, with pull to refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  refreshFirstPage,
+  renderItem,
+  emptyState,
+}: PagedListProps<Item>): ReactElement {
+  const refresh = useMutation({ mutationFn: refreshFirstPage });
+  const { data: items, hasNextPage, isFetching, isFetchNextPageError } = query;
+  if (!items) return <QueryState query={query} />;
+  if (items.length === 0) return emptyState;
+
+  function fetchNextPage(): void {
+    if (hasNextPage && !isFetching && !isFetchNextPageError) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      testID="paged-list"
+      tabIndex={0}
+      data={items}
+      keyExtractor={getItemId}
+      renderItem={renderItem}
+      ItemSeparatorComponent={Divider}
+      ListFooterComponent={<ListFooter query={query} />}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      // By default a new first row would be inserted above the viewport, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  offlineNote: { paddingTop: SPACING.lg },
+});
