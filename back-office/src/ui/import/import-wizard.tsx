@@ -79,7 +79,7 @@ export function ImportWizard<Field extends string, Preview extends ImportPreview
             preview={preview}
             mapping={state.mapping}
             isDisabled={isBusy}
-            onChange={state.setMapping}
+            onChange={state.editMapping}
           />
         </Section>
       )}

@@ -36,7 +36,7 @@ interface ImportState<Field extends string, Preview> {
   isCommitting: boolean;
   error: Error | null;
   pickFile: (file: File) => void;
-  setMapping: (mapping: ColumnMapping<Field>) => void;
+  editMapping: (mapping: ColumnMapping<Field>) => void;
   checkFile: () => void;
   commitFile: () => void;
 }
@@ -64,10 +64,15 @@ export function useImport<Field extends string, Preview extends ImportPreview<Fi
   const [file, setFile] = useState<File>();
   const [checked, setChecked] = useState<CheckedImport<Preview>>();
   const [mapping, setMapping] = useState<ColumnMapping<Field>>({});
+  const [hasEditedMapping, setHasEditedMapping] = useState(false);
 
   const check = useMutation({
-    async mutationFn(source: File | ImportRequest<Field>) {
-      const request = source instanceof File ? { file: await readUpload(source) } : source;
+    async mutationFn(source: File | ImportRequest['file']) {
+      const request = {
+        file: source instanceof File ? await readUpload(source) : source,
+        // A corrected file keeps the columns already chosen, if it still has them.
+        mapping: hasEditedMapping ? mapping : undefined,
+      };
       const preview = await requestPreview(request, REQUEST_OPTIONS);
       setChecked({ upload: request.file, preview, settings });
       setMapping(preview.mapping);
@@ -85,7 +90,10 @@ export function useImport<Field extends string, Preview extends ImportPreview<Fi
     isChecking: check.isPending,
     isCommitting: commit.isPending,
     error: check.error ?? commit.error,
-    setMapping,
+    editMapping(editedMapping) {
+      setMapping(editedMapping);
+      setHasEditedMapping(true);
+    },
     pickFile(pickedFile) {
       setFile(pickedFile);
       setChecked(undefined);
@@ -94,7 +102,7 @@ export function useImport<Field extends string, Preview extends ImportPreview<Fi
     },
     checkFile() {
       commit.reset();
-      if (checked) check.mutate({ file: checked.upload, mapping });
+      if (checked) check.mutate(checked.upload);
     },
     commitFile() {
       if (checked) commit.mutate({ file: checked.upload, mapping }, { onSuccess: onImported });

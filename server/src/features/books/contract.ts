@@ -59,6 +59,8 @@ export interface ReviewItem extends HolderSummary {
   /** What the operator or the station reported, as an exact decimal. */
   reportedAmount: string | null;
   currency: string | null;
+  /** When the top-up was started, or else `createdAt`. */
+  occurredAt: string;
   createdAt: string;
   isOpen: boolean;
   isAwaitingApproval: boolean;

@@ -22,7 +22,7 @@ const COLUMNS_SQL = `item.id, item.kind, item.card_id, item.created_at, item.res
   coalesce(top_up.id::text, item.details->>'lineReference', split_part(item.reference, '@', 1)) as reference,
   coalesce(operator.name, item.details->>'stationName') as counterparty_name,
   item.details->>'operatorTransactionId' as operator_transaction_id,
-  top_up.amount as expected_amount,
+  top_up.amount as expected_amount, coalesce(top_up.created_at, item.created_at) as occurred_at,
   case when item.kind = 'failure_after_success' then '0'
     else coalesce(item.details->>'amount', item.details->>'amountUv') end as reported_amount,
   item.details->>'currency' as currency,

@@ -1,0 +1,80 @@
+import type { Approval } from '@fuel-card/server/features/books/contract';
+import { Card, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import { api } from '../../../platform/api.ts';
+import { useSession } from '../../../platform/session.ts';
+import { useStrings } from '../../../platform/strings.ts';
+import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { ReasonInput } from '../../../ui/approval/approval-dialog.tsx';
+import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
+import { Amount, Instant } from '../../../ui/fields.tsx';
+import { StatusBadge } from '../../../ui/status-badge.tsx';
+import { AwaitingApprovalBadge, CellNote, RowActions } from '../table-cells.tsx';
+import { ApprovalSubject } from './approval-subject.tsx';
+import { approvalStrings } from './strings.ts';
+
+function ApproveDialog({ approval }: { approval: Approval }): ReactElement {
+  const strings = useStrings(approvalStrings);
+  const { kinds } = useStrings(approvalRequestStrings);
+  const { id, kind, amountUv, reason, reference, requestedByName } = approval;
+  return (
+    <ActionDialog
+      label={strings.approve}
+      variant="contained"
+      size="small"
+      title={kinds[kind]}
+      description={strings.approveWarning}
+      successText={strings.approved}
+      onSubmit={() => api.request(`POST /staff/approvals/${kind}/:id/approve`, { params: { id } })}
+    >
+      <Card sx={{ p: 2, mb: 2, overflowWrap: 'anywhere' }}>
+        <Typography component="p" variant="h1" gutterBottom>
+          <Amount amountUv={amountUv} />
+        </Typography>
+        <ApprovalSubject approval={approval} />
+        <Typography sx={{ mt: 1.5 }}>{reason}</Typography>
+        <CellNote>
+          {reference} · {requestedByName}
+        </CellNote>
+      </Card>
+    </ActionDialog>
+  );
+}
+
+/** The decision on a request, or the buttons that make it. */
+export function ApprovalDecision({ approval }: { approval: Approval }): ReactElement {
+  const strings = useStrings(approvalStrings);
+  const isOwnRequest = useSession().member.id === approval.requestedBy;
+  const { id, status, decidedByName, decidedAt, rejectionReason } = approval;
+  if (status !== 'pending') {
+    return (
+      <>
+        <StatusBadge
+          tone={status === 'approved' ? 'success' : 'neutral'}
+          label={strings.statuses[status]}
+        />
+        <CellNote>
+          {decidedByName} · <Instant instant={decidedAt} isDateOnly />
+        </CellNote>
+        <CellNote>{rejectionReason}</CellNote>
+      </>
+    );
+  }
+  return (
+    <RowActions>
+      {isOwnRequest ? <AwaitingApprovalBadge /> : <ApproveDialog approval={approval} />}
+      <ActionDialog<{ reason: string }>
+        label={isOwnRequest ? strings.withdraw : strings.reject}
+        variant="text"
+        size="small"
+        description={strings.rejectDescription}
+        successText={strings.rejected}
+        onSubmit={(body) =>
+          api.request('POST /staff/approvals/:id/reject', { params: { id }, body })
+        }
+      >
+        <ReasonInput />
+      </ActionDialog>
+    </RowActions>
+  );
+}

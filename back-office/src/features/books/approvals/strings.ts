@@ -1,0 +1,46 @@
+import { defineStrings } from '../../../platform/strings.ts';
+
+export const approvalStrings = defineStrings({
+  fr: {
+    title: 'Validations',
+    description: 'L’argent ne bouge que lorsqu’une deuxième personne valide la demande.',
+    empty: 'Aucune demande n’attend de validation.',
+    search: 'Référence ou motif',
+    columns: { request: 'Demande', subject: 'Concerne', reason: 'Motif et référence' },
+    statuses: { pending: 'À valider', approved: 'Validée', rejected: 'Rejetée' },
+    networkAccount: 'Compte du réseau',
+    approve: 'Valider',
+    approveWarning: 'La validation passe l’écriture. Elle ne peut pas être annulée.',
+    approved: 'Demande validée',
+    reject: 'Rejeter',
+    withdraw: 'Retirer',
+    rejectDescription: 'Aucun argent ne bouge, et la référence redevient libre.',
+    rejected: 'Demande rejetée',
+    adjust: 'Régulariser une carte',
+    adjustDescription:
+      'Pour une recharge payée mais non créditée, passez par les écarts : elle ne pourra pas être créditée deux fois.',
+    direction: 'Sens',
+    directions: { credit: 'Créditer', debit: 'Débiter' },
+  },
+  en: {
+    title: 'Approvals',
+    description: 'Money moves only when a second person approves the request.',
+    empty: 'No request awaits approval.',
+    search: 'Reference or reason',
+    columns: { request: 'Request', subject: 'Concerns', reason: 'Reason and reference' },
+    statuses: { pending: 'Awaiting approval', approved: 'Approved', rejected: 'Rejected' },
+    networkAccount: 'The network’s account',
+    approve: 'Approve',
+    approveWarning: 'Approving posts this to the ledger. It cannot be undone.',
+    approved: 'Request approved',
+    reject: 'Reject',
+    withdraw: 'Withdraw',
+    rejectDescription: 'No money moves, and the reference can be used again.',
+    rejected: 'Request rejected',
+    adjust: 'Adjust a card',
+    adjustDescription:
+      'For a top-up that was paid but not credited, use the review queue, where it cannot be credited twice.',
+    direction: 'Direction',
+    directions: { credit: 'Credit', debit: 'Debit' },
+  },
+});

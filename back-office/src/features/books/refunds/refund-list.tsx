@@ -1,0 +1,50 @@
+import type { StaffRefund } from '@fuel-card/server/features/books/contract';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import { useStrings } from '../../../platform/strings.ts';
+import { Amount, Instant, NO_VALUE } from '../../../ui/fields.tsx';
+import { ListPage, SelectFilter } from '../../../ui/list-page.tsx';
+import { booksStrings } from '../strings.ts';
+import { CellNote, HolderName } from '../table-cells.tsx';
+import { RefundActions } from './refund-actions.tsx';
+import { refundStrings } from './strings.ts';
+
+const Column = DataTable.Col<StaffRefund>;
+
+export function RefundList(): ReactElement {
+  const { title, description, empty, columns } = useStrings(refundStrings);
+  const { amount, holder, status, openStates } = useStrings(booksStrings);
+  return (
+    <ListPage
+      title={title}
+      description={description}
+      emptyText={empty}
+      sort={{ field: 'createdAt', order: 'ASC' }}
+      filterDefaultValues={{ isOpen: 'true' }}
+      filters={<SelectFilter source="isOpen" label={status} options={openStates} />}
+    >
+      <Column
+        source="createdAt"
+        label={columns.createdAt}
+        render={({ createdAt }) => <Instant instant={createdAt} />}
+      />
+      <Column label={holder} render={(refund) => <HolderName {...refund} />} />
+      <Column
+        source="amountUv"
+        label={amount}
+        align="right"
+        render={({ amountUv }) => <Amount amountUv={amountUv} />}
+      />
+      <Column
+        label={columns.reference}
+        render={({ reference, requestedByName }) => (
+          <>
+            {reference ?? NO_VALUE}
+            <CellNote>{requestedByName}</CellNote>
+          </>
+        )}
+      />
+      <Column label={status} render={(refund) => <RefundActions refund={refund} />} />
+    </ListPage>
+  );
+}

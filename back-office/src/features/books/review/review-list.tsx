@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useStrings } from '../../../platform/strings.ts';
+import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
+import { booksStrings } from '../strings.ts';
+import { ReviewColumns } from './review-columns.tsx';
+import { reviewStrings } from './strings.ts';
+
+export function ReviewList(): ReactElement {
+  const strings = useStrings(reviewStrings);
+  const { status, openStates } = useStrings(booksStrings);
+  return (
+    <ListPage
+      title={strings.title}
+      description={strings.description}
+      emptyText={strings.empty}
+      sort={{ field: 'createdAt', order: 'ASC' }}
+      filterDefaultValues={{ isOpen: 'true' }}
+      filters={
+        <>
+          <SearchFilter label={strings.search} />
+          <SelectFilter source="isOpen" label={status} options={openStates} />
+          <SelectFilter source="kind" label={strings.columns.kind} options={strings.kinds} />
+        </>
+      }
+    >
+      <ReviewColumns />
+    </ListPage>
+  );
+}

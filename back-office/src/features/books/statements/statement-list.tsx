@@ -1,0 +1,75 @@
+import { formatNumber } from '@fuel-card/domain/format';
+import type { Statement } from '@fuel-card/server/features/books/contract';
+import { Button } from '@mui/material';
+import { FileUp } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import { Link } from 'react-router-dom';
+import { useLanguage, useStrings } from '../../../platform/strings.ts';
+import { formatPeriod } from '../../../ui/calendar/format-days.ts';
+import { Instant, RowLink } from '../../../ui/fields.tsx';
+import { ListPage } from '../../../ui/list-page.tsx';
+import { booksStrings } from '../strings.ts';
+import { CellNote } from '../table-cells.tsx';
+import { StatementStatus } from './outcomes.tsx';
+import { statementStrings } from './strings.ts';
+
+const Column = DataTable.Col<Statement>;
+
+export function StatementList(): ReactElement {
+  const strings = useStrings(statementStrings);
+  const { status } = useStrings(booksStrings);
+  const language = useLanguage();
+  const importButton = (
+    <Button
+      component={Link}
+      to="/statements/create"
+      variant="contained"
+      startIcon={<FileUp size={18} />}
+    >
+      {strings.importTitle}
+    </Button>
+  );
+  return (
+    <ListPage
+      title={strings.title}
+      description={strings.description}
+      emptyText={strings.empty}
+      actions={importButton}
+      sort={{ field: 'createdAt', order: 'DESC' }}
+      rowClick="show"
+    >
+      <Column
+        source="operatorName"
+        label={strings.operator}
+        render={({ id, operatorName, fileName }) => (
+          <>
+            <RowLink to={`/statements/${id}/show`}>{operatorName}</RowLink>
+            <CellNote>{fileName}</CellNote>
+          </>
+        )}
+      />
+      <Column
+        source="firstDay"
+        label={strings.columns.period}
+        render={(statement) => formatPeriod(statement, language)}
+      />
+      <Column
+        source="createdAt"
+        label={strings.columns.importedAt}
+        render={({ createdAt, importedByName }) => (
+          <>
+            <Instant instant={createdAt} />
+            <CellNote>{importedByName}</CellNote>
+          </>
+        )}
+      />
+      <Column
+        label={strings.columns.matched}
+        align="right"
+        render={({ totals }) => formatNumber(totals.matched.lineCount, language)}
+      />
+      <Column label={status} render={(statement) => <StatementStatus {...statement} />} />
+    </ListPage>
+  );
+}
