@@ -1,22 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach } from '@jest/globals';
-import { getMonth } from '@fuel-card/domain/month';
+import { addMonths, getMonth } from '@fuel-card/domain/month';
 import { getMonthPeriod } from '@fuel-card/domain/period';
+import { countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
 import { completeTopUp, createHolder, createOperator, readHome, requestTopUp } from './fixtures.ts';
 import { requireSuccess } from './http-client.ts';
 import { createStaff } from './staff-fixtures.ts';
 
-export function createUpload(content, name = 'statement.csv') {
+function createUpload(content, name = 'statement.csv') {
   return { name, base64: Buffer.from(content).toString('base64') };
 }
 
-/** Two finance staff for the test file, and a new operator at 2% and a new holder for each test. */
-export function useBooks(server) {
+/**
+ * Two finance staff for the test file, and a new operator at 2% and a new holder for each test.
+ * With `hasOwnMonth`, each test starts on the 10th of a new month.
+ */
+export function useBooks(server, { hasOwnMonth = false } = {}) {
   const books = {
     requester: undefined,
     approver: undefined,
     operator: undefined,
     holder: undefined,
+    /** The month in which the test started. */
+    month: undefined,
+
+    advanceDays(dayCount) {
+      return server.advanceClock(dayCount * DAY_SECONDS);
+    },
+
+    advanceClockTo(instant) {
+      return server.advanceClock(countSecondsUntil(new Date(instant), server.clock.now()));
+    },
 
     /** Returns the reference of a top-up that the gateway has not answered. */
     async startTopUp(amount = 5_000) {
@@ -37,7 +51,7 @@ export function useBooks(server) {
     createStatement(lines, { header = 'Reference,Amount,Operator ID', ...fields } = {}) {
       return {
         operatorId: books.operator.id,
-        ...getMonthPeriod(getMonth(server.clock.now(), server.config.network.timeZone)),
+        ...getMonthPeriod(books.month),
         file: createUpload([header, ...lines].join('\n')),
         ...fields,
       };
@@ -104,8 +118,11 @@ export function useBooks(server) {
   beforeAll(async () => {
     books.requester = await createStaff(server, 'finance');
     books.approver = await createStaff(server, 'finance', { fullName: 'Reine Agbo' });
+    await server.database('staffSessions').update({ expiresAt: '2100-01-01' });
   });
   beforeEach(async () => {
+    books.month = addMonths(getMonth(server.clock.now(), 'UTC'), hasOwnMonth ? 1 : 0);
+    if (hasOwnMonth) await books.advanceClockTo(`${books.month}-10T09:00:00Z`);
     books.operator = await createOperator(server);
     books.holder = await createHolder(server);
   });

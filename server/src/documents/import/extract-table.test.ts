@@ -1,0 +1,103 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
+import { describe, expect, test } from '@jest/globals';
+import { createWorkbook } from '../../../testing/workbook.ts';
+import { extractTable } from './extract-table.ts';
+import { readImport } from './read-import.ts';
+
+const knownHeaders = { name: ['nom', 'name'], amount: ['montant', 'amount'] };
+
+function readTable(content) {
+  return extractTable({ bytes: Buffer.from(content), knownHeaders, preferredMapping: undefined });
+}
+
+async function readCells(content) {
+  return (await readTable(content)).rows.map(({ cells }) => cells);
+}
+
+function expectRefusal(promise, reason) {
+  return expect(promise).rejects.toMatchObject({ refusal: { reason } });
+}
+
+describe('CSV', () => {
+  const TEXT = 'Nom;Montant\nSèmè Marché;1,5\n';
+
+  test.each([
+    ['semicolons', TEXT],
+    ['commas and quotes', 'Name,Amount\n"Sèmè Marché","1,5"'],
+    ['tabs', TEXT.replaceAll(';', '\t')],
+    ['a byte order mark', `\uFEFF${TEXT}`],
+    ['Windows-1252', Buffer.from(TEXT, 'latin1')],
+    ['UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
+    ['decomposed accents', TEXT.normalize('NFD')],
+    ['mixed line ends', TEXT.replace('\n', '\r\n')],
+    ['title rows', `Export, janvier, 2027\nMontant: 12\n\n${TEXT}`],
+    ['a separator line', `sep=;\n${TEXT}`],
+    ['empty rows and a total', `${TEXT};\n\nTotal;1,5\n;\n`],
+    ['other header spellings', ' MONTANT (XOF) ;Note; nom\n1,5;x; Sèmè  Marché '],
+  ])('a file with %s gives the same cells', async (_, content) => {
+    expect(await readCells(content)).toEqual([{ name: 'Sèmè Marché', amount: '1,5' }]);
+  });
+
+  test('rows are numbered as a spreadsheet shows them', async () => {
+    const { rows } = await readTable('Title\n\nName,Amount\n"A\nB",1\n\nC,2');
+    expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
+  });
+
+  test('a last row named Total is kept if it has other text', async () => {
+    expect(await readCells('Name,City,Amount\nTotal,Cotonou,750')).toHaveLength(1);
+  });
+
+  test('a row that an unquoted separator widened is flagged', async () => {
+    const { rows } = await readTable('Name,Amount\nA,5,000');
+    expect(rows).toMatchObject([{ hasExtraCells: true }]);
+  });
+
+  test('empty and repeated headers get distinct names', async () => {
+    const { layout } = await readTable('Name,,Amount,Amount\nA,B,1,2');
+    expect(layout.columns.map(({ name }) => name)).toEqual(['Name', '#2', 'Amount', 'Amount #4']);
+  });
+
+  test.each([
+    ['no_rows', ''],
+    ['no_rows', 'Name,Amount\n'],
+    ['unclosed_quote', 'Name,Amount\n"A,1\nB,2\n'],
+    ['unreadable_file', '%PDF-1.7\n1 0 obj'],
+  ])('%s is the refusal for %j', (reason, content) => expectRefusal(readTable(content), reason));
+
+  test('a file past the row limit is refused', () =>
+    expectRefusal(readTable(`Name,Amount\n${'A\n'.repeat(MAX_IMPORT_ROWS + 1)}`), 'too_many_rows'));
+});
+
+describe('XLSX', () => {
+  test('the sheet with the known headers is read, and the others are named', async () => {
+    const workbook = createWorkbook({
+      Cover: [['January']],
+      Lines: [['Title'], [], ['Nom', 'Montant'], ['Sèmè', 1.125]],
+    });
+    const { rows, layout } = await readTable(workbook);
+    expect(rows).toMatchObject([{ rowNumber: 4, cells: { name: 'Sèmè', amount: 1.125 } }]);
+    expect(layout.ignoredSheets).toEqual(['Cover']);
+  });
+
+  test('a small file that declares a huge content is refused', () => {
+    const workbook = createWorkbook({ Lines: [['Nom']] });
+    // The unpacked size is 24 bytes into an entry of the ZIP central directory.
+    workbook.writeUInt32LE(2 ** 30, workbook.lastIndexOf('PK\x01\x02') + 24);
+    return expectRefusal(readTable(workbook), 'content_too_large');
+  });
+});
+
+describe('through the parser process', () => {
+  function importBytes(bytes) {
+    return readImport({ file: { name: 'file', base64: bytes.toString('base64') } }, { fields: {} });
+  }
+
+  test('a truncated workbook is unreadable', () =>
+    expectRefusal(
+      importBytes(createWorkbook({ Lines: [['Nom']] }).subarray(0, 200)),
+      'unreadable_file',
+    ));
+
+  test('a file past the size limit is refused', () =>
+    expectRefusal(importBytes(Buffer.alloc(MAX_IMPORT_BYTES + 1)), 'file_too_large'));
+});
