@@ -1,3 +1,4 @@
+import { addDays, type Period } from '@fuel-card/domain/period';
 import { queryRows, type Database } from '../platform/database/connection.ts';
 import type { AccountType } from './accounts.ts';
 import { buildSummarySql, type LedgerSummary } from './summaries.ts';
@@ -31,18 +32,22 @@ export interface AccountTotals {
 }
 
 /** 1 for the rows that add up to everything before a day: whole months, then single days. */
-function buildWeightSql(daySql: string): string {
-  const monthSql = `date_trunc('month', cast(${daySql} as timestamp))::date`;
+function buildWeightSql(daySql: string, monthSql: string): string {
   return `(case grain when 'month' then first_day < ${monthSql}
     else first_day >= ${monthSql} and first_day < ${daySql} end)::int`;
 }
 
-/** Every account's movements from `firstDay` to `lastDay`, inclusive. */
+function getMonthStart(day: string): string {
+  return `${day.slice(0, 7)}-01`;
+}
+
+/** Every account's movements in a period. */
 export function readAccountTotals(
   database: Database,
-  { firstDay, lastDay }: { firstDay: string; lastDay: string },
+  { firstDay, lastDay }: Period,
   timeZone: string,
 ): Promise<AccountTotals[]> {
+  const nextDay = addDays(lastDay, 1);
   return queryRows<AccountTotals>(
     database,
     `select account_type, account_id,
@@ -52,18 +57,18 @@ export function readAccountTotals(
        sum((credit_uv - debit_uv) * closing_weight)::bigint as closing_uv,
        sum(credit_uv - debit_uv) filter (where grain = 'month')::bigint as current_uv
      from (
-       select *, ${buildWeightSql('cast(:firstDay as date)')} as opening_weight,
-         ${buildWeightSql('(cast(:lastDay as date) + 1)')} as closing_weight
+       select *, ${buildWeightSql(':firstDay', ':firstMonth')} as opening_weight,
+         ${buildWeightSql(':nextDay', ':nextMonth')} as closing_weight
        from (${buildSummarySql(accountTotalsSummary)}) totals
        where grain = 'month'
          or grain = 'day' and first_day >= :firstMonth and first_day < :firstDay
-         or grain = 'day' and first_day >= :lastMonth and first_day <= :lastDay
+         or grain = 'day' and first_day >= :nextMonth and first_day < :nextDay
      ) weighted group by account_type, account_id`,
     {
       firstDay,
-      lastDay,
-      firstMonth: `${firstDay.slice(0, 7)}-01`,
-      lastMonth: `${lastDay.slice(0, 7)}-01`,
+      firstMonth: getMonthStart(firstDay),
+      nextDay,
+      nextMonth: getMonthStart(nextDay),
       timeZone,
     },
   );

@@ -1,6 +1,5 @@
 import type { ParseResult } from '@fuel-card/domain/parse-result';
 import { parseAmount } from '@fuel-card/domain/typed-numbers';
-import { deburr } from 'es-toolkit';
 
 /** Trimmed text on one line, or a workbook's number. A workbook's date is ISO 8601 text. */
 export type Cell = string | number;
@@ -32,7 +31,8 @@ export function refuseCell(problem: string): ParseResult<never, string> {
 
 /** For comparing headers and keywords: no accents, letter case, spaces or punctuation. */
 export function normalizeKeyword(cell: Cell): string {
-  return deburr(String(cell).normalize('NFKC'))
+  return String(cell)
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -1,6 +1,7 @@
 import { addDays, type Period } from '@fuel-card/domain/period';
+import { removeAccents } from '@fuel-card/domain/search-text';
 import { DAY_SECONDS } from '@fuel-card/domain/time';
-import { deburr, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { acceptCell, refuseCell, type Cell, type CellParser, type ColumnFormat } from './cells.ts';
 
 type DateParts = [year: number, month: number, day: number];
@@ -41,7 +42,7 @@ function listReadings(text: string, dateOrder: ColumnFormat['dateOrder']): DateP
     return [[date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()]];
   }
 
-  const words = deburr(text).toLowerCase().replace(NAME_THEN_DAY, '$2 $1 $3');
+  const words = removeAccents(text).toLowerCase().replace(NAME_THEN_DAY, '$2 $1 $3');
   const named = DAY_THEN_NAME.exec(words);
   return named ? [[Number(named[3]), getMonthNumber(named[2]), Number(named[1])]] : [];
 }

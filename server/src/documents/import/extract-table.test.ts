@@ -1,13 +1,17 @@
+import { randomBytes } from 'node:crypto';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
 import { describe, expect, test } from '@jest/globals';
+import { zipSync } from 'fflate';
 import { createWorkbook } from '../../../testing/workbook.ts';
 import { extractTable } from './extract-table.ts';
 import { readImport } from './read-import.ts';
 
 const knownHeaders = { name: ['nom', 'name'], amount: ['montant', 'amount'] };
 
-function readTable(content) {
-  return extractTable({ bytes: Buffer.from(content), knownHeaders, preferredMapping: undefined });
+async function readTable(content) {
+  const request = { bytes: Buffer.from(content), knownHeaders, preferredMapping: undefined };
+  const { layout, rowBatches } = await extractTable(request);
+  return { layout, rows: [...rowBatches].flat() };
 }
 
 async function readCells(content) {
@@ -80,10 +84,12 @@ describe('XLSX', () => {
   });
 
   test('a small file that declares a huge content is refused', () => {
-    const workbook = createWorkbook({ Lines: [['Nom']] });
+    const archive = Buffer.from(
+      zipSync({ 'xl/sharedStrings.xml': new Uint8Array(randomBytes(300_000)) }),
+    );
     // The unpacked size is 24 bytes into an entry of the ZIP central directory.
-    workbook.writeUInt32LE(2 ** 30, workbook.lastIndexOf('PK\x01\x02') + 24);
-    return expectRefusal(readTable(workbook), 'content_too_large');
+    archive.writeUInt32LE(300_000_000, archive.lastIndexOf('PK\x01\x02') + 24);
+    return expectRefusal(readTable(archive), 'content_too_large');
   });
 });
 

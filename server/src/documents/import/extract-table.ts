@@ -1,5 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
-import { mapValues } from 'es-toolkit';
+import { chunk, mapValues } from 'es-toolkit';
 import { detectDecimalSeparator, type Cell, type ColumnFormat } from './cells.ts';
 import type { ColumnMapping, ImportPreview } from './contract.ts';
 import { detectDateOrder } from './date-cells.ts';
@@ -14,6 +14,8 @@ import {
 } from './headers.ts';
 import { readSheet } from './read-sheet.ts';
 
+/** Small enough for the server to deserialize a batch in about a millisecond. */
+const ROWS_PER_BATCH = 500;
 const MAX_COLUMN_COUNT = 500;
 const EXAMPLE_ROW_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 60;
@@ -50,7 +52,7 @@ export async function extractTable({
   bytes,
   knownHeaders,
   preferredMapping,
-}: TableRequest): Promise<{ layout: TableLayout; rows: TableRow[] }> {
+}: TableRequest): Promise<{ layout: TableLayout; rowBatches: Iterable<TableRow[]> }> {
   const sheet = await readSheet(bytes, knownHeaders);
   const headerIndex = findHeaderRow(sheet.rows, knownHeaders).index;
   const headerRow = sheet.rows[headerIndex] ?? [];
@@ -78,12 +80,15 @@ export async function extractTable({
       .slice(0, EXAMPLE_ROW_COUNT)
       .map(({ cells }) => String(cells[index] ?? '').slice(0, MAX_EXAMPLE_LENGTH)),
   }));
+  const toTableRow = ({ cells, rowNumber }: (typeof dataRows)[number]): TableRow => ({
+    rowNumber,
+    cells: mapValues(columnIndexes, (index) => cells[index] ?? ''),
+    hasExtraCells: countFilledCells(cells.slice(headerRow.length)) > 0,
+  });
   return {
     layout: { columns, mapping, formats, hasTotalsRow, ignoredSheets: sheet.ignoredSheets },
-    rows: dataRows.map(({ cells, rowNumber }) => ({
-      rowNumber,
-      cells: mapValues(columnIndexes, (index) => cells[index] ?? ''),
-      hasExtraCells: countFilledCells(cells.slice(headerRow.length)) > 0,
-    })),
+    rowBatches: chunk(dataRows, ROWS_PER_BATCH)
+      .values()
+      .map((batch) => batch.map(toTableRow)),
   };
 }

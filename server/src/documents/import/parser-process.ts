@@ -1,7 +1,6 @@
 // The entry point of the child process that `run-parser.ts` forks for one file.
 import { once } from 'node:events';
 import { RefusalError, type Refusal } from '@fuel-card/domain/refusal';
-import { chunk } from 'es-toolkit';
 import {
   extractTable,
   type TableLayout,
@@ -10,23 +9,24 @@ import {
 } from './extract-table.ts';
 import { createFileRefusal } from './file-refusal.ts';
 
-/** Small enough for the server to deserialize a message in about a millisecond. */
-const ROWS_PER_MESSAGE = 500;
-
 export type ParserMessage =
-  | { kind: 'rows'; rows: TableRow[] }
   | { kind: 'layout'; layout: TableLayout }
+  | { kind: 'rows'; rows: TableRow[] }
+  | { kind: 'end' }
   | { kind: 'refusal'; refusal: Refusal };
 
-function sendMessage(message: ParserMessage): Promise<unknown> {
-  return new Promise((resolve) => process.send?.(message, resolve));
+/** Waits for the server's acknowledgement, so that messages never pile up in its event loop. */
+async function sendMessage(message: ParserMessage): Promise<void> {
+  process.send?.(message);
+  await once(process, 'message');
 }
 
 const [request] = (await once(process, 'message')) as [TableRequest];
 try {
-  const table = await extractTable(request);
-  for (const rows of chunk(table.rows, ROWS_PER_MESSAGE)) await sendMessage({ kind: 'rows', rows });
-  await sendMessage({ kind: 'layout', layout: table.layout });
+  const { layout, rowBatches } = await extractTable(request);
+  await sendMessage({ kind: 'layout', layout });
+  for (const rows of rowBatches) await sendMessage({ kind: 'rows', rows });
+  await sendMessage({ kind: 'end' });
 } catch (error) {
   const { refusal } = error instanceof RefusalError ? error : createFileRefusal('unreadable_file');
   await sendMessage({ kind: 'refusal', refusal });

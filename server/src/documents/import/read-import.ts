@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES } from '@fuel-card/domain/import-limits';
-import { mapValues, Mutex } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import type { CellParser } from './cells.ts';
 import type { ColumnMapping, ImportPreview, ImportRequest, RowError } from './contract.ts';
 import type { TableLayout, TableRow } from './extract-table.ts';
@@ -44,9 +44,6 @@ export interface ImportResult<Row> {
 
 type FieldEntries<Row> = [FieldOf<Row>, ImportField<unknown>][];
 
-/** One file at a time bounds the memory of a server process. */
-const importMutex = new Mutex();
-
 function parseRow<Row>(
   { rowNumber, cells, hasExtraCells }: TableRow,
   fields: FieldEntries<Row>,
@@ -76,66 +73,77 @@ function parseRow<Row>(
   return { row, errors };
 }
 
-async function parseFile<Row>(
-  bytes: Buffer,
-  requestedMapping: ColumnMapping | undefined,
+/**
+ * Reads a CSV or XLSX file without blocking the event loop, and passes its valid rows to
+ * `handleRows` a few hundred at a time.
+ */
+export async function streamImport<Row>(
+  { file, mapping }: ImportRequest<FieldOf<Row>>,
   definition: ImportDefinition<Row>,
-): Promise<ImportResult<Row>> {
+  handleRows: (rows: ImportedRow<Row>[]) => unknown,
+): Promise<ImportPreview<FieldOf<Row>>> {
+  const bytes = Buffer.from(file.base64, 'base64');
+  if (bytes.length > MAX_IMPORT_BYTES) throw createFileRefusal('file_too_large');
   const fieldsByName: Record<string, ImportField<unknown>> = definition.fields;
   const fields = Object.entries(fieldsByName) as FieldEntries<Row>;
-  const { layout, rows: tableRows } = await runParser({
-    bytes,
-    knownHeaders: mapValues(fieldsByName, ({ headers }) => headers),
-    preferredMapping: requestedMapping ?? definition.rememberedMapping,
-  });
-  const preview: ImportPreview<FieldOf<Row>> = {
+  const counts = { validRowCount: 0, skippedRowCount: 0, errorCount: 0 };
+  const listedErrors: RowError<FieldOf<Row>>[] = [];
+
+  /** Counts the row, and returns it if it is to be imported. */
+  function checkRow(tableRow: TableRow, layout: TableLayout): ImportedRow<Row> | undefined {
+    const { row, errors } = parseRow<Row>(tableRow, fields, layout);
+    if (definition.isSkipped?.(row)) {
+      counts.skippedRowCount += 1;
+      return undefined;
+    }
+    const rowError = errors.length === 0 && definition.findRowError?.(row);
+    if (rowError) errors.push({ ...rowError, rowNumber: row.rowNumber });
+    if (errors.length === 0) {
+      counts.validRowCount += 1;
+      return row;
+    }
+    if (listedErrors.length < MAX_LISTED_ERRORS) listedErrors.push(...errors);
+    counts.errorCount += errors.length;
+    return undefined;
+  }
+
+  async function checkBatch(tableRows: TableRow[], layout: TableLayout): Promise<void> {
+    const rows: ImportedRow<Row>[] = [];
+    let sliceStartMs = performance.now();
+    for (const tableRow of tableRows) {
+      const row = checkRow(tableRow, layout);
+      if (row) rows.push(row);
+      if (performance.now() - sliceStartMs < TIME_SLICE_MS) continue;
+      await yieldToEventLoop();
+      sliceStartMs = performance.now();
+    }
+    handleRows(rows);
+  }
+
+  const knownHeaders = mapValues(fieldsByName, ({ headers }) => headers);
+  const preferredMapping = mapping ?? definition.rememberedMapping;
+  const layout = await runParser({ bytes, knownHeaders, preferredMapping }, checkBatch);
+  if (layout.hasTotalsRow) counts.skippedRowCount += 1;
+  return {
     columns: layout.columns,
     mapping: layout.mapping as ColumnMapping<FieldOf<Row>>,
     missingFields: fields
       .filter(([field, { isRequired }]) => isRequired && !layout.mapping[field])
       .map(([field]) => field),
     ignoredSheets: layout.ignoredSheets,
-    validRowCount: 0,
-    skippedRowCount: layout.hasTotalsRow ? 1 : 0,
-    errorCount: 0,
-    errors: [],
+    ...counts,
+    errors: listedErrors,
   };
-  const rows: ImportedRow<Row>[] = [];
-  if (preview.missingFields.length > 0) return { preview, rows };
-
-  let sliceStartMs = performance.now();
-  for (const tableRow of tableRows) {
-    if (performance.now() - sliceStartMs > TIME_SLICE_MS) {
-      await yieldToEventLoop();
-      sliceStartMs = performance.now();
-    }
-    const { row, errors } = parseRow<Row>(tableRow, fields, layout);
-    if (definition.isSkipped?.(row)) {
-      preview.skippedRowCount += 1;
-      continue;
-    }
-    const rowError = errors.length === 0 && definition.findRowError?.(row);
-    if (rowError) errors.push({ ...rowError, rowNumber: row.rowNumber });
-    if (errors.length === 0) rows.push(row);
-    if (preview.errorCount < MAX_LISTED_ERRORS) preview.errors.push(...errors);
-    preview.errorCount += errors.length;
-  }
-  return { preview: { ...preview, validRowCount: rows.length }, rows };
 }
 
-/** Reads a CSV or XLSX file into typed rows, without blocking the event loop. */
+/** Like `streamImport`, with all the valid rows in one array. */
 export async function readImport<Row>(
-  { file, mapping }: ImportRequest<FieldOf<Row>>,
+  request: ImportRequest<FieldOf<Row>>,
   definition: ImportDefinition<Row>,
 ): Promise<ImportResult<Row>> {
-  const bytes = Buffer.from(file.base64, 'base64');
-  if (bytes.length > MAX_IMPORT_BYTES) throw createFileRefusal('file_too_large');
-  await importMutex.acquire();
-  try {
-    return await parseFile(bytes, mapping, definition);
-  } finally {
-    importMutex.release();
-  }
+  const rows: ImportedRow<Row>[] = [];
+  const preview = await streamImport(request, definition, (batch) => rows.push(...batch));
+  return { preview, rows };
 }
 
 /** An import is all or nothing: call this before committing its rows. */

@@ -15,6 +15,8 @@ const MAX_SHEET_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT;
 const SAMPLE_LENGTH = 256 * 1024;
 /** The empty string lets papaparse guess, which title rows can mislead. */
 const DELIMITERS = ['', ';', ',', '\t'];
+/** Most cells need no cleaning, which is slow. */
+const CLEAN_TEXT = /^[!-~]+(?: [!-~]+)?$/;
 
 export interface Sheet {
   /** Empty rows are kept, so that an index gives the row's number. */
@@ -27,6 +29,7 @@ function toCell(value: unknown): Cell {
   if (typeof value === 'boolean') return String(value);
   if (value instanceof Date) return value.toISOString();
   if (typeof value !== 'string') return '';
+  if (CLEAN_TEXT.test(value)) return value;
   return value
     .replace(/[\s\p{Cc}\u200B\u200E\u200F]+/gu, ' ')
     .trim()

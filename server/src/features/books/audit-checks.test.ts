@@ -4,20 +4,13 @@ import { completeTopUp, PIN } from '../../../testing/fixtures.ts';
 import { createTerminal, sellFuel } from '../../../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../../../testing/http-client.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
-import { auditChecks } from '../../features.ts';
+import { findPlantedFault } from '../../../testing/wallet-fixtures.ts';
 
 const server = useTestServer();
 const books = useBooks(server);
 
-/** Runs one check on a fault that is then rolled back. */
-async function listViolations(checkName, faultSql) {
-  const transaction = await server.database.transaction();
-  try {
-    await transaction.raw(faultSql);
-    return (await transaction.raw(auditChecks.find(({ name }) => name === checkName).sql)).rows;
-  } finally {
-    await transaction.rollback();
-  }
+function listViolations(checkName, faultSql) {
+  return findPlantedFault(server, checkName, (transaction) => transaction.raw(faultSql));
 }
 
 test.each([

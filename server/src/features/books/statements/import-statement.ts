@@ -21,10 +21,10 @@ export async function previewStatement(
   services: Services,
 ): Promise<StatementPreview> {
   await requireOperator(request.operatorId, services);
-  const { preview, rows } = await readStatementFile(request, services);
+  const { preview, lineBatches } = await readStatementFile(request, services);
   if (preview.missingFields.length > 0 || preview.errorCount > 0) return preview;
   const result = await services.database.transaction((transaction) =>
-    matchLines(transaction, rows, request, services.config.network.timeZone),
+    matchLines(transaction, lineBatches, request, services.config.network.timeZone),
   );
   return { ...preview, ...result };
 }
@@ -37,7 +37,7 @@ export async function importStatement(
 ): Promise<string> {
   const { operatorId, firstDay, lastDay, file } = request;
   const operator = await requireOperator(operatorId, services);
-  const { preview, rows } = await readStatementFile(request, services);
+  const { preview, lineBatches } = await readStatementFile(request, services);
   requireValidRows(preview);
 
   const statementId = randomUUIDv7();
@@ -47,7 +47,7 @@ export async function importStatement(
     await transaction.raw(`select pg_advisory_xact_lock(hashtext('operator_statements'))`);
     const { totals } = await matchLines(
       transaction,
-      rows,
+      lineBatches,
       request,
       services.config.network.timeZone,
     );
@@ -64,7 +64,7 @@ export async function importStatement(
     });
     await saveLines(transaction, { statementId, operatorId, now });
     const subject = { subjectId: statementId, subjectName: operator.name };
-    const details = { firstDay, lastDay, lineCount: rows.length };
+    const details = { firstDay, lastDay, lineCount: preview.validRowCount };
     await insertStaffLog(
       transaction,
       { staffId, action: 'statement_imported', ...subject, details },

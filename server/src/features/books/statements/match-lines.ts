@@ -1,14 +1,6 @@
 import { LINE_OUTCOMES, type LineOutcome } from '@fuel-card/domain/books';
-import { chunk } from 'es-toolkit';
-import type { ImportedRow } from '../../../documents/import/read-import.ts';
 import { queryRows, type Database } from '../../../platform/database/connection.ts';
 import type { OutcomeTotals, StatementRequest } from '../contract.ts';
-import type { FileLine } from './read-statement-file.ts';
-
-/** Serializing this many lines holds the event loop for a few milliseconds. */
-const LINES_PER_INSERT = 2_500;
-/** Our reference, with or without its dashes, alone or inside a label. */
-const REFERENCE_PATTERN = /(?<![0-9a-f])[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}(?![0-9a-f])/i;
 
 /** A spreadsheet program drops the leading zeros of an id that is all digits. */
 function buildIdKeySql(expression: string): string {
@@ -107,24 +99,15 @@ const ADD_UNPAID_SQL = `
       select from operator_statement_lines where top_up_id = top_ups.id and row_number is not null
     )`;
 
-async function loadLines(transaction: Database, lines: ImportedRow<FileLine>[]): Promise<void> {
+async function loadLines(transaction: Database, lineBatches: Buffer[]): Promise<void> {
   await transaction.raw(`create temporary table file_lines (
     row_number integer, reference text, reference_id uuid, operator_transaction_id text, day date,
     amount bigint
   ) on commit drop`);
-  for (const batch of chunk(lines, LINES_PER_INSERT)) {
-    const records = batch.map(({ rowNumber, reference, operatorTransactionId, day, amount }) => ({
-      row_number: rowNumber,
-      reference,
-      // Both columns are searched, since exports disagree on which one "Transaction ID" is.
-      reference_id: REFERENCE_PATTERN.exec([reference, operatorTransactionId].join())?.[0],
-      operator_transaction_id: operatorTransactionId,
-      day,
-      amount,
-    }));
+  for (const batch of lineBatches) {
     await transaction.raw(
       'insert into file_lines select * from json_populate_recordset(null::file_lines, ?)',
-      [JSON.stringify(records)],
+      [batch.toString()],
     );
   }
 }
@@ -132,14 +115,14 @@ async function loadLines(transaction: Database, lines: ImportedRow<FileLine>[]):
 /** Fills the temporary table `classified_lines`, which lasts until `transaction` ends. */
 export async function matchLines(
   transaction: Database,
-  lines: ImportedRow<FileLine>[],
+  lineBatches: Buffer[],
   { operatorId, firstDay, lastDay }: StatementRequest,
   timeZone: string,
 ): Promise<{ totals: OutcomeTotals; otherOperatorLineCount: number }> {
   const bindings = { operatorId, firstDay, lastDay, timeZone };
   // Compiling these statements would take longer than running them.
   await transaction.raw(`set local jit = off; set local work_mem = '32MB'`);
-  await loadLines(transaction, lines);
+  await loadLines(transaction, lineBatches);
   // Autovacuum never analyzes a temporary table.
   await transaction.raw('analyze file_lines (reference_id)');
   await transaction.raw(IDENTIFY_SQL, bindings);

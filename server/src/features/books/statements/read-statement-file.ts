@@ -2,21 +2,26 @@ import {
   acceptCell,
   createIdentifierParser,
   createKeywordParser,
-  normalizeKeyword,
   parseAmountCell,
-  refuseCell,
   type CellParser,
 } from '../../../documents/import/cells.ts';
-import type { ColumnMapping } from '../../../documents/import/contract.ts';
+import type { ColumnMapping, ImportPreview } from '../../../documents/import/contract.ts';
 import { createDayParser } from '../../../documents/import/date-cells.ts';
-import { readImport, type ImportResult } from '../../../documents/import/read-import.ts';
+import {
+  streamImport,
+  type ImportDefinition,
+  type ImportedRow,
+} from '../../../documents/import/read-import.ts';
 import type { Services } from '../../../services.ts';
 import type { StatementField, StatementRequest } from '../contract.ts';
 import { CFA_NAMES, EMPTY_MARKERS, HEADERS, STATUS_KEYWORDS, TYPE_KEYWORDS } from './keywords.ts';
 
 const MAX_IDENTIFIER_LENGTH = 200;
 
-export interface FileLine {
+/** Our reference, with or without its dashes, alone or inside a label. */
+const REFERENCE_PATTERN = /(?<![0-9a-f])[0-9a-f]{8}(?:-?[0-9a-f]{4}){3}-?[0-9a-f]{12}(?![0-9a-f])/i;
+
+interface FileLine {
   reference?: string;
   operatorTransactionId?: string;
   amount: number;
@@ -33,21 +38,34 @@ const parseOptionalIdentifier: CellParser<string | undefined> = (cell, format) =
 
 function createCurrencyParser(currency: string): CellParser<string> {
   const names = [currency.toLowerCase(), ...(['XOF', 'XAF'].includes(currency) ? CFA_NAMES : [])];
-  return (cell) =>
-    names.includes(normalizeKeyword(cell)) ? acceptCell(currency) : refuseCell('other_currency');
+  return createKeywordParser({ [currency]: names }, 'other_currency');
+}
+
+/** JSON rows for the table `file_lines`. As objects, a large file's lines would bloat the heap. */
+function encodeLines(lines: ImportedRow<FileLine>[]): Buffer {
+  const records = lines.map(({ rowNumber, reference, operatorTransactionId, day, amount }) => ({
+    row_number: rowNumber,
+    reference,
+    // Both columns are searched, since exports disagree on which one "Transaction ID" is.
+    reference_id: REFERENCE_PATTERN.exec([reference, operatorTransactionId].join())?.[0],
+    operator_transaction_id: operatorTransactionId,
+    day,
+    amount,
+  }));
+  return Buffer.from(JSON.stringify(records));
 }
 
 /** Reads the lines that say that the operator collected money. */
 export async function readStatementFile(
   request: StatementRequest,
   { database, config }: Services,
-): Promise<ImportResult<FileLine>> {
+): Promise<{ preview: ImportPreview<StatementField>; lineBatches: Buffer[] }> {
   const lastStatement = await database('operatorStatements')
     .where({ operatorId: request.operatorId })
     .orderBy('sequence', 'desc')
     .first<{ mapping: ColumnMapping<StatementField> } | undefined>('mapping');
 
-  const { preview, rows } = await readImport<FileLine>(request, {
+  const definition: ImportDefinition<FileLine> = {
     fields: {
       reference: { headers: HEADERS.reference, parse: parseOptionalIdentifier },
       operatorTransactionId: {
@@ -69,9 +87,14 @@ export async function readStatementFile(
       status === 'unpaid' || type === 'other' || amount === 0,
     findRowError: ({ reference, operatorTransactionId }) =>
       (reference ?? operatorTransactionId) ? undefined : { field: 'reference', problem: 'empty' },
-  });
+  };
+  const lineBatches: Buffer[] = [];
+  const preview = await streamImport(request, definition, (lines) =>
+    lineBatches.push(encodeLines(lines)),
+  );
 
-  if (preview.mapping.reference ?? preview.mapping.operatorTransactionId) return { preview, rows };
+  if (preview.mapping.reference ?? preview.mapping.operatorTransactionId)
+    return { preview, lineBatches };
   const missingFields: StatementField[] = ['reference', ...preview.missingFields];
-  return { preview: { ...preview, missingFields, errorCount: 0, errors: [] }, rows };
+  return { preview: { ...preview, missingFields, errorCount: 0, errors: [] }, lineBatches };
 }
