@@ -7,6 +7,7 @@ create table operator_statements (
   first_day date not null,
   last_day date not null check (last_day >= first_day),
   mapping jsonb not null,
+  column_names text[] not null,
   totals jsonb not null,
   imported_by uuid not null references staff_members,
   created_at timestamptz not null

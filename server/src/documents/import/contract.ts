@@ -39,7 +39,7 @@ export interface ImportPreview<Field extends string = string> {
   /** The workbook's other sheets that hold data. */
   ignoredSheets: string[];
   validRowCount: number;
-  /** A totals row, and the rows that the import's own rule leaves out. */
+  /** Rows of units or totals, and the rows that the import's own rule leaves out. */
   skippedRowCount: number;
   errorCount: number;
   /** The first errors, in row order. */

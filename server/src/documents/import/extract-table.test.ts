@@ -9,7 +9,7 @@ import { readImport } from './read-import.ts';
 const knownHeaders = { name: ['nom', 'name'], amount: ['montant', 'amount'] };
 
 async function readTable(content) {
-  const request = { bytes: Buffer.from(content), knownHeaders, preferredMapping: undefined };
+  const request = { bytes: Buffer.from(content), knownHeaders };
   const { layout, rowBatches } = await extractTable(request);
   return { layout, rows: [...rowBatches].flat() };
 }
@@ -35,6 +35,7 @@ describe('CSV', () => {
     ['decomposed accents', TEXT.normalize('NFD')],
     ['mixed line ends', TEXT.replace('\n', '\r\n')],
     ['title rows', `Export, janvier, 2027\nMontant: 12\n\n${TEXT}`],
+    ['a row of units', TEXT.replace('\n', '\n-;FCFA\n')],
     ['a separator line', `sep=;\n${TEXT}`],
     ['empty rows and a total', `${TEXT};\n\nTotal;1,5\n;\n`],
     ['other header spellings', ' MONTANT (XOF) ;Note; nom\n1,5;x; Sèmè  Marché '],

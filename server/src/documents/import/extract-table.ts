@@ -5,12 +5,11 @@ import type { ColumnMapping, ImportPreview } from './contract.ts';
 import { detectDateOrder } from './date-cells.ts';
 import { createFileRefusal } from './file-refusal.ts';
 import {
-  adaptMapping,
+  chooseMapping,
   countFilledCells,
   findHeaderRow,
   nameColumns,
-  suggestMapping,
-  type KnownHeaders,
+  type MappingSources,
 } from './headers.ts';
 import { readSheet } from './read-sheet.ts';
 
@@ -20,17 +19,16 @@ const MAX_COLUMN_COUNT = 500;
 const EXAMPLE_ROW_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 60;
 const TOTALS_LABEL = /^(?:grand )?(?:totals?|totaux|somme|sum)(?: g[ée]n[ée]ral)? ?:?$/i;
+const UNIT = /^(?:[-–%°]?|deg|(?:f ?cfa|cfa|xof|xaf|uv)(?:\/l)?|[([]\D*[)\]])$/i;
 
-export interface TableRequest {
+export interface TableRequest extends MappingSources {
   bytes: Buffer;
-  knownHeaders: KnownHeaders;
-  /** Used if the file has all of its columns. */
-  preferredMapping: ColumnMapping | undefined;
 }
 
 export interface TableLayout extends Pick<ImportPreview, 'columns' | 'mapping' | 'ignoredSheets'> {
   formats: Record<string, ColumnFormat>;
-  hasTotalsRow: boolean;
+  /** A row of units and a row of totals. */
+  skippedRowCount: number;
 }
 
 export interface TableRow {
@@ -48,11 +46,10 @@ function isTotalsRow(cells: Cell[]): boolean {
 }
 
 /** Finds the table in a file, and keeps its mapped columns. */
-export async function extractTable({
-  bytes,
-  knownHeaders,
-  preferredMapping,
-}: TableRequest): Promise<{ layout: TableLayout; rowBatches: Iterable<TableRow[]> }> {
+export async function extractTable(
+  request: TableRequest,
+): Promise<{ layout: TableLayout; rowBatches: Iterable<TableRow[]> }> {
+  const { bytes, knownHeaders } = request;
   const sheet = await readSheet(bytes, knownHeaders);
   const headerIndex = findHeaderRow(sheet.rows, knownHeaders).index;
   const headerRow = sheet.rows[headerIndex] ?? [];
@@ -63,12 +60,13 @@ export async function extractTable({
     .filter(({ cells }, index) => index > headerIndex && countFilledCells(cells) > 0);
   const hasTotalsRow = isTotalsRow(dataRows.at(-1)?.cells ?? []);
   if (hasTotalsRow) dataRows.pop();
+  const hasUnitsRow = dataRows[0]?.cells.every((cell) => UNIT.test(String(cell))) ?? false;
+  if (hasUnitsRow) dataRows.shift();
+  const skippedRowCount = Number(hasTotalsRow) + Number(hasUnitsRow);
   if (dataRows.length === 0) throw createFileRefusal('no_rows');
   if (dataRows.length > MAX_IMPORT_ROWS) throw createFileRefusal('too_many_rows');
 
-  const mapping =
-    (preferredMapping && adaptMapping(preferredMapping, columnNames)) ??
-    suggestMapping(columnNames, knownHeaders);
+  const mapping = chooseMapping(columnNames, request);
   const columnIndexes = mapValues(mapping, (name = '') => columnNames.indexOf(name));
   const formats = mapValues(columnIndexes, (index) => {
     const cells = dataRows.map((row) => row.cells[index] ?? '');
@@ -86,7 +84,7 @@ export async function extractTable({
     hasExtraCells: countFilledCells(cells.slice(headerRow.length)) > 0,
   });
   return {
-    layout: { columns, mapping, formats, hasTotalsRow, ignoredSheets: sheet.ignoredSheets },
+    layout: { columns, mapping, formats, skippedRowCount, ignoredSheets: sheet.ignoredSheets },
     rowBatches: chunk(dataRows, ROWS_PER_BATCH)
       .values()
       .map((batch) => batch.map(toTableRow)),

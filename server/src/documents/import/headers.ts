@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { differenceBy, maxBy } from 'es-toolkit';
 import { normalizeKeyword, type Cell } from './cells.ts';
 import type { ColumnMapping } from './contract.ts';
 
@@ -10,6 +10,13 @@ const MIN_HEADER_MATCH_COUNT = 2;
 
 /** For each field, the headers that suggest it, best first. */
 export type KnownHeaders = Record<string, readonly string[]>;
+
+export interface MappingSources {
+  knownHeaders: KnownHeaders;
+  requestedMapping?: ColumnMapping;
+  /** An earlier file's mapping, with all the columns that it had. */
+  remembered?: { mapping: ColumnMapping; columnNames: string[] };
+}
 
 /** Also drops a unit in brackets, as in `Amount (XOF)`. */
 function normalizeHeader(header: Cell): string {
@@ -50,10 +57,7 @@ export function nameColumns(headerRow: Cell[]): string[] {
 }
 
 /** Returns `mapping` with this file's spelling of each column, if the file has all of them. */
-export function adaptMapping(
-  mapping: ColumnMapping,
-  columnNames: string[],
-): ColumnMapping | undefined {
+function adaptMapping(mapping: ColumnMapping, columnNames: string[]): ColumnMapping | undefined {
   const entries = Object.entries(mapping).map(([field, mappedName = '']) => {
     const columnName =
       columnNames.find((name) => name === mappedName) ??
@@ -63,16 +67,35 @@ export function adaptMapping(
   return entries.every(([, columnName]) => columnName) ? Object.fromEntries(entries) : undefined;
 }
 
-export function suggestMapping(columnNames: string[], knownHeaders: KnownHeaders): ColumnMapping {
+/** Adds to `mapping` a column for each field that has none, if a header suggests one. */
+function completeMapping(
+  mapping: ColumnMapping,
+  columnNames: string[],
+  knownHeaders: KnownHeaders,
+): ColumnMapping {
   const freeColumns = new Map(
     columnNames.toReversed().map((name) => [normalizeHeader(name), name]),
   );
-  const mapping: ColumnMapping = {};
+  const completedMapping = { ...mapping };
   for (const [field, headers] of Object.entries(knownHeaders)) {
     const keyword = headers.map(normalizeHeader).find((header) => freeColumns.has(header));
-    if (keyword === undefined) continue;
-    mapping[field] = freeColumns.get(keyword);
+    if (keyword === undefined || mapping[field]) continue;
+    completedMapping[field] = freeColumns.get(keyword);
     freeColumns.delete(keyword);
   }
-  return mapping;
+  return completedMapping;
+}
+
+/** The requested mapping, or else the remembered one, if the file has its columns. */
+export function chooseMapping(
+  columnNames: string[],
+  { knownHeaders, requestedMapping, remembered }: MappingSources,
+): ColumnMapping {
+  const mapping = requestedMapping && adaptMapping(requestedMapping, columnNames);
+  if (mapping) return mapping;
+  const rememberedMapping = remembered && adaptMapping(remembered.mapping, columnNames);
+  if (!rememberedMapping) return completeMapping({}, columnNames, knownHeaders);
+  // A column that staff left out stays out. A new one, such as a status, must not be ignored.
+  const newColumnNames = differenceBy(columnNames, remembered.columnNames, normalizeKeyword);
+  return completeMapping(rememberedMapping, newColumnNames, knownHeaders);
 }

@@ -5,6 +5,7 @@ import type { CellParser } from './cells.ts';
 import type { ColumnMapping, ImportPreview, ImportRequest, RowError } from './contract.ts';
 import type { TableLayout, TableRow } from './extract-table.ts';
 import { createFileRefusal } from './file-refusal.ts';
+import type { MappingSources } from './headers.ts';
 import { runParser } from './run-parser.ts';
 
 const MAX_LISTED_ERRORS = 50_000;
@@ -29,7 +30,7 @@ export type ImportedRow<Row> = Row & { rowNumber: number };
 export interface ImportDefinition<Row> {
   fields: { [Field in keyof Row]-?: ImportField<Row[Field]> };
   /** Used when the request has no mapping, if the file has all of its columns. */
-  rememberedMapping?: ColumnMapping<FieldOf<Row>>;
+  remembered?: MappingSources['remembered'];
   /** Leaves a row out, whatever its errors. It receives the cells that could be parsed. */
   isSkipped?: (row: Partial<Row>) => boolean;
   /** A rule across fields or rows. It receives, in order, each row whose cells are all valid. */
@@ -78,7 +79,7 @@ function parseRow<Row>(
  * `handleRows` a few hundred at a time.
  */
 export async function streamImport<Row>(
-  { file, mapping }: ImportRequest<FieldOf<Row>>,
+  { file, mapping: requestedMapping }: ImportRequest<FieldOf<Row>>,
   definition: ImportDefinition<Row>,
   handleRows: (rows: ImportedRow<Row>[]) => unknown,
 ): Promise<ImportPreview<FieldOf<Row>>> {
@@ -121,9 +122,9 @@ export async function streamImport<Row>(
   }
 
   const knownHeaders = mapValues(fieldsByName, ({ headers }) => headers);
-  const preferredMapping = mapping ?? definition.rememberedMapping;
-  const layout = await runParser({ bytes, knownHeaders, preferredMapping }, checkBatch);
-  if (layout.hasTotalsRow) counts.skippedRowCount += 1;
+  const { remembered } = definition;
+  const layout = await runParser({ bytes, knownHeaders, requestedMapping, remembered }, checkBatch);
+  counts.skippedRowCount += layout.skippedRowCount;
   return {
     columns: layout.columns,
     mapping: layout.mapping as ColumnMapping<FieldOf<Row>>,

@@ -58,6 +58,7 @@ export async function importStatement(
       firstDay,
       lastDay,
       mapping: preview.mapping,
+      columnNames: preview.columns.map(({ name }) => name),
       totals,
       importedBy: staffId,
       createdAt: now,

@@ -5,8 +5,9 @@ import {
   parseAmountCell,
   type CellParser,
 } from '../../../documents/import/cells.ts';
-import type { ColumnMapping, ImportPreview } from '../../../documents/import/contract.ts';
+import type { ImportPreview } from '../../../documents/import/contract.ts';
 import { createDayParser } from '../../../documents/import/date-cells.ts';
+import type { MappingSources } from '../../../documents/import/headers.ts';
 import {
   streamImport,
   type ImportDefinition,
@@ -63,7 +64,7 @@ export async function readStatementFile(
   const lastStatement = await database('operatorStatements')
     .where({ operatorId: request.operatorId })
     .orderBy('sequence', 'desc')
-    .first<{ mapping: ColumnMapping<StatementField> } | undefined>('mapping');
+    .first<MappingSources['remembered']>('mapping', 'columnNames');
 
   const definition: ImportDefinition<FileLine> = {
     fields: {
@@ -82,7 +83,7 @@ export async function readStatementFile(
       },
       type: { headers: HEADERS.type, parse: createKeywordParser(TYPE_KEYWORDS, 'unknown_type') },
     },
-    rememberedMapping: lastStatement?.mapping,
+    remembered: lastStatement,
     isSkipped: ({ status, type, amount }) =>
       status === 'unpaid' || type === 'other' || amount === 0,
     findRowError: ({ reference, operatorTransactionId }) =>

@@ -118,6 +118,15 @@ test("an operator's column mapping is remembered, in any column order", async ()
   expect(preview.mapping).toEqual(mapping);
 });
 
+test('a remembered mapping takes up a new column, but not one that staff left out', async () => {
+  const mapping = { reference: 'Reference', amount: 'Amount' };
+  await books.importStatement([['A', 100, 'x']], { header: 'Reference,Amount,Type', mapping });
+  const preview = await books.previewStatement([['B', 100, 'x', 'Failed']], {
+    header: 'Reference,Amount,Type,Status',
+  });
+  expect(preview.mapping).toEqual({ ...mapping, status: 'Status' });
+});
+
 test('a file with no identifier column asks for one', async () => {
   const preview = await books.previewStatement([['A', 100]], { header: 'Memo,Amount' });
   expect(preview).toMatchObject({ missingFields: ['reference'], errorCount: 0 });
