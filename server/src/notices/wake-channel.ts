@@ -2,13 +2,13 @@ import { EventEmitter } from 'node:events';
 import { chunk } from 'es-toolkit';
 import pg from 'pg';
 import { queryRows, type Database } from '../platform/database/connection.ts';
+import { SOCKET_OPTIONS } from '../platform/database/socket-options.ts';
 import type { Logger } from '../platform/logger.ts';
 
 const CHANNEL = 'wake';
 // A NOTIFY payload holds under 8,000 bytes, and a topic is a 36-byte UUID.
 const TOPICS_PER_PAYLOAD = 200;
 const RECONNECT_DELAY_MS = 500;
-const CONNECT_TIMEOUT_MS = 5_000;
 
 export interface WakeListener {
   /** Returns the function that unsubscribes. `onWake` may also be called with nothing changed. */
@@ -38,11 +38,7 @@ export async function startWakeListener(
   }
 
   async function connectClient(): Promise<void> {
-    const newClient = new pg.Client({
-      connectionString: databaseUrl,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    });
+    const newClient = new pg.Client({ ...SOCKET_OPTIONS, connectionString: databaseUrl });
     client = newClient;
     newClient.on('notification', ({ payload = '' }) => {
       for (const topic of payload.split(',')) subscribers.emit(topic);

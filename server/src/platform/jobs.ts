@@ -1,4 +1,5 @@
 import { PgBoss } from 'pg-boss';
+import { SOCKET_OPTIONS } from './database/socket-options.ts';
 import type { Logger } from './logger.ts';
 
 export type Jobs = PgBoss;
@@ -12,7 +13,12 @@ export async function installJobSchema(databaseUrl: string): Promise<void> {
 }
 
 export async function startJobs(databaseUrl: string, logger: Logger): Promise<Jobs> {
-  const jobs = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, migrate: false });
+  const jobs = new PgBoss({
+    ...SOCKET_OPTIONS,
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    migrate: false,
+  });
   jobs.on('error', (error) => logger.error({ error }, 'job queue failed'));
   return jobs.start();
 }
