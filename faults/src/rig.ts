@@ -1,6 +1,7 @@
 import { createDevConfig } from '@fuel-card/dev/dev-config';
 import { connectDatabase, type Database } from '@fuel-card/server/platform/database/connection';
 import { migrateDatabase } from '@fuel-card/server/platform/database/migrations';
+import { createLogger } from '@fuel-card/server/platform/logger';
 import { systemClock } from '@fuel-card/server/ports/clock';
 import { noop } from 'es-toolkit';
 import { startGateway, type Gateway } from './gateway/gateway.ts';
@@ -41,7 +42,7 @@ export async function startRig(scope: Scope, seed: number, mutation?: Mutation):
   const proxy = await startDatabaseProxy(scope, cluster.getPrimaryPort);
   const { url: checksUrl } = await startDatabaseProxy(scope, cluster.getPrimaryPort);
   await migrateDatabase(checksUrl);
-  const database = connectDatabase(checksUrl, { poolSize: 4 });
+  const database = connectDatabase(checksUrl, { poolSize: 4, logger: createLogger('silent') });
   cleanup.defer(() => database.destroy());
 
   const network = createLossyNetwork(scope, () => servers.getPorts(), random.createChild());

@@ -14,6 +14,8 @@ const REFUSAL_PROBABILITY = 0.03;
 const UNKNOWN_RESULT_PROBABILITY = 0.05;
 const LATE_PAYER_PROBABILITY = 0.05;
 const PAYMENT_PROBABILITY = 0.8;
+const SHORT_PAYMENT_PROBABILITY = 0.05;
+const SHORTFALL_AMOUNT = 1_000;
 const CALLBACK_FAULT_PROBABILITY = 0.6;
 const MAX_PAYER_DELAY_MS = 50;
 
@@ -59,6 +61,7 @@ export async function startGateway(
 
   function settleCollection(collection: Collection, isSigned: boolean): void {
     collection.status = random.drawBoolean(PAYMENT_PROBABILITY) ? 'succeeded' : 'failed';
+    if (random.drawBoolean(SHORT_PAYMENT_PROBABILITY)) collection.amount -= SHORTFALL_AMOUNT;
     const hasFault = random.drawBoolean(CALLBACK_FAULT_PROBABILITY);
     const fault = hasFault ? random.pickItem(CALLBACK_FAULTS) : undefined;
     if (fault) callbackFaultCounts.increment(fault);

@@ -58,7 +58,7 @@ export async function startServerPool(
   };
 
   function recordLogLine(line: string): void {
-    if (line.includes('request failed') && errorLog.length < MAX_LOG_LINE_COUNT)
+    if (line.includes('internal_error') && errorLog.length < MAX_LOG_LINE_COUNT)
       errorLog.push(line);
   }
 

@@ -1,6 +1,6 @@
 import type { ActionContext } from './action-context.ts';
 import { abandonFill, buyFuel, correctSale, fillTank, voidFill } from './fuel-actions.ts';
-import { adjustCard, payRefund, payStation } from './staff-actions.ts';
+import { adjustCard, payRefund, payStation, settleShortPayment } from './staff-actions.ts';
 import {
   cancelOrder,
   cancelRefund,
@@ -33,4 +33,5 @@ export const ACTIONS: Action[] = [
   { weight: 2, run: payRefund },
   { weight: 2, run: adjustCard },
   { weight: 2, run: payStation },
+  { weight: 2, run: settleShortPayment },
 ];
