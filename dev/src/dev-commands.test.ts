@@ -214,6 +214,11 @@ describe('npm run dev', () => {
     expect(body.code).toBe('unauthenticated');
   });
 
+  test('refuses /dev to a page of another site', async () => {
+    const response = await fetch(`${url}/dev/sms`, { headers: { origin: 'https://example.com' } });
+    expect(response.status).toBe(404);
+  });
+
   test("keeps the clock's offset from an earlier run", async () => {
     expect(await readClock({ anonymous: createHttpClient(url) })).toBeGreaterThan(
       clockBeforeStartMs,

@@ -27,6 +27,9 @@ export function startNodeProcess(options: NodeProcessOptions): AsyncDisposable {
     });
   }
 
+  // Covers a crash, and a stop signal that arrives while this child is being started.
+  process.once('exit', () => child.kill());
+
   let isDisposed = false;
   const exited = once(child, 'exit').then(() => {
     if (isDisposed) return;

@@ -134,6 +134,13 @@ main {
   }
 }
 
+/* Keeps the terminal's whole sale form in view. */
+@media (height < 50rem) or (width < 80rem) {
+  .sale-column iframe {
+    zoom: 0.75;
+  }
+}
+
 @media (width < 80rem) {
   #root {
     height: auto;
