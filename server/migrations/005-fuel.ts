@@ -10,8 +10,10 @@ create table payment_tokens (
   expires_at timestamptz not null
 );
 create index on payment_tokens (holder_card_id) where status = 'active';
-create index on payment_tokens (expires_at) where status = 'active';
-create unique index on payment_tokens (short_code_hash) where status = 'active';
+-- "is not null" keeps a look-up by holder from scanning another index that seems to be empty.
+create index on payment_tokens (expires_at) where status = 'active' and expires_at is not null;
+create unique index on payment_tokens (short_code_hash)
+  where status = 'active' and short_code_hash is not null;
 
 create table payment_requests (
   id uuid primary key,
@@ -42,6 +44,7 @@ create table payment_requests (
 );
 create index on payment_requests (shift_id);
 create index on payment_requests (holder_card_id) where status = 'pending';
-create index on payment_requests (expires_at) where status in ('pending', 'authorized');
-create unique index on payment_requests (hold_id) where status = 'authorized';
+create index on payment_requests (expires_at)
+  where status in ('pending', 'authorized') and expires_at is not null;
+create unique index on payment_requests (hold_id) where status = 'authorized' and hold_id is not null;
 `;

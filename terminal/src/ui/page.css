@@ -26,6 +26,7 @@
   gap: var(--space-sm);
   margin: auto calc(-1 * var(--space-lg)) calc(-1 * var(--space-lg));
   padding: var(--space-sm) var(--space-lg) var(--space-md);
+  border-top: 1px solid var(--color-divider);
   background: var(--color-background);
 }
 

@@ -1,5 +1,6 @@
 import { formatCountdown } from '@fuel-card/client/dates';
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
+import { formatShortCode } from '@fuel-card/domain/payment-request';
 import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -12,8 +13,8 @@ import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
 
 const MAX_CODE_SIZE = 320;
-/** Leaves room for the countdown on a short screen. */
-const CODE_HEIGHT_RATIO = 0.41;
+/** Leaves room for the short code and the countdown on a short screen. */
+const CODE_HEIGHT_RATIO = 0.38;
 
 interface PaymentCodeProps {
   token: PaymentToken;
@@ -36,11 +37,23 @@ export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElem
       <BrandSurface stripeSize={56} style={styles.card}>
         <Wordmark name={network?.name} />
         <QrCode value={token.token} label={t('qrCode')} size={codeSize} />
-        <Row gap="md" justify="space-between" accessible>
-          <Text color="textMuted">{t('expiresIn')}</Text>
-          <Text variant="title" role="timer">
-            {formatCountdown(secondsLeft)}
-          </Text>
+        <Row gap="md" justify="space-between">
+          <Column accessible>
+            <Text variant="caption" color="textMuted">
+              {t('shortCode')}
+            </Text>
+            <Text variant="title" testID="short-code">
+              {formatShortCode(token.shortCode)}
+            </Text>
+          </Column>
+          <Column align="flex-end" accessible>
+            <Text variant="caption" color="textMuted">
+              {t('expiresIn')}
+            </Text>
+            <Text variant="title" role="timer">
+              {formatCountdown(secondsLeft)}
+            </Text>
+          </Column>
         </Row>
         <ProgressBar
           label={t('expiresIn')}

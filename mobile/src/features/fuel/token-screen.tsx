@@ -1,6 +1,5 @@
 import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
 import { router } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useCountdown } from '../../platform/use-countdown.ts';
@@ -8,8 +7,10 @@ import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MessageState } from '../../ui/states.tsx';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
+import { FillScreen } from './fill-screen.tsx';
 import { PaymentCode } from './payment-code.tsx';
 import { PaymentConfirmation } from './payment-confirmation.tsx';
+import { RenewScreen } from './renew-screen.tsx';
 import { useStrings } from './strings.ts';
 import { useTokenState } from './use-token-state.ts';
 
@@ -20,19 +21,15 @@ interface TokenScreenProps {
 
 export function TokenScreen({ token, onRenew }: TokenScreenProps): ReactElement {
   const t = useStrings();
-  const { status, expiresInSeconds, request } = useTokenState(token);
+  const { status, expiresInSeconds, request, transaction } = useTokenState(token);
   const secondsLeft = useCountdown(expiresInSeconds);
 
+  if (request?.kind === 'fill') {
+    return <FillScreen request={request} transaction={transaction} onRenew={onRenew} />;
+  }
   if (!request && (status !== 'active' || secondsLeft === 0)) {
     const title = t(status === 'replaced' ? 'replacedTitle' : 'expiredTitle');
-    return (
-      <Screen
-        title={t('title')}
-        footer={<Button variant="accent" label={t('generateNew')} onPress={onRenew} />}
-      >
-        <MessageState icon={Clock} tone="warning" title={title} message={t('nothingCharged')} />
-      </Screen>
-    );
+    return <RenewScreen title={title} onRenew={onRenew} />;
   }
 
   const footer = (

@@ -2,8 +2,13 @@ import type { PaymentToken, PaymentTokenState } from '@fuel-card/server/features
 import { useHolder } from '../../platform/holder.ts';
 import { LONG_POLL_SECONDS, useLongPoll } from '../../platform/use-long-poll.ts';
 
-function isFinal({ status, request }: PaymentTokenState): boolean {
-  return request ? request.status !== 'pending' : status !== 'active';
+const OPEN_STATUSES = ['active', 'pending', 'authorized'] as const;
+
+function findOpenStatus({
+  status,
+  request,
+}: PaymentTokenState): (typeof OPEN_STATUSES)[number] | undefined {
+  return OPEN_STATUSES.find((openStatus) => openStatus === (request?.status ?? status));
 }
 
 /** Follows the token until it lapses, or until the request that used it is closed. */
@@ -11,11 +16,11 @@ export function useTokenState({ id, expiresInSeconds }: PaymentToken): PaymentTo
   const { api } = useHolder();
   const { data } = useLongPoll<PaymentTokenState>({
     queryKey: ['payment-token', id],
-    isFinal,
+    isFinal: (state) => findOpenStatus(state) === undefined,
     waitForState: (known, signal) =>
       api.request('GET /payment-tokens/:id', {
         params: { id },
-        query: { wait: LONG_POLL_SECONDS, knownStatus: known?.request ? 'pending' : 'active' },
+        query: { wait: LONG_POLL_SECONDS, knownStatus: known && findOpenStatus(known) },
         signal,
       }),
   });

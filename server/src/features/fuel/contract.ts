@@ -3,8 +3,6 @@ import type { FuelQuantity, PaymentRequest } from '@fuel-card/domain/payment-req
 import type { Transaction } from '@fuel-card/domain/transaction';
 import type { IdParams } from '../../http/endpoint.ts';
 
-export type { PaymentRequest, PaymentRequestStatus } from '@fuel-card/domain/payment-request';
-
 export interface PaymentToken {
   id: string;
   /** What the QR code holds. */
