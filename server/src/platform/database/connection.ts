@@ -2,11 +2,12 @@ import { camelCase, mapKeys, memoize } from 'es-toolkit';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
 import type { Logger } from '../logger.ts';
+import { SOCKET_OPTIONS } from './socket-options.ts';
 
 /** A pool or a transaction. Identifiers are camelCase in TypeScript and snake_case in SQL. */
 export type Database = Knex;
 
-const CONNECT_TIMEOUT_MS = 5_000;
+const ACQUIRE_TIMEOUT_MS = 5_000;
 
 // A prepared statement keeps its plan. Without these, one planned while a table was small goes on
 // scanning it as it grows, and one with an array parameter is planned again at every run.
@@ -58,14 +59,13 @@ export function connectDatabase(url: string, options: PoolOptions): Database {
       options: options.isKeyedAccessOnly
         ? `${COMMON_SETTINGS} ${KEYED_ACCESS_SETTINGS}`
         : COMMON_SETTINGS,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      ...SOCKET_OPTIONS,
       statement_timeout: options.statementTimeoutMs,
       // A frozen process must not keep its row locks.
       idle_in_transaction_session_timeout: options.statementTimeoutMs,
     },
     pool: { min: 0, max: options.poolSize },
-    acquireConnectionTimeout: CONNECT_TIMEOUT_MS,
+    acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
     // Keeps bound values out of error messages.
     compileSqlOnError: false,
     wrapIdentifier: (identifier, quote) => quote(toColumnName(identifier)),
