@@ -8,6 +8,7 @@ import type { PagedQuery } from '../platform/use-paged-query.ts';
 import { Button } from './button.tsx';
 import { Divider } from './layout.tsx';
 import { usePagedListStrings } from './paged-list-strings.ts';
+import { ScrollBody } from './screen.tsx';
 import { QueryState } from './states.tsx';
 import { Text } from './text.tsx';
 
@@ -40,6 +41,8 @@ function ListFooter({ query }: Pick<PagedQuery<unknown>, 'query'>): ReactElement
 interface PagedListProps<Item> extends PagedQuery<Item> {
   renderItem: ListRenderItem<Item>;
   emptyState: ReactElement;
+  /** Shown above the first row, or above `emptyState`. */
+  banner: ReactElement;
 }
 
 /** A virtualized list that fetches its next page as the end nears, with pull to refresh. */
@@ -48,11 +51,19 @@ export function PagedList<Item extends { id: string }>({
   refreshFirstPage,
   renderItem,
   emptyState,
+  banner,
 }: PagedListProps<Item>): ReactElement {
   const refresh = useMutation({ mutationFn: refreshFirstPage });
   const { data: items, hasNextPage, isFetching, isFetchNextPageError } = query;
   if (!items) return <QueryState query={query} />;
-  if (items.length === 0) return emptyState;
+  if (items.length === 0) {
+    return (
+      <ScrollBody onRefresh={refreshFirstPage}>
+        {banner}
+        {emptyState}
+      </ScrollBody>
+    );
+  }
 
   function fetchNextPage(): void {
     if (hasNextPage && !isFetching && !isFetchNextPageError) void query.fetchNextPage();
@@ -66,6 +77,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={getItemId}
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponent={banner}
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}

@@ -1,0 +1,51 @@
+import { defineStrings } from '../../platform/i18n.ts';
+
+/** Each `OrderStatus` is a key. */
+export const useOrderStrings = defineStrings('orders', {
+  fr: {
+    order: 'Commande',
+    noOrders: 'Aucune commande',
+    noOrdersAdvice: 'Commandez dans la boutique, puis retirez vos articles en station.',
+    notFound: 'Commande introuvable',
+    placed: 'En préparation',
+    ready: 'Prête à retirer',
+    collected: 'Retirée',
+    cancelled: 'Annulée et remboursée',
+    pickupCode: 'Code de retrait',
+    placedAdvice: 'Nous vous préviendrons dès qu’elle sera prête. Gardez ce code pour le retrait.',
+    readyAdvice: 'Donnez ce code au pompiste quand il vous remet vos articles.',
+    placedAt: 'Commandée le',
+    collectedAt: 'Retirée le',
+    cancelledAt: 'Annulée le',
+    cancel: 'Annuler la commande',
+    cancelTitle: 'Annuler la commande\u00A0?',
+    cancelAdvice:
+      'Vous récupérez {{amount}}, et les points gagnés sont repris. Si vous les avez déjà convertis, leur valeur est déduite.',
+    confirmCancel: 'Oui, annuler la commande',
+    order_collected: 'Cette commande a déjà été retirée.',
+    order_cancelled: 'Cette commande est déjà annulée.',
+  },
+  en: {
+    order: 'Order',
+    noOrders: 'No orders yet',
+    noOrdersAdvice: 'Order from the shop, then collect your items at a station.',
+    notFound: 'Order not found',
+    placed: 'Being prepared',
+    ready: 'Ready to collect',
+    collected: 'Collected',
+    cancelled: 'Cancelled and refunded',
+    pickupCode: 'Pickup code',
+    placedAdvice: 'We will tell you as soon as it is ready. Keep this code for the pickup.',
+    readyAdvice: 'Give this code to the attendant when you are handed your items.',
+    placedAt: 'Ordered on',
+    collectedAt: 'Collected on',
+    cancelledAt: 'Cancelled on',
+    cancel: 'Cancel the order',
+    cancelTitle: 'Cancel the order?',
+    cancelAdvice:
+      'You get {{amount}} back, and the points earned are taken back. If you have already converted them, their value is deducted.',
+    confirmCancel: 'Yes, cancel the order',
+    order_collected: 'This order has already been collected.',
+    order_cancelled: 'This order is already cancelled.',
+  },
+});

@@ -1,0 +1,41 @@
+import { defineStrings } from '../../platform/i18n.ts';
+
+export const useStrings = defineStrings('transfers', {
+  fr: {
+    title: 'Transférer',
+    recent: 'Destinataires récents',
+    phone: 'Numéro du destinataire',
+    phoneHint: 'Son nom s’affichera, en partie masqué.',
+    lookingUp: 'Recherche du titulaire…',
+    holder: 'Titulaire\u00A0: {{name}}',
+    ownNumber: 'C’est votre propre numéro. Saisissez celui du destinataire.',
+    amount: 'Montant à envoyer',
+    available: 'Disponible\u00A0: {{amount}} · sans frais',
+    belowMinimum: 'Envoyez au moins {{minimum}}.',
+    note: 'Note (facultatif)',
+    noteHint: 'Le destinataire la verra.',
+    confirmTitle: 'Confirmez le transfert',
+    number: 'Numéro',
+    recipientCeiling: 'La carte du destinataire ne peut pas recevoir ce montant.',
+    dailyCeiling:
+      'Plafond de transferts atteint. Vous pouvez encore envoyer {{amount}} aujourd’hui.',
+  },
+  en: {
+    title: 'Transfer',
+    recent: 'Recent recipients',
+    phone: 'Recipient’s number',
+    phoneHint: 'Their name will appear, partly hidden.',
+    lookingUp: 'Looking for the holder…',
+    holder: 'Holder: {{name}}',
+    ownNumber: 'This is your own number. Enter the recipient’s.',
+    amount: 'Amount to send',
+    available: 'Available: {{amount}} · no fee',
+    belowMinimum: 'Send at least {{minimum}}.',
+    note: 'Note (optional)',
+    noteHint: 'The recipient will see it.',
+    confirmTitle: 'Confirm the transfer',
+    number: 'Number',
+    recipientCeiling: 'The recipient’s card cannot receive this amount.',
+    dailyCeiling: 'Transfer limit reached. You can still send {{amount}} today.',
+  },
+});
