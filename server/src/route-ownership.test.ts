@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@jest/globals';
+import { createHolder, createStation, PIN } from '../testing/fixtures.ts';
+import { createTerminal, issueToken, openRequest } from '../testing/fuel-fixtures.ts';
+import { requireSuccess } from '../testing/http-client.ts';
+import { useTestServer } from '../testing/test-server.ts';
+import {
+  createShopItem,
+  listItems,
+  placeOrder,
+  requestRefund,
+} from '../testing/wallet-fixtures.ts';
+import { routeTable } from './app.ts';
+
+const server = useTestServer();
+
+const VEHICLE = { label: 'Corolla', lPer100km: '6.4', fuelType: 'petrol' };
+
+const readFirstItem = (path) => async (owner) => (await listItems(owner, path))[0];
+const createRequest = async (owner) => openRequest(owner, await createTerminal(server), 750);
+const createVehicle = (owner) => requireSuccess(owner.put(`/vehicles/${randomUUID()}`, VEHICLE));
+
+async function createOrder(owner) {
+  const station = await createStation(server);
+  await requireSuccess(placeOrder(owner, station.id, [await createShopItem(server)]));
+  return readFirstItem('/orders')(owner);
+}
+
+/** For each route: a function that creates a resource of the owner, and a valid body. */
+const CASES = {
+  'GET /transactions/:id': [readFirstItem('/transactions')],
+  'GET /top-ups/:id': [readFirstItem('/transactions')],
+  'POST /notices/:id/read': [readFirstItem('/notices')],
+  'POST /devices/:id/sign-out': [readFirstItem('/devices')],
+  'GET /payment-tokens/:id': [issueToken],
+  'POST /payment-requests/:id/confirm': [createRequest, { amountUv: 750, pin: PIN }],
+  'POST /payment-requests/:id/approve': [createRequest, { ceilingUv: 750, pin: PIN }],
+  'POST /payment-requests/:id/decline': [createRequest],
+  'GET /orders/:id': [createOrder],
+  'POST /orders/:id/cancel': [createOrder],
+  'POST /refunds/:id/cancel': [(owner) => requireSuccess(requestRefund(owner, 10_000))],
+  'PUT /vehicles/:id': [createVehicle, VEHICLE],
+  'DELETE /vehicles/:id': [createVehicle],
+};
+
+test("every holder's route with an id has a case", () => {
+  const routesWithId = Object.keys(routeTable).filter(
+    (route) => route.includes(':') && routeTable[route].access.callerKinds.join() === 'holder',
+  );
+  expect(Object.keys(CASES).sort()).toEqual(routesWithId.sort());
+});
+
+test.each(Object.entries(CASES))(
+  '%s is not_found for another holder only',
+  async (route, [createResource, body]) => {
+    const profile = { balanceUv: 10_000, accountType: 'pro', companyName: 'Transports Dossou' };
+    const owner = await createHolder(server, profile);
+    const otherHolder = await createHolder(server, profile);
+    const [method, pattern] = route.split(' ');
+    const path = pattern.replace(':id', (await createResource(owner)).id);
+
+    expect((await otherHolder.send(method, path, body)).body.code).toBe('not_found');
+    expect((await owner.send(method, path, body)).body.code).not.toBe('not_found');
+  },
+);
