@@ -5,6 +5,7 @@ import type { OrderLine, OrderStatus } from '@fuel-card/domain/shop';
 import type { ImportPreview, ImportRequest } from '../../documents/import/contract.ts';
 import type { EmptyResponse, IdParams } from '../../http/endpoint.ts';
 import type { Page, PageQuery } from '../../http/page.ts';
+import type { ApprovalApi } from '../../wallet/approvals/contract.ts';
 
 export type PriceField = `${FuelType}PriceUv`;
 
@@ -164,7 +165,7 @@ export interface ForecourtAdminApi {
   'DELETE /staff/attendants/:id': { params: IdParams; response: EmptyResponse };
 }
 
-export interface ShopAdminApi {
+export interface ShopAdminApi extends ApprovalApi<'order-cancellation'> {
   'GET /staff/shop-items': { query: PageQuery; response: Page<ShopItem> };
   'GET /staff/shop-items/:id': { params: IdParams; response: ShopItem };
   'POST /staff/shop-items': { body: Omit<ShopItem, 'id'>; response: ShopItem };

@@ -1,12 +1,18 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { getReceiptNumber } from '@fuel-card/domain/transaction';
+import { supportAccess } from '../../access/staff-access.ts';
 import { logStaffAction } from '../../access/staff-log.ts';
 import type { Page } from '../../http/page.ts';
 import { readPage } from '../../http/read-page.ts';
+import { uuidSchema } from '../../http/schemas.ts';
+import { extendOperation } from '../../operations/extend-operation.ts';
 import { appendWrites } from '../../operations/operation.ts';
 import type { Database } from '../../platform/database/connection.ts';
+import type { RowLoader } from '../../platform/database/row-loader.ts';
 import type { Services } from '../../services.ts';
-import { ordersTable } from '../../tables/orders.ts';
+import { ordersTable, type OrderRow } from '../../tables/orders.ts';
+import type { ApprovalKind } from '../../wallet/approvals/approval-kind.ts';
+import { cancelOrder } from '../../wallet/cancel-order.ts';
 import { markOrderReady } from '../../wallet/mark-order-ready.ts';
 import type { Order, OrderQuery } from './contract.ts';
 
@@ -32,21 +38,47 @@ export async function listOrders(
   return { ...page, items };
 }
 
+async function requireOrder(orderId: string, loader: RowLoader): Promise<OrderRow> {
+  const order = await loader.findRow(ordersTable.byId, orderId);
+  if (!order) throw new RefusalError({ code: 'not_found' });
+  return order;
+}
+
 export async function markOrderReadyAsStaff(
   staffId: string,
   orderId: string,
   { loader, runner }: Services,
 ): Promise<void> {
-  const order = await loader.findRow(ordersTable.byId, orderId);
-  if (!order) throw new RefusalError({ code: 'not_found' });
+  const order = await requireOrder(orderId, loader);
   const action = { staffId, action: 'order_prepared', subjectId: orderId, cardId: order.cardId };
-  const operation = markOrderReady(order);
-  await runner.run({
-    ...operation,
-    decide(rows, now) {
-      const decision = operation.decide(rows, now);
+  const operation = extendOperation(markOrderReady(order), {
+    rows: {},
+    decide(_, decideReadiness, now) {
+      const decision = decideReadiness();
       const hasChanges = decision.writes.length > 0;
       return hasChanges ? appendWrites(decision, [logStaffAction(action, now)]) : decision;
     },
   });
+  await runner.run(operation);
 }
+
+/** A cancellation refunds the holder, so it takes a second person. */
+export const orderCancellationKind: ApprovalKind<'order-cancellation'> = {
+  name: 'order-cancellation',
+  summary: 'cancel and refund a shop order',
+  requesterAccess: supportAccess,
+  detailSchemas: { orderId: uuidSchema.required() },
+  async createOperation({ orderId }, _, { loader }) {
+    const order = await requireOrder(orderId, loader);
+    return extendOperation(cancelOrder(order), {
+      rows: {},
+      decide(_, decideCancellation) {
+        const decision = decideCancellation();
+        if (decision.outcome === 'refused') return decision;
+        const { cardId, amountUv } = decision.result;
+        const subjectName = getReceiptNumber(orderId);
+        return { ...decision, result: { subjectId: orderId, subjectName, cardId, amountUv } };
+      },
+    });
+  },
+};

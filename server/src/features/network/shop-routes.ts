@@ -3,9 +3,10 @@ import Joi from 'joi';
 import { adminAccess, supportAccess } from '../../access/staff-access.ts';
 import { createPageQuerySchema, readPage } from '../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
+import { createApprovalRoutes } from '../../wallet/approvals/approval-routes.ts';
 import { changeStock, MAX_STOCK } from './change-stock.ts';
 import type { ShopAdminApi, ShopItem } from './contract.ts';
-import { listOrders, markOrderReadyAsStaff } from './orders.ts';
+import { listOrders, markOrderReadyAsStaff, orderCancellationKind } from './orders.ts';
 import { createRecord, readRecord, updateRecord, type RecordType } from './records.ts';
 import { requireFields, shopItemSchemas } from './schemas.ts';
 
@@ -81,4 +82,6 @@ export const shopRoutes: Routes<ShopAdminApi> = {
       return {};
     },
   }),
+
+  ...createApprovalRoutes(orderCancellationKind),
 };

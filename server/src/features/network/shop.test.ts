@@ -8,6 +8,7 @@ import {
   createShopItem,
   listItems,
   placeOrder,
+  readBalance,
   readStock,
 } from '../../../testing/wallet-fixtures.ts';
 
@@ -73,6 +74,19 @@ describe('orders', () => {
   test('an order is found by its receipt number', async () => {
     const { id, receiptNumber } = await buyItem(await createShopItem(server));
     expect(await listItems(admin, `/staff/orders?q=${receiptNumber}`)).toMatchObject([{ id }]);
+  });
+
+  test('a cancellation refunds the holder only once a second person approves it', async () => {
+    const { id: orderId } = await buyItem(await createShopItem(server, { priceUv: 1_000 }));
+    const balanceUv = await readBalance(holder);
+    const request = { reason: 'Item damaged', reference: 'TICKET-1', details: { orderId } };
+    const support = await createStaff(server, 'support');
+    const { id } = await requireSuccess(
+      support.post('/staff/approvals/order-cancellation', request),
+    );
+    expect(await readBalance(holder)).toBe(balanceUv);
+    await requireSuccess(admin.post(`/staff/approvals/order-cancellation/${id}/approve`));
+    expect(await readBalance(holder)).toBe(balanceUv + 1_000);
   });
 
   test('marking an order ready twice is logged once', async () => {

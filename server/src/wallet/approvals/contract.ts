@@ -8,6 +8,7 @@ export interface ApprovalDetails {
   review: { reviewItemId: string; resolution: MoneyResolution; cardId?: string };
   payout: { stationId: string; amountUv: number };
   refund: { refundId: string };
+  'order-cancellation': { orderId: string };
 }
 
 export type ApprovalKindName = keyof ApprovalDetails;

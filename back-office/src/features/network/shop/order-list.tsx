@@ -1,3 +1,4 @@
+import { isOrderOpen } from '@fuel-card/domain/shop';
 import type { Order } from '@fuel-card/server/features/network/contract';
 import { PackageCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { DataTable } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
 import { Amount, Instant } from '../../../ui/fields.tsx';
 import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
@@ -40,6 +42,21 @@ function OrderActions({ order }: { order: Order }): ReactElement {
           variant="text"
           size="small"
           onSubmit={() => api.request('POST /staff/orders/:id/ready', { params })}
+        />
+      )}
+      {isOrderOpen(order.status) && (
+        <ApprovalDialog
+          label={strings.refund}
+          title={order.receiptNumber}
+          description={strings.refundEffect}
+          variant="text"
+          size="small"
+          color="error"
+          onRequest={(justification) =>
+            api.request('POST /staff/approvals/order-cancellation', {
+              body: { ...justification, details: { orderId: order.id } },
+            })
+          }
         />
       )}
     </>

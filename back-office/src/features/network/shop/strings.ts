@@ -61,6 +61,9 @@ export const orderStrings = defineStrings({
     actions: 'Actions',
     markReady: 'Marquer prête',
     markReadyEffect: 'Le titulaire est averti qu’il peut retirer sa commande.',
+    refund: 'Rembourser',
+    refundEffect:
+      'Une fois la demande validée, la commande est annulée, le titulaire remboursé et le stock rétabli.',
   },
   en: {
     title: 'Orders',
@@ -82,5 +85,8 @@ export const orderStrings = defineStrings({
     actions: 'Actions',
     markReady: 'Mark ready',
     markReadyEffect: 'The holder is told that the order can be collected.',
+    refund: 'Refund',
+    refundEffect:
+      'Once the request is approved, the order is cancelled, the holder refunded and the stock restored.',
   },
 });
