@@ -1,8 +1,10 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { addSeconds, MINUTE_SECONDS } from '@fuel-card/domain/time';
+import { limitAsync } from 'es-toolkit';
 import { openStaffSession } from '../../access/staff-access.ts';
 import { insertStaffLog } from '../../access/staff-log.ts';
 import { decryptTotpSecret, findTotpStep } from '../../access/staff-totp.ts';
+import type { Config } from '../../platform/config.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { selectDueRows } from '../../platform/due-work.ts';
 import { createScryptHash, recomputeScryptHash } from '../../platform/scrypt-hash.ts';
@@ -13,6 +15,18 @@ import type { StaffCredentials } from './contract.ts';
 
 const MAX_FAILED_SIGN_INS = 5;
 const LOCKOUT_SECONDS = 15 * MINUTE_SECONDS;
+
+/**
+ * An unknown address is hashed too, so that it takes as long. Hashes run one at a time, so that a
+ * flood of anonymous attempts cannot occupy the threads that check holders' PINs.
+ */
+const hashPassword = limitAsync(
+  (password: string, storedHash: string | null | undefined, config: Config) =>
+    storedHash
+      ? recomputeScryptHash(password, storedHash, config)
+      : createScryptHash(password, config),
+  1,
+);
 
 /** The time step of `code`, unless the code is wrong or its step has been used. */
 function findUnusedTotpStep(
@@ -54,16 +68,14 @@ async function recordFailure(
   await insertStaffLog(transaction, { staffId: id, action: 'sign_in_locked' }, now);
 }
 
-/** Every failure, a lockout included, gets the same refusal, so none reveals that an account exists. */
+/** Every failure gets the same refusal, a lockout too, so that none reveals an account. */
 export async function signIn(
   { email, password, code }: StaffCredentials,
   { database, config, clock }: Services,
 ): Promise<string> {
   const candidate = await database<StaffMemberRow>('staffMembers').where({ email }).first();
-  // scrypt runs outside the lock, and for an unknown address too, so that it takes as long.
-  const passwordHash = await (candidate?.passwordHash
-    ? recomputeScryptHash(password, candidate.passwordHash, config)
-    : createScryptHash(password, config));
+  // Hashed outside the lock, and compared under it.
+  const passwordHash = await hashPassword(password, candidate?.passwordHash, config);
 
   const token = await database.transaction(async (transaction) => {
     const member = await transaction<StaffMemberRow>('staffMembers')
