@@ -54,6 +54,16 @@ function applySearch(rows: Knex.QueryBuilder, searchFields: string[], searchText
   }
 }
 
+/** Undefined from `MAX_COUNTED_ROWS` on. */
+async function countMatches(
+  database: Database,
+  matches: Knex.QueryBuilder,
+): Promise<number | undefined> {
+  const countedRows = matches.clone().select('id').limit(MAX_COUNTED_ROWS).as('counted');
+  const [{ count }] = (await database.from(countedRows).count()) as [{ count: number }];
+  return count < MAX_COUNTED_ROWS ? count : undefined;
+}
+
 /** One page of `source`, a query whose output columns are the fields of `Item`. */
 export async function readPage<Item extends { id: string }>(
   database: Database,
@@ -71,13 +81,10 @@ export async function readPage<Item extends { id: string }>(
     .orderBy([...new Set([sort, 'id'])].map((column) => ({ column, order })))
     .offset(offset)
     .limit(perPage + 1)) as Item[];
-  const countedRows = matches.clone().select('id').limit(MAX_COUNTED_ROWS).as('counted');
-  const [{ count }] = (await database.from(countedRows).count()) as [{ count: number }];
-  return {
-    items: rows.slice(0, perPage),
-    hasNextPage: rows.length > perPage,
-    total: count < MAX_COUNTED_ROWS ? count : undefined,
-  };
+  const hasNextPage = rows.length > perPage;
+  const isWholeList = page === 1 && !hasNextPage;
+  const total = isWholeList ? rows.length : await countMatches(database, matches);
+  return { items: rows.slice(0, perPage), hasNextPage, total };
 }
 
 /** The row of `source` whose id is `id`, or a `not_found` refusal. */
