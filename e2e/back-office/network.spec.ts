@@ -11,7 +11,7 @@ import {
 import { saveScreenshot } from '../harness/screenshots.ts';
 import { expect, test } from '../harness/test.ts';
 
-// These tests add stations and items, which the tests of the demo network must not meet.
+// These tests add stations and items, so they do not share the demo network's database.
 test.use({ isDatabaseEmpty: true });
 
 let admin;
@@ -62,8 +62,7 @@ test('imported names such as =1+1 and <b> stay text', async ({ page, backOfficeU
   await page
     .locator('input[type=file]')
     .setInputFiles({ name: 'stations.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-  await page.getByRole('combobox', { name: 'Name' }).click();
-  await page.getByRole('option', { name: 'Enseigne' }).click();
+  await page.getByRole('combobox', { name: 'Name' }).selectOption('Enseigne');
   await page.getByRole('button', { name: 'Check' }).click();
   await expect(page.getByRole('cell', { name: '<b>Bold</b>' })).toBeVisible();
   await saveScreenshot(page, 'back-office-import', { fullPage: true });

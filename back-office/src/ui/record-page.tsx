@@ -1,17 +1,16 @@
 import { Box, Button, Stack } from '@mui/material';
 import { Plus } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   CreateBase,
   EditBase,
   Form,
   useNotify,
-  useRedirect,
   useResourceContext,
   type EditControllerResult,
   type RaRecord,
 } from 'react-admin';
-import { Link } from 'react-router-dom';
+import { Link, Navigate } from 'react-router-dom';
 import { useStrings } from '../platform/strings.ts';
 import { Page } from './page.tsx';
 import { ErrorState, LoadingState } from './query-state.tsx';
@@ -30,61 +29,62 @@ interface RecordPageProps {
   children: ReactNode;
 }
 
-function RecordForm({
-  defaultValues,
-  children,
-}: {
+interface RecordFormProps {
+  isSaved: boolean;
   defaultValues?: object;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Navigates once saved. The mutation's own redirect would trigger the unsaved-changes warning. */
+function RecordForm({ isSaved, defaultValues, children }: RecordFormProps): ReactElement {
   const strings = useStrings(uiStrings);
+  const listPath = useListPath();
   return (
     <Form
       defaultValues={defaultValues}
       resetOptions={RESET_OPTIONS}
-      warnWhenUnsavedChanges
+      warnWhenUnsavedChanges={!isSaved}
       noValidate
     >
       <Stack spacing={2} useFlexGap>
         {children}
         <SubmitButton sx={{ alignSelf: 'flex-start' }}>{strings.save}</SubmitButton>
       </Stack>
+      {isSaved && <Navigate to={listPath} />}
     </Form>
   );
 }
 
-/** Returns a mutation's `onSuccess`, which confirms the save and opens `destination`. */
-function useSaveConfirmation(destination: 'list' | 'edit'): (record: RaRecord) => void {
+function useListPath(): string {
+  return `/${useResourceContext() ?? ''}`;
+}
+
+function useSaveConfirmation(): { isSaved: boolean; onSuccess: () => void } {
   const strings = useStrings(uiStrings);
-  const resource = useResourceContext();
   const notify = useNotify();
-  const redirect = useRedirect();
-  return (record) => {
-    notify(strings.saved, { type: 'success' });
-    redirect(destination, resource, record.id);
+  const [isSaved, setIsSaved] = useState(false);
+  return {
+    isSaved,
+    onSuccess() {
+      notify(strings.saved, { type: 'success' });
+      setIsSaved(true);
+    },
   };
 }
 
 interface CreatePageProps extends RecordPageProps {
   title: string;
   defaultValues?: object;
-  redirectTo?: 'list' | 'edit';
 }
 
-export function CreatePage({
-  title,
-  listTitle,
-  defaultValues,
-  redirectTo = 'list',
-  children,
-}: CreatePageProps): ReactElement {
-  const resource = useResourceContext() ?? '';
-  const onSuccess = useSaveConfirmation(redirectTo);
+export function CreatePage({ title, listTitle, ...form }: CreatePageProps): ReactElement {
+  const backLink = { path: useListPath(), label: listTitle };
+  const { isSaved, onSuccess } = useSaveConfirmation();
   return (
     <CreateBase mutationOptions={{ onSuccess }}>
       <Box sx={{ maxWidth: FORM_MAX_WIDTH }}>
-        <Page title={title} backLink={{ path: `/${resource}`, label: listTitle }}>
-          <RecordForm defaultValues={defaultValues}>{children}</RecordForm>
+        <Page title={title} backLink={backLink}>
+          <RecordForm {...form} isSaved={isSaved} />
         </Page>
       </Box>
     </CreateBase>
@@ -103,19 +103,17 @@ export function EditPage<Item extends RaRecord>({
   renderRelated,
   children,
 }: EditPageProps<Item>): ReactElement {
-  const onSuccess = useSaveConfirmation('list');
+  const backLink = { path: useListPath(), label: listTitle };
+  const { isSaved, onSuccess } = useSaveConfirmation();
 
-  function renderPage({
-    record,
-    error,
-    refetch,
-    resource,
-  }: EditControllerResult<Item>): ReactElement {
+  function renderPage({ record, error, refetch }: EditControllerResult<Item>): ReactElement {
     if (!record) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
     return (
       <Box sx={{ maxWidth: FORM_MAX_WIDTH }}>
-        <Page title={getTitle(record)} backLink={{ path: `/${resource}`, label: listTitle }}>
-          <RecordForm>{children}</RecordForm>
+        <Page title={getTitle(record)} backLink={backLink}>
+          <RecordForm key={record.id} isSaved={isSaved}>
+            {children}
+          </RecordForm>
           {renderRelated?.(record)}
         </Page>
       </Box>
@@ -134,11 +132,11 @@ export function EditPage<Item extends RaRecord>({
 
 /** Opens the create page of the surrounding resource. */
 export function CreateLink({ label }: { label: string }): ReactElement {
-  const resource = useResourceContext() ?? '';
+  const listPath = useListPath();
   return (
     <Button
       component={Link}
-      to={`/${resource}/create`}
+      to={`${listPath}/create`}
       variant="contained"
       startIcon={<Plus size={18} />}
     >

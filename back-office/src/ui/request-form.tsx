@@ -1,9 +1,9 @@
-import { Alert, Button, type ButtonProps } from '@mui/material';
-import { CircleAlert } from 'lucide-react';
+import { Box, Button, type ButtonProps } from '@mui/material';
 import { useState, type BaseSyntheticEvent, type ReactElement, type ReactNode } from 'react';
 import { Form } from 'react-admin';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { getFieldErrors, useDescribeError } from '../platform/errors.ts';
+import { Banner } from './banner.tsx';
 
 export interface RequestFormProps<Values> {
   defaultValues?: Partial<Values>;
@@ -50,9 +50,9 @@ export function RequestForm<Values>({
       disableInvalidFormNotification
     >
       {formError !== undefined && (
-        <Alert severity="error" icon={<CircleAlert size={20} />} sx={{ mb: 2 }}>
-          {describeError(formError)}
-        </Alert>
+        <Box sx={{ mb: 2 }}>
+          <Banner severity="error">{describeError(formError)}</Banner>
+        </Box>
       )}
       {children}
     </Form>

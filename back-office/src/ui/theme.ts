@@ -69,7 +69,9 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
         notchedOutline: { borderColor: colors.border },
       },
     },
-    MuiFormHelperText: { styleOverrides: { root: { fontSize: '0.8125rem', lineHeight: 1.3 } } },
+    MuiFormHelperText: {
+      styleOverrides: { root: { marginBottom: 4, fontSize: '0.8125rem', lineHeight: 1.3 } },
+    },
     MuiTableCell: {
       styleOverrides: {
         root: { borderBottom: hairline },

@@ -120,13 +120,14 @@ export function LogList(): ReactElement {
       <Column
         label={strings.member}
         render={({ staffName }) => staffName ?? strings.serverCommand}
+        sx={{ minWidth: 140 }}
       />
       <Column
         label={strings.action}
         render={({ action }) => describeAction(action)}
-        sx={{ fontWeight: 600 }}
+        sx={{ minWidth: 160, fontWeight: 600 }}
       />
-      <Column label={strings.subject} render={renderSubject} />
+      <Column label={strings.subject} render={renderSubject} sx={{ minWidth: 180 }} />
       <Column
         label={strings.details}
         render={({ details }) => <EntryDetails details={details} />}

@@ -16,6 +16,9 @@ import { DEFAULT_PERIOD, type Period } from './week-draft.ts';
 
 const MAX_PERIODS_PER_DAY = 3;
 
+// Without the picker's icon, both times of a period fit on one line of a narrow screen.
+const TIME_INPUT_STYLE = { '& ::-webkit-calendar-picker-indicator': { display: 'none' } };
+
 function ToolButton({
   label,
   icon: Icon,
@@ -57,6 +60,7 @@ export function DayEditor({ dayName, periods, onChange, onCopy }: DayEditorProps
             onChange={({ target }) =>
               onChange(periods.with(index, { ...period, [bound]: target.value }))
             }
+            sx={TIME_INPUT_STYLE}
             inputProps={{ 'aria-label': `${dayName}, ${strings[bound]}` }}
           />
         ))}
