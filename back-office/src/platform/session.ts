@@ -9,7 +9,7 @@ export const sessionQuery = queryOptions({
 });
 
 export function loadSession(): Promise<StaffSession> {
-  return queryClient.ensureQueryData(sessionQuery);
+  return queryClient.query({ ...sessionQuery, staleTime: 'static' });
 }
 
 export const SessionContext = createContext<StaffSession | undefined>(undefined);

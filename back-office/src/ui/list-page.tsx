@@ -56,7 +56,7 @@ export function ListTable({
     );
   }
   const fitsSmallestPage =
-    list.total !== undefined && list.total <= Math.min(list.perPage, ...PAGE_SIZES);
+    list.page === 1 && !list.hasNextPage && list.data.length <= Math.min(...PAGE_SIZES);
   return (
     <>
       <Box

@@ -72,6 +72,9 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
     MuiFormHelperText: {
       styleOverrides: { root: { marginBottom: 4, fontSize: '0.8125rem', lineHeight: 1.3 } },
     },
+    MuiSwitch: {
+      styleOverrides: { switchBase: { color: colors.textMuted }, thumb: { boxShadow: 'none' } },
+    },
     MuiTableCell: {
       styleOverrides: {
         root: { borderBottom: hairline },

@@ -25,7 +25,7 @@ interface PictureLinkProps {
 
 export function PictureLink({ to, name, pictureUrl }: PictureLinkProps): ReactElement {
   return (
-    <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.5, minWidth: 180 }}>
+    <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.5, minWidth: 160 }}>
       <Picture url={pictureUrl} />
       <RowLink to={to}>{name}</RowLink>
     </Box>

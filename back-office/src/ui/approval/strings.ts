@@ -12,6 +12,7 @@ export const approvalRequestStrings = defineStrings({
       review: 'Règlement d’un écart',
       payout: 'Versement à une station',
       refund: 'Remboursement',
+      'order-cancellation': 'Annulation de commande',
     },
   },
   en: {
@@ -25,6 +26,7 @@ export const approvalRequestStrings = defineStrings({
       review: 'Exception settlement',
       payout: 'Station payout',
       refund: 'Refund',
+      'order-cancellation': 'Order cancellation',
     },
   },
 });

@@ -71,7 +71,6 @@ export function DayEditor({ dayName, periods, onChange, onCopy }: DayEditorProps
             onClick={() => onChange(periods.toSpliced(index, 1))}
           />
         )}
-        {index === 0 && <ToolButton label={strings.copyToOpenDays} icon={Copy} onClick={onCopy} />}
         {index === 0 && periods.length < MAX_PERIODS_PER_DAY && (
           <ToolButton
             label={strings.addPeriod}
@@ -96,13 +95,16 @@ export function DayEditor({ dayName, periods, onChange, onCopy }: DayEditorProps
         borderColor: 'divider',
       }}
     >
-      <FormControlLabel
-        label={dayName}
-        control={
-          <Checkbox checked={isOpen} onChange={() => onChange(isOpen ? [] : [DEFAULT_PERIOD])} />
-        }
-        sx={{ width: 140 }}
-      />
+      <Box sx={{ display: 'flex', alignItems: 'center', width: 180 }}>
+        <FormControlLabel
+          label={dayName}
+          control={
+            <Checkbox checked={isOpen} onChange={() => onChange(isOpen ? [] : [DEFAULT_PERIOD])} />
+          }
+          sx={{ width: 136, mr: 0 }}
+        />
+        {isOpen && <ToolButton label={strings.copyToOpenDays} icon={Copy} onClick={onCopy} />}
+      </Box>
       <Stack spacing={1} sx={{ alignSelf: 'center' }}>
         {isOpen ? (
           periods.map(renderPeriod)
