@@ -6,8 +6,6 @@ import { createHolder, getOperator } from '../harness/api-fixtures.ts';
 import { saveScreenshot } from '../harness/screenshots.ts';
 import { expect, test } from '../harness/test.ts';
 
-test.use({ viewport: { width: 1440, height: 860 } });
-
 test.beforeEach(async ({ page, consoleUrl }) => {
   await page.goto(consoleUrl);
 });

@@ -34,6 +34,7 @@ export function pasteCode(frame: HTMLIFrameElement | null, code: string): void {
   if (!frame?.contentDocument) throw new Error('The terminal has not loaded. Reload this page.');
   const clipboardData = new DataTransfer();
   clipboardData.setData('text/plain', code);
+  frame.scrollIntoView({ block: 'nearest' });
   frame.focus();
   frame.contentDocument.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
 }

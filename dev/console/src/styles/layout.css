@@ -81,13 +81,12 @@ main {
   display: flex;
   flex-direction: column;
   gap: var(--space-md);
-}
-.inbox-column {
   overflow-y: auto;
 }
 .sale-column {
   .panel {
-    flex: 1;
+    /* Tall enough for the terminal's whole sale form. */
+    flex: 1 0 36rem;
   }
   iframe {
     flex: 1;
@@ -134,19 +133,12 @@ main {
   }
 }
 
-/* Keeps the terminal's whole sale form in view. */
-@media (height < 50rem) or (width < 80rem) {
-  .sale-column iframe {
-    zoom: 0.75;
-  }
-}
-
 @media (width < 80rem) {
   #root {
     height: auto;
   }
   main {
-    grid-template: 46rem auto / auto minmax(0, 1fr);
+    grid-template: 48rem auto / auto minmax(0, 1fr);
   }
   .inbox-column {
     display: grid;
