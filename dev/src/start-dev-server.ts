@@ -12,6 +12,8 @@ const STAND_IN_POOL_SIZE = 4;
 interface DevServerOptions {
   config: Config;
   webApps?: WebApps;
+  /** A build of the console, to serve at `/dev/console/`. */
+  consoleDirectory?: string;
   /** The URL that browsers use, when a proxy is in front of the server. */
   publicUrl?: string;
   writeSmsLog?: (line: string) => void;
@@ -24,7 +26,7 @@ export interface DevServer {
 
 /** The real server on a prepared database, with the stand-ins, the dev clock and `/dev/*`. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { config, webApps, publicUrl, writeSmsLog } = options;
+  const { config, webApps, consoleDirectory, publicUrl, writeSmsLog } = options;
   const database = connectDatabase(config.databaseUrl, { poolSize: STAND_IN_POOL_SIZE });
   const clock = await loadDevClock(database);
   const standIns = createStandIns(database, () => publicUrl ?? url, writeSmsLog);
@@ -33,7 +35,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     config,
     clock,
     webApps,
-    createBaseApp: (core) => createDevApp({ ...core, standIns, clock }),
+    createBaseApp: (core) => createDevApp({ ...core, standIns, clock }, consoleDirectory),
   });
   const url: string = getLocalUrl(config.host, server.port);
   return {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { getDatabaseUrl } from '@fuel-card/dev/database-url';
+import { copyCanvasKit } from '@fuel-card/dev/launcher/copy-canvaskit';
 import pg from 'pg';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
@@ -69,6 +70,7 @@ export async function buildApp(appName: AppName) {
     const markerPath = join(outputDirectory, `.sources-${hashSources(appName)}`);
     if (existsSync(markerPath)) return;
     rmSync(outputDirectory, { recursive: true, force: true });
+    if (appName === 'phone') copyCanvasKit();
     await promisify(execFile)('npm', [...npmArguments, outputDirectory], {
       cwd: join(ROOT_DIRECTORY, workspace),
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

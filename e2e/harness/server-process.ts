@@ -16,8 +16,8 @@ const TEST_SCRYPT_COST = 4;
 const WEB_APPS = {
   '/terminal': getOutputDirectory('terminal'),
   '/back-office': getOutputDirectory('back-office'),
-  '/dev/console': getOutputDirectory('console'),
 };
+const CONSOLE_DIRECTORY = getOutputDirectory('console');
 
 export interface ServerOptions {
   isDatabaseEmpty?: boolean;
@@ -29,8 +29,14 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 async function forkServer(config) {
   // An app may be built after the server starts, which warns about a missing directory.
-  for (const directory of Object.values(WEB_APPS)) mkdirSync(directory, { recursive: true });
-  const options = JSON.stringify({ config, webApps: WEB_APPS });
+  for (const directory of [...Object.values(WEB_APPS), CONSOLE_DIRECTORY]) {
+    mkdirSync(directory, { recursive: true });
+  }
+  const options = JSON.stringify({
+    config,
+    webApps: WEB_APPS,
+    consoleDirectory: CONSOLE_DIRECTORY,
+  });
   const child = fork(new URL('server-entry.ts', import.meta.url), [options], { execArgv: [] });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([

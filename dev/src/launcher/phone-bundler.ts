@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { ConfigError } from '@fuel-card/server/platform/config';
 import { getLocalUrl, LOOPBACK_ADDRESS } from '../local-url.ts';
+import { copyCanvasKit } from './copy-canvaskit.ts';
 import { startNodeProcess } from './node-process.ts';
 import { waitForResponse } from './wait-for-response.ts';
 
@@ -12,6 +13,7 @@ const BANNER_PATTERN =
 
 /** Runs Expo's dev server for the browser entry of the phone app, on loopback and offline. */
 export function startPhoneBundler(port: number): AsyncDisposable {
+  copyCanvasKit();
   const expoPath = createRequire(PHONE_DIRECTORY).resolve('expo/bin/cli');
   const expoArguments = ['start', '--web', '--localhost', '--port', String(port)];
   return startNodeProcess({

@@ -1,4 +1,5 @@
 import { mountRoutes } from '@fuel-card/server/http/mount-routes';
+import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { createStadiaApp } from '../stand-ins/stadia/stadia-app.ts';
@@ -14,7 +15,7 @@ const allowLoopbackOrigin = cors({
 });
 
 /** What `dev/` adds in front of the server's own routes. */
-export function createDevApp(core: DevCore): Hono {
+export function createDevApp(core: DevCore, consoleDirectory?: string): Hono {
   const { services, standIns, clock } = core;
   clock.subscribeToAdvances(services.wakeListener, services.logger);
 
@@ -27,5 +28,10 @@ export function createDevApp(core: DevCore): Hono {
   mountRoutes(app, createDevRoutes(core), services);
   app.route('/dev/checkout', createCheckoutApp(standIns.mobileMoney, services.logger));
   app.route('/dev/stadia', createStadiaApp());
+  if (consoleDirectory) {
+    // Not one of the server's `webApps`, whose content security policy refuses the phone's frame.
+    const rewriteRequestPath = (path: string): string => path.replace('/dev/console', '');
+    app.get('/dev/console/*', serveStatic({ root: consoleDirectory, rewriteRequestPath }));
+  }
   return app;
 }
