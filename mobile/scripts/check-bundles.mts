@@ -8,11 +8,15 @@ const ENTRY_SOURCE = '/mobile/index.ts';
 const FORBIDDEN_SOURCE =
   /^\/(?:dev|e2e|server|mobile\/testing)\/|\.test\.tsx?$|\/react-native-web\//;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Paths start at the repository's root. */
 function listSources(platform: string): string[] {
-  return globSync(`${OUTPUT_DIRECTORY}/_expo/static/js/${platform}/*.map`).flatMap(
-    (path) => (JSON.parse(readFileSync(path, 'utf8')) as { sources: string[] }).sources,
-  );
+  return globSync(`${OUTPUT_DIRECTORY}/_expo/static/js/${platform}/*.map`)
+    .flatMap((path) => (JSON.parse(readFileSync(path, 'utf8')) as IndexSourceMap).sections)
+    .flatMap((section) => section.map.sources);
 }
 
 // The Hermes compiler has no Linux build for Arm, and bytecode does not change the module list.

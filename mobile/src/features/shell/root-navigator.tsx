@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { DefaultTheme, SplashScreen, Stack, ThemeProvider, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useServices, useSessionState } from '../../platform/services.tsx';
 import { FONT_SOURCES, usePalette } from '../../ui/theme.ts';
 import { UnreadableSessionScreen } from './unreadable-session-screen.tsx';
@@ -16,26 +16,11 @@ function ScreenTracker(): null {
   return null;
 }
 
-export function RootNavigator(): ReactElement | null {
-  const sessionState = useSessionState();
+/** Memoized, so that unlocking does not render the navigator again. */
+const RootStack = memo(function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { background } = usePalette();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isReady = sessionState.status !== 'loading' && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
-  }, [isReady]);
-
-  if (!isReady) return null;
-  if (sessionState.status === 'unreadable') return <UnreadableSessionScreen />;
-
-  const isSignedIn = 'holder' in sessionState;
   return (
-    <ThemeProvider value={theme}>
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
       <ScreenTracker />
       <Stack screenOptions={{ headerShown: false }}>
@@ -48,4 +33,18 @@ export function RootNavigator(): ReactElement | null {
       </Stack>
     </ThemeProvider>
   );
+});
+
+export function RootNavigator(): ReactElement | null {
+  const sessionState = useSessionState();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isReady = sessionState.status !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (sessionState.status === 'unreadable') return <UnreadableSessionScreen />;
+  return <RootStack isSignedIn={'holder' in sessionState} />;
 }

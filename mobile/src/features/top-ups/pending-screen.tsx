@@ -44,14 +44,16 @@ export function PendingScreen(): ReactElement {
   if (!isFinal(progress)) return <PayerInstructions progress={progress} />;
 
   const { transaction } = progress;
+  // After a timeout the operator may still collect, so a retry could charge the holder twice.
+  const hasTimedOut = transaction.failureReason === 'timed_out';
   const retryTopUp = (): void => router.replace(`/top-up?netUv=${transaction.amountUv}`);
   return (
     <OutcomeScreen
       outcome={{ outcome: 'done', result: transaction }}
       onClose={goHome}
-      onRetry={transaction.status === 'succeeded' ? undefined : retryTopUp}
+      onRetry={transaction.status === 'succeeded' || hasTimedOut ? undefined : retryTopUp}
     >
-      {transaction.failureReason === 'timed_out' && <Banner message={t('lateSuccess')} />}
+      {hasTimedOut && <Banner message={t('lateSuccess')} />}
     </OutcomeScreen>
   );
 }
