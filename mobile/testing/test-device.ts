@@ -33,6 +33,7 @@ export function createTestDevice() {
     subscribeToConnectivity: createSubscriber(),
     subscribeToUncaughtErrors: createSubscriber(),
     preventScreenCapture: createSubscriber(),
+    prepareCharts: jest.fn(() => Promise.reject(new Error('Skia is not available under jest'))),
     showToast: jest.fn(),
     shareText: jest.fn(async () => undefined),
     shareFile: jest.fn(async () => undefined),

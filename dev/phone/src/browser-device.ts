@@ -5,6 +5,7 @@ import type {
   Unsubscribe,
 } from '@fuel-card/mobile/platform/device.ts';
 import { toast } from 'burnt';
+import { prepareCharts } from './browser-charts.ts';
 import { createLocationService } from './browser-location.ts';
 import { BrowserMapView } from './browser-map-view.tsx';
 import { readSettings } from './browser-settings.ts';
@@ -59,6 +60,7 @@ export const browserDevice: Device = {
   subscribeToConnectivity,
   subscribeToUncaughtErrors,
   preventScreenCapture: () => () => undefined,
+  prepareCharts,
   showToast(text, kind = 'done') {
     toast({ title: text, preset: kind });
   },

@@ -47,6 +47,8 @@ export function createNativeDevice(): Device {
     subscribeToConnectivity: createConnectivitySubscriber(settings.apiUrl),
     subscribeToUncaughtErrors,
     preventScreenCapture,
+    // Skia is linked into the native app.
+    prepareCharts: () => Promise.resolve(),
     showToast,
     shareText,
     shareFile,

@@ -49,6 +49,8 @@ export interface Device {
   subscribeToUncaughtErrors: (listener: (error: unknown) => void) => Unsubscribe;
   /** Blocks screenshots and recordings until the returned function is called. */
   preventScreenCapture: () => () => void;
+  /** Must resolve before a module that imports Skia is loaded. */
+  prepareCharts: () => Promise<void>;
   showToast: (text: string, kind?: 'done' | 'error') => void;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: FileResponse) => Promise<void>;

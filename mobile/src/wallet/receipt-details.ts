@@ -57,7 +57,11 @@ export function useReceiptDetails(transaction: Transaction): Detail[] {
     ...subjectDetails,
     ...(hasSucceeded ? effectDetails : []),
     { label: t('date'), value: formatDate(transaction.createdAt, 'dateAndTime') },
-    { label: t('externalReference'), value: transaction.externalRef },
+    // A transfer's `externalRef` is the internal id of its other side.
+    {
+      label: t('externalReference'),
+      value: type === 'topup' ? transaction.externalRef : undefined,
+    },
     { label: t('receiptNumber'), value: transaction.receiptNumber },
   ].filter(({ value }) => value);
 }

@@ -1,4 +1,3 @@
-import { hasReachedAlertThreshold } from '@fuel-card/domain/budget';
 import type { Home } from '@fuel-card/server/features/home/contract';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,32 +5,10 @@ import type { ReactElement } from 'react';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Panel, Row } from '../../ui/layout.tsx';
-import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { BudgetProgress } from '../../wallet/budget-progress.tsx';
 import { useStrings } from './strings.ts';
-
-function BudgetProgress({ home, limitUv }: { home: Home; limitUv: number }): ReactElement {
-  const t = useStrings();
-  const { formatUv } = useFormatters();
-  const remainingUv = limitUv - home.monthSpendUv;
-  const isExceeded = remainingUv < 0;
-  const barColor = hasReachedAlertThreshold(home.budget, home.monthSpendUv) ? 'warning' : 'primary';
-  return (
-    <>
-      <ProgressBar
-        label={t('budgetUsed')}
-        ratio={limitUv > 0 ? home.monthSpendUv / limitUv : 1}
-        color={isExceeded ? 'danger' : barColor}
-      />
-      <Text variant="caption" color={isExceeded ? 'danger' : 'textMuted'}>
-        {isExceeded
-          ? t('budgetExceeded', { amount: formatUv(-remainingUv) })
-          : t('budgetLeft', { amount: formatUv(remainingUv), count: home.daysLeftInMonth })}
-      </Text>
-    </>
-  );
-}
 
 export function BudgetSummary({ home }: { home: Home }): ReactElement {
   const t = useStrings();

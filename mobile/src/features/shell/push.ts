@@ -1,19 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import type { PushData } from '../../platform/device.ts';
 import { useHolder } from '../../platform/holder.ts';
 import { useDevice, useSessionState } from '../../platform/services.tsx';
+import { getNoticePath } from '../../wallet/notice-path.ts';
 
 /** Shown in Android's settings. It is the same word in French and in English. */
 const CHANNEL_NAME = 'Transactions';
-const IN_APP_PATH = /^\/(?![/\\])/;
-
-function getPushTarget({ link, transactionId }: PushData): string {
-  if (typeof link === 'string' && IN_APP_PATH.test(link)) return link;
-  if (typeof transactionId !== 'string') return '/inbox';
-  return `/transactions/${encodeURIComponent(transactionId)}`;
-}
 
 /** Registers once per launch. As a query, a failed attempt is repeated on reconnection. */
 export function usePushRegistration(): void {
@@ -47,7 +40,10 @@ export function usePushTaps(): void {
   const isUnlocked = useSessionState().status === 'unlocked';
   const [target, setTarget] = useState<string>();
 
-  useEffect(() => push.subscribeToTaps((data) => setTarget(getPushTarget(data))), [push]);
+  useEffect(
+    () => push.subscribeToTaps((data) => setTarget(getNoticePath(data) ?? '/inbox')),
+    [push],
+  );
 
   useEffect(() => {
     if (!isUnlocked || target === undefined) return;
