@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useHolder } from '../../platform/holder.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
-import { Chip, ChipRow } from '../../ui/chips.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Column, Section } from '../../ui/layout.tsx';
 import { List, ListRow } from '../../ui/list-row.tsx';
 import { ScrollBody } from '../../ui/screen.tsx';
@@ -46,7 +46,7 @@ function MonthRow({ month, litres, amountUv, saleCount }: MonthConsumption): Rea
 function Consumption({ allMonths }: { allMonths: MonthConsumption[] }): ReactElement {
   const t = useStrings();
   const { formatLitres, formatUv, formatMonth } = useFormatters();
-  const [selectedMonthCount, setSelectedMonthCount] = useState(SHORT_MONTH_COUNT);
+  const [monthCount, setMonthCount] = useState(SHORT_MONTH_COUNT);
   if (allMonths.every(({ amountUv }) => amountUv === 0)) {
     return (
       <MessageState
@@ -57,35 +57,37 @@ function Consumption({ allMonths }: { allMonths: MonthConsumption[] }): ReactEle
     );
   }
 
-  const months = allMonths.slice(-selectedMonthCount);
+  const months = allMonths.slice(-monthCount);
+  const otherMonthCount = monthCount === SHORT_MONTH_COUNT ? LONG_MONTH_COUNT : SHORT_MONTH_COUNT;
+  const periodButton = (
+    <Button
+      variant="text"
+      label={t('showPeriod', { monthCount: otherMonthCount })}
+      onPress={() => setMonthCount(otherMonthCount)}
+    />
+  );
   return (
     <>
-      <ChipRow>
-        {[SHORT_MONTH_COUNT, LONG_MONTH_COUNT].map((monthCount) => (
-          <Chip
-            key={monthCount}
-            label={t('monthCount', { monthCount })}
-            isSelected={monthCount === selectedMonthCount}
-            onPress={() => setSelectedMonthCount(monthCount)}
+      <Section title={t('period', { monthCount })} action={periodButton}>
+        <Column gap="lg">
+          <ChartPanel
+            title={t('litresBought')}
+            total={formatLitres(sumLitres(months.map(({ litres }) => litres)))}
+            bars={months.map(({ month, litres }) => ({
+              label: formatMonth(month, 'shortMonth'),
+              value: Number(litres),
+            }))}
           />
-        ))}
-      </ChipRow>
-      <ChartPanel
-        title={t('litresBought')}
-        total={formatLitres(sumLitres(months.map(({ litres }) => litres)))}
-        bars={months.map(({ month, litres }) => ({
-          label: formatMonth(month, 'shortMonth'),
-          value: Number(litres),
-        }))}
-      />
-      <ChartPanel
-        title={t('fuelSpend')}
-        total={formatUv(months.reduce((totalUv, { amountUv }) => totalUv + amountUv, 0))}
-        bars={months.map(({ month, amountUv }) => ({
-          label: formatMonth(month, 'shortMonth'),
-          value: amountUv,
-        }))}
-      />
+          <ChartPanel
+            title={t('fuelSpend')}
+            total={formatUv(months.reduce((totalUv, { amountUv }) => totalUv + amountUv, 0))}
+            bars={months.map(({ month, amountUv }) => ({
+              label: formatMonth(month, 'shortMonth'),
+              value: amountUv,
+            }))}
+          />
+        </Column>
+      </Section>
       <Section title={t('byMonth')}>
         <List>
           {[...months].reverse().map((consumption) => (

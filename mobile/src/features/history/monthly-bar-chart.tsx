@@ -14,7 +14,7 @@ export interface MonthlyBarChartProps {
   bars: { label: string; value: number }[];
 }
 
-export default function MonthlyBarChart({ bars }: MonthlyBarChartProps): ReactElement {
+export default function MonthlyBarChart({ bars }: MonthlyBarChartProps): ReactElement | null {
   const palette = usePalette();
   const { formatNumber } = useFormatters();
   const font = useFont(FONT_SOURCES.Barlow_400Regular, AXIS_FONT_SIZE);
@@ -23,6 +23,8 @@ export default function MonthlyBarChart({ bars }: MonthlyBarChartProps): ReactEl
   const labelledIndexes = data
     .map(({ index }) => index)
     .filter((index) => (index + 1) % labelStep === 0);
+  // Without the font the axes take no room, and the bars would shift once it loads.
+  if (!font) return null;
 
   return (
     <CartesianChart

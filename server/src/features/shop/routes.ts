@@ -23,13 +23,13 @@ const cartLineSchema = Joi.object({
 
 const holderRoutes: Routes<ShopApi> = {
   'GET /shop/items': defineRoute({
-    summary: 'List the items on sale, with their prices and stock',
+    summary: 'List the items on sale, with their prices and stock, the sold-out ones last',
     access: holderAccess,
     async handle(_, { database }) {
       const items = await database<ShopItemRow>('shopItems')
         .select('id', 'name', 'priceUv', 'stock', 'imageUrl')
         .where({ active: true })
-        .orderBy(['name', 'id'])
+        .orderByRaw('stock = 0, name, id')
         .limit(MAX_LISTED_ITEMS);
       return { items };
     },

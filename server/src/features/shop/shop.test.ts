@@ -48,6 +48,11 @@ function updateItem(changes) {
   return server.database('shopItems').where({ id: item.id }).update(changes);
 }
 
+test('the catalogue lists sold-out items last', async () => {
+  await createShopItem(server, { name: 'Air filter', stock: 0 });
+  expect((await listItems(holder, '/shop/items')).at(-1).stock).toBe(0);
+});
+
 test('the catalogue shows an edit made in the database', async () => {
   await updateItem({ priceUv: 4_500, stock: 0, imageUrl: '/oil.png' });
   expect(await listItems(holder, '/shop/items')).toContainEqual({
