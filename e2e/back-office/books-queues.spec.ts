@@ -4,14 +4,7 @@ import { createStaff } from '@fuel-card/server/testing/staff-fixtures';
 import { createHolder } from '../harness/api-fixtures.ts';
 import { fillForm, openBackOffice } from '../harness/back-office.ts';
 import { expect, test } from '../harness/test.ts';
-import {
-  getRow,
-  grantApproval,
-  inspectPage,
-  openDialog,
-  requestApproval,
-  submitDialog,
-} from './books-steps.ts';
+import { getRow, inspectPage, openDialog, requestApproval, submitDialog } from './books-steps.ts';
 
 test('a refund goes from the queue to paid', async ({ page, server, backOfficeUrl }) => {
   const holder = await createHolder(server, { balanceUv: 7_777 });
@@ -22,7 +15,9 @@ test('a refund goes from the queue to paid', async ({ page, server, backOfficeUr
   await openBackOffice(page, backOfficeUrl, sender, '/refunds');
   await requestApproval(await openDialog(row, 'Prepare payment'), 'REFUND-1');
   await openBackOffice(page, backOfficeUrl, await createStaff(server, 'finance'), '/approvals');
-  await grantApproval(page, 'REFUND-1');
+  const approvalDialog = await openDialog(row, 'Approve');
+  await expect(approvalDialog).toContainText(`Awa Dossou · …${holder.phone.slice(-4)}`);
+  await submitDialog(approvalDialog, 'Approve');
   await openBackOffice(page, backOfficeUrl, sender, '/refunds');
   const dialog = await openDialog(row, 'Send');
   await expect(dialog).toContainText(holder.phone);

@@ -52,6 +52,7 @@ export default function DailySalesChart({ dashboard }: { dashboard: Dashboard })
         dataKey="day"
         tickFormatter={(day: string) => String(new Date(day).getUTCDate())}
         interval="equidistantPreserveStart"
+        minTickGap={16}
         {...axisProps}
       />
       <YAxis

@@ -41,6 +41,13 @@ export interface Approval extends Justification, HolderSummary {
   rejectionReason: string | null;
 }
 
+export interface ApprovalHolder {
+  cardId: string;
+  fullName: string;
+  /** The last four digits. */
+  phoneEnding: string | null;
+}
+
 export interface CardLookup {
   cardId: string;
   fullName: string;
@@ -164,6 +171,8 @@ export type ApprovalsApi = ApprovalApi<'adjustment'> & {
     query: PageQuery & { status?: ApprovalStatus; kind?: string };
     response: Page<Approval>;
   };
+  /** Enough to check the card against a ticket, but not to send a refund early. */
+  'GET /staff/approvals/:id/holder': { params: IdParams; response: ApprovalHolder };
   'POST /staff/approvals/:id/reject': {
     params: IdParams;
     body: { reason: string };

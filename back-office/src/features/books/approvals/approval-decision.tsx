@@ -1,5 +1,6 @@
 import type { Approval } from '@fuel-card/server/features/books/contract';
 import { Card, Typography } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { api } from '../../../platform/api.ts';
 import { useSession } from '../../../platform/session.ts';
@@ -9,9 +10,22 @@ import { ReasonInput } from '../../../ui/approval/approval-dialog.tsx';
 import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
 import { Amount, Instant } from '../../../ui/fields.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { AwaitingApprovalBadge, CellNote, RowActions } from '../table-cells.tsx';
+import { AwaitingApprovalBadge, CellNote, HolderName, RowActions } from '../table-cells.tsx';
 import { ApprovalSubject } from './approval-subject.tsx';
 import { approvalStrings } from './strings.ts';
+
+/** The server logs this reading, so only the open dialog makes it. */
+function HolderIdentity({ approval }: { approval: Approval }): ReactElement {
+  const { id, cardId } = approval;
+  const { data: holder } = useQuery({
+    queryKey: ['approval-holder', id],
+    queryFn: () => api.request('GET /staff/approvals/:id/holder', { params: { id } }),
+    enabled: cardId !== null,
+    staleTime: 'static',
+  });
+  if (!holder?.phoneEnding) return <HolderName {...approval} />;
+  return <div>{`${holder.fullName} · …${holder.phoneEnding}`}</div>;
+}
 
 function ApproveDialog({ approval }: { approval: Approval }): ReactElement {
   const strings = useStrings(approvalStrings);
@@ -31,6 +45,7 @@ function ApproveDialog({ approval }: { approval: Approval }): ReactElement {
         <Typography component="p" variant="h1" gutterBottom>
           <Amount amountUv={amountUv} />
         </Typography>
+        <HolderIdentity approval={approval} />
         <ApprovalSubject approval={approval} />
         <Typography sx={{ mt: 1.5 }}>{reason}</Typography>
         <CellNote>

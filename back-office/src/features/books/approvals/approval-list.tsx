@@ -6,7 +6,7 @@ import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
 import { Amount, Instant } from '../../../ui/fields.tsx';
 import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
 import { booksStrings } from '../strings.ts';
-import { CellNote } from '../table-cells.tsx';
+import { CellNote, HolderName } from '../table-cells.tsx';
 import { AdjustCardDialog } from './adjust-card-dialog.tsx';
 import { ApprovalDecision } from './approval-decision.tsx';
 import { ApprovalSubject } from './approval-subject.tsx';
@@ -48,7 +48,12 @@ export function ApprovalList(): ReactElement {
       />
       <Column
         label={strings.columns.subject}
-        render={(approval) => <ApprovalSubject approval={approval} />}
+        render={(approval) => (
+          <>
+            <HolderName {...approval} />
+            <ApprovalSubject approval={approval} />
+          </>
+        )}
       />
       <Column
         label={strings.columns.reason}

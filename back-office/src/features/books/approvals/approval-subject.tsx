@@ -2,16 +2,16 @@ import type { Approval } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../platform/strings.ts';
 import { reviewStrings } from '../review/strings.ts';
-import { CellNote, HolderName } from '../table-cells.tsx';
+import { CellNote } from '../table-cells.tsx';
 import { approvalStrings } from './strings.ts';
 
+/** What a request concerns, besides its holder. */
 export function ApprovalSubject({ approval }: { approval: Approval }): ReactElement {
   const { networkAccount } = useStrings(approvalStrings);
   const { kinds } = useStrings(reviewStrings);
   const { subjectName, reviewKind, resolution } = approval;
   return (
     <>
-      <HolderName {...approval} />
       {resolution === 'network' && <div>{networkAccount}</div>}
       {reviewKind ? (
         <CellNote>

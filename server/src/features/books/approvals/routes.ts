@@ -2,7 +2,7 @@ import { APPROVAL_STATUSES } from '@fuel-card/domain/books';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import Joi from 'joi';
 import type { Knex } from 'knex';
-import { staffAccess } from '../../../access/staff-access.ts';
+import { financeAccess, staffAccess } from '../../../access/staff-access.ts';
 import { insertStaffLog } from '../../../access/staff-log.ts';
 import { createPageQuerySchema, readPage } from '../../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../../http/route.ts';
@@ -13,7 +13,7 @@ import { cardByUserId, getAvailableUv } from '../../../tables/cards.ts';
 import { userByPhone } from '../../../tables/users.ts';
 import { createApprovalRoutes, reasonSchema } from '../../../wallet/approvals/approval-routes.ts';
 import { rejectApproval } from '../../../wallet/approvals/decide-approval.ts';
-import type { Approval, ApprovalsApi } from '../contract.ts';
+import type { Approval, ApprovalHolder, ApprovalsApi } from '../contract.ts';
 import { maskHolderNames } from '../mask-holder-names.ts';
 import { adjustmentKind } from './adjust-card.ts';
 
@@ -52,6 +52,26 @@ export const approvalRoutes: Routes<ApprovalsApi> = {
         filters: { status: query.status, kind: query.kind, requestedBy },
       });
       return maskHolderNames(page);
+    },
+  }),
+
+  'GET /staff/approvals/:id/holder': defineRoute({
+    summary: 'Read whose card a request concerns',
+    access: financeAccess,
+    async handle({ caller, params }, { database, clock }) {
+      const holder = await database('approvals')
+        .join('cards', 'cards.id', 'cardId')
+        .join('users', 'users.id', 'userId')
+        .where('approvals.id', params.id)
+        .first<ApprovalHolder | undefined>(
+          'cardId',
+          'fullName',
+          database.raw('right(phone, 4) as phone_ending'),
+        );
+      if (!holder) throw new RefusalError({ code: 'not_found' });
+      const action = { staffId: caller.id, action: 'card_looked_up', cardId: holder.cardId };
+      await insertStaffLog(database, action, clock.now());
+      return holder;
     },
   }),
 

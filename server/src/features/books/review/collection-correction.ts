@@ -40,6 +40,12 @@ export function getReportedAmount({ kind, details }: ReviewItemRow, currency: st
   return amount;
 }
 
+/** A statement with one identifier column may have the operator's id mapped as the reference. */
+export function getOperatorTransactionId({ kind, details }: ReviewItemRow): string | null {
+  const { operatorTransactionId, lineReference } = details as Partial<Record<string, string>>;
+  return operatorTransactionId ?? (kind === 'unknown_reference' ? lineReference : null) ?? null;
+}
+
 export function correctCollection(
   { operator, ratePercent, bookedAmount, paidAmount, card }: CollectionCorrection,
   approval: ApprovalIdentity,

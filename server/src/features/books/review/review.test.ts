@@ -146,6 +146,24 @@ describe('an unknown reference', () => {
     expect(await readBooks()).toEqual({ balanceUv: 4_900, collected: 5_000 });
   });
 
+  test('staff cannot credit a payment that a late callback has since identified', async () => {
+    const reference = await books.startTopUp();
+    const [item] = await books.raiseExceptions([['', 5_000, 'OP-11']]);
+    await server.mobileMoney.sendCallback({
+      reference,
+      status: 'succeeded',
+      amount: 5_000,
+      operatorTransactionId: 'OP-11',
+    });
+    const { body } = await requestSettlement(item, 'card', { cardId: books.holder.cardId });
+    expect(body.reason).toBe('nothing_to_correct');
+  });
+
+  test('mapping the id column on a second import finds the same item', async () => {
+    const [{ id }] = await books.raiseExceptions([['COUNTER-12', 5_000]]);
+    expect(await books.raiseExceptions([['COUNTER-12', 5_000, 'OP-12']])).toMatchObject([{ id }]);
+  });
+
   test('payments that share a label are separate items', async () => {
     const items = await books.raiseExceptions([
       ['Fuel', 5_000, 'OP-9'],

@@ -10,8 +10,10 @@ import type { ReviewItemRow } from '../../../tables/review-items.ts';
 import { topUpsTable, type TopUpRow } from '../../../tables/top-ups.ts';
 import type { ApprovalIdentity } from '../../../wallet/approvals/approval-kind.ts';
 import type { ApprovalDetails } from '../../../wallet/approvals/contract.ts';
+import { buildIdKeySql } from '../operator-ids.ts';
 import {
   correctCollection,
+  getOperatorTransactionId,
   getReportedAmount,
   type ReviewEffect,
 } from './collection-correction.ts';
@@ -35,6 +37,18 @@ function findUnansweredTopUp(
     .first();
 }
 
+/** Whether a callback has tied an unknown payment to its top-up since the item was raised. */
+async function isIdentifiedByCallback(database: Database, item: ReviewItemRow): Promise<boolean> {
+  const event: unknown = await database('gatewayEvents')
+    .where({ status: 'succeeded' })
+    .where('createdAt', '>=', item.createdAt)
+    .whereRaw(`${buildIdKeySql('operator_transaction_id')} = ${buildIdKeySql('?')}`, [
+      getOperatorTransactionId(item),
+    ])
+    .first('id');
+  return event !== undefined;
+}
+
 /** Books a second payment of a top-up, or a payment whose reference is unknown. */
 export async function settleExtraPayment(
   item: ReviewItemRow,
@@ -50,13 +64,15 @@ export async function settleExtraPayment(
   if (request.resolution === 'card' && !cardId)
     throw createFieldError('details.cardId', 'required');
 
-  if (cardId && !topUpId) {
-    // Left open, this top-up could be paid again by a late callback.
-    const topUp = await findUnansweredTopUp(
-      database,
-      { cardId, operatorId, amount },
-      item.createdAt,
-    );
+  if (item.kind === 'unknown_reference') {
+    // In this order, a simultaneous callback is seen either here or under the top-up's lock.
+    const topUp =
+      cardId &&
+      (await findUnansweredTopUp(database, { cardId, operatorId, amount }, item.createdAt));
+    if (await isIdentifiedByCallback(database, item)) {
+      throw new RefusalError({ code: 'conflict', reason: 'nothing_to_correct' });
+    }
+    // Left open, the top-up could be paid again by a late callback.
     if (topUp) return settleTopUpItem(item, topUp, 'card', approval);
   }
 

@@ -11,13 +11,14 @@ import type { ApprovalIdentity } from '../../../wallet/approvals/approval-kind.t
 import { settleTopUp, type Settlement } from '../../../wallet/settle-top-up.ts';
 import {
   correctCollection,
+  getOperatorTransactionId,
   getReportedAmount,
   type ReviewEffect,
 } from './collection-correction.ts';
 
 function createStaffSettlement(
   topUp: TopUpRow,
-  { details }: ReviewItemRow,
+  item: ReviewItemRow,
   approval: ApprovalIdentity,
 ): Settlement {
   return {
@@ -25,7 +26,7 @@ function createStaffSettlement(
     status: 'succeeded',
     amount: String(topUp.amount),
     currency: topUp.currency,
-    operatorTransactionId: (details.operatorTransactionId as string | undefined) ?? null,
+    operatorTransactionId: getOperatorTransactionId(item),
     reason: approval.reference,
   };
 }

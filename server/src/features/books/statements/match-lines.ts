@@ -1,11 +1,7 @@
 import { LINE_OUTCOMES, type LineOutcome } from '@fuel-card/domain/books';
 import { queryRows, type Database } from '../../../platform/database/connection.ts';
 import type { OutcomeTotals, StatementRequest } from '../contract.ts';
-
-/** A spreadsheet program drops the leading zeros of an id that is all digits. */
-function buildIdKeySql(expression: string): string {
-  return `upper(ltrim(${expression}, '0') collate "C")`;
-}
+import { buildIdKeySql } from '../operator-ids.ts';
 
 /** Finds each line's top-up: by our reference, then by the id that the gateway reported. */
 const IDENTIFY_SQL = `
@@ -34,7 +30,9 @@ const IDENTIFY_SQL = `
 const CLASSIFY_SQL = `
   create temporary table classified_lines on commit drop as
   with unknown_payments as (
-    select reference, details->>'operatorTransactionId' as operator_transaction_id from review_items
+    select reference, details->>'operatorTransactionId' as operator_transaction_id,
+      coalesce(details->>'lineReference', reference) as line_reference
+    from review_items
     where kind = 'unknown_reference' and coalesce(details->>'operatorId', :operatorId) = :operatorId
   ),
   keyed as (
@@ -47,16 +45,20 @@ const CLASSIFY_SQL = `
       select ${buildIdKeySql('operator_transaction_id')} as id_key, min(reference) as reference
       from unknown_payments group by 1
     ) same_id on same_id.id_key = line.id_key
-    left join unknown_payments same_reference on same_reference.reference = line.reference
-      and (same_reference.operator_transaction_id is null or line.operator_transaction_id is null)
+    left join (
+      select line_reference, min(reference) as reference, count(operator_transaction_id) as id_count
+      from unknown_payments group by line_reference
+    ) same_reference on line_reference = line.reference
+      and (id_count = 0 or line.operator_transaction_id is null)
   ),
-  -- Payments of the same top-up that an earlier file listed under another id.
+  -- Payments of the same top-up that another period's file listed under another id.
   earlier_payments as (
     select top_up_id, count(*) as payment_count from (
       select top_up_id, ${buildIdKeySql('operator_transaction_id')} from operator_statement_lines
-      where row_number is not null and operator_transaction_id is not null and top_up_id in (
-        select top_up_id from identified_lines where operator_transaction_id is not null
-      )
+      join operator_statements statement on statement.id = statement_id
+      where (last_day < :firstDay or first_day > :lastDay)
+        and row_number is not null and operator_transaction_id is not null
+        and top_up_id in (select top_up_id from identified_lines where operator_transaction_id is not null)
       except select top_up_id, id_key from identified_lines
     ) payments group by top_up_id
   ),

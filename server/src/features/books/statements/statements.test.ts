@@ -150,8 +150,18 @@ test('a top-up outside the period is not expected', async () => {
 test('a second payment of a top-up is a duplicate even on a later statement', async () => {
   const reference = await books.creditTopUp();
   await books.importStatement([[reference, 5_000, 'OP-1']]);
-  const preview = await books.previewStatement([[reference, 5_000, 'OP-2']]);
+  const preview = await books.previewStatement([[reference, 5_000, 'OP-2']], {
+    firstDay: '2027-02-01',
+    lastDay: '2027-02-28',
+  });
   expect(countLines(preview)).toEqual({ duplicate: 1 });
+});
+
+test('the same statement with another id column mapped has no duplicates', async () => {
+  const reference = await books.creditTopUp();
+  await books.importStatement([[reference, 5_000, 'OP-1']]);
+  const preview = await books.previewStatement([[reference, 5_000, 'BANK-1']]);
+  expect(countLines(preview)).toEqual({ matched: 1 });
 });
 
 test('a period that ends before it starts is refused', async () => {
