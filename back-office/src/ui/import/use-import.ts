@@ -51,7 +51,9 @@ async function readUpload(file: File): Promise<ImportRequest['file']> {
   if (file.size > MAX_IMPORT_BYTES) {
     throw new RefusalError({ code: 'payload_too_large', reason: 'file_too_large' });
   }
-  return { name: file.name, base64: await readFileAsBase64(file) };
+  // A CSV shrinks about fourfold, which spares both the line and the server's memory.
+  const gzipStream = file.stream().pipeThrough(new CompressionStream('gzip'));
+  return { name: file.name, base64: await readFileAsBase64(await new Response(gzipStream).blob()) };
 }
 
 /** Commits only what was previewed: the same bytes, mapping and settings. */

@@ -3,6 +3,7 @@ export type ColumnMapping<Field extends string = string> = Partial<Record<Field,
 
 /** The server keeps no upload: the preview and the commit each carry the file. */
 export interface ImportRequest<Field extends string = string> {
+  /** The bytes may be compressed with gzip. */
   file: { name: string; base64: string };
   /** If absent, the server suggests one. */
   mapping?: ColumnMapping<Field>;

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
 import { describe, expect, test } from '@jest/globals';
 import { zipSync } from 'fflate';
@@ -36,6 +37,8 @@ describe('CSV', () => {
     ['mixed line ends', TEXT.replace('\n', '\r\n')],
     ['title rows', `Export, janvier, 2027\nMontant: 12\n\n${TEXT}`],
     ['a row of units', TEXT.replace('\n', '\n-;FCFA\n')],
+    ['a row of dashes', `${TEXT}-----;-----\n`],
+    ['gzip compression', gzipSync(TEXT)],
     ['a separator line', `sep=;\n${TEXT}`],
     ['empty rows and a total', `${TEXT};\n\nTotal;1,5\n;\n`],
     ['other header spellings', ' MONTANT (XOF) ;Note; nom\n1,5;x; Sèmè  Marché '],
@@ -104,6 +107,9 @@ describe('through the parser process', () => {
       importBytes(createWorkbook({ Lines: [['Nom']] }).subarray(0, 200)),
       'unreadable_file',
     ));
+
+  test('compression does not lift the size limit', () =>
+    expectRefusal(importBytes(gzipSync(Buffer.alloc(MAX_IMPORT_BYTES + 1))), 'file_too_large'));
 
   test('a file past the size limit is refused', () =>
     expectRefusal(importBytes(Buffer.alloc(MAX_IMPORT_BYTES + 1)), 'file_too_large'));

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
 import { chunk, mapValues } from 'es-toolkit';
 import { detectDecimalSeparator, type Cell, type ColumnFormat } from './cells.ts';
-import type { ColumnMapping, ImportPreview } from './contract.ts';
+import type { ImportPreview } from './contract.ts';
 import { detectDateOrder } from './date-cells.ts';
 import { createFileRefusal } from './file-refusal.ts';
 import {
@@ -39,6 +39,11 @@ export interface TableRow {
   hasExtraCells: boolean;
 }
 
+/** False for an empty row, and for a rule such as `-----`. */
+function hasData(cells: Cell[]): boolean {
+  return cells.some((cell) => /[\p{L}\p{N}]/u.test(String(cell)));
+}
+
 /** A station may be named Total, so the label must be the row's only text. */
 function isTotalsRow(cells: Cell[]): boolean {
   const [label, ...otherTexts] = cells.map(String).filter((text) => /^\p{L}/u.test(text));
@@ -57,7 +62,7 @@ export async function extractTable(
 
   const dataRows = sheet.rows
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
-    .filter(({ cells }, index) => index > headerIndex && countFilledCells(cells) > 0);
+    .filter(({ cells }, index) => index > headerIndex && hasData(cells));
   const hasTotalsRow = isTotalsRow(dataRows.at(-1)?.cells ?? []);
   if (hasTotalsRow) dataRows.pop();
   const hasUnitsRow = dataRows[0]?.cells.every((cell) => UNIT.test(String(cell))) ?? false;

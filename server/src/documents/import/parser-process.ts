@@ -21,6 +21,12 @@ async function sendMessage(message: ParserMessage): Promise<void> {
   await once(process, 'message');
 }
 
+function toRefusal(error: unknown): Refusal {
+  if (error instanceof RefusalError) return error.refusal;
+  const isTooLarge = (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE';
+  return createFileRefusal(isTooLarge ? 'file_too_large' : 'unreadable_file').refusal;
+}
+
 const [request] = (await once(process, 'message')) as [TableRequest];
 try {
   const { layout, rowBatches } = await extractTable(request);
@@ -28,6 +34,5 @@ try {
   for (const rows of rowBatches) await sendMessage({ kind: 'rows', rows });
   await sendMessage({ kind: 'end' });
 } catch (error) {
-  const { refusal } = error instanceof RefusalError ? error : createFileRefusal('unreadable_file');
-  await sendMessage({ kind: 'refusal', refusal });
+  await sendMessage({ kind: 'refusal', refusal: toRefusal(error) });
 }

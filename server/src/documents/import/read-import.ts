@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES } from '@fuel-card/domain/import-limits';
 import { mapValues } from 'es-toolkit';
 import type { CellParser } from './cells.ts';
-import type { ColumnMapping, ImportPreview, ImportRequest, RowError } from './contract.ts';
+import type { ImportPreview, ImportRequest, RowError } from './contract.ts';
 import type { TableLayout, TableRow } from './extract-table.ts';
 import { createFileRefusal } from './file-refusal.ts';
 import type { MappingSources } from './headers.ts';
@@ -127,7 +127,7 @@ export async function streamImport<Row>(
   counts.skippedRowCount += layout.skippedRowCount;
   return {
     columns: layout.columns,
-    mapping: layout.mapping as ColumnMapping<FieldOf<Row>>,
+    mapping: layout.mapping,
     missingFields: fields
       .filter(([field, { isRequired }]) => isRequired && !layout.mapping[field])
       .map(([field]) => field),

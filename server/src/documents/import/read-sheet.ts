@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
+import { gunzipSync } from 'node:zlib';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@fuel-card/domain/import-limits';
 import chardet from 'chardet';
 import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
@@ -9,6 +10,7 @@ import type { Cell } from './cells.ts';
 import { createFileRefusal } from './file-refusal.ts';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT, type KnownHeaders } from './headers.ts';
 
+const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 const MAX_UNPACKED_BYTES = 200 * 1024 * 1024;
 const MAX_SHEET_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT;
@@ -110,8 +112,16 @@ async function readXlsx(bytes: Buffer, knownHeaders: KnownHeaders): Promise<Shee
   };
 }
 
+function hasSignature(bytes: Buffer, signature: Buffer): boolean {
+  return bytes.subarray(0, signature.length).equals(signature);
+}
+
 /** The content decides the format, whatever the file's name. */
-export async function readSheet(bytes: Buffer, knownHeaders: KnownHeaders): Promise<Sheet> {
-  const isZip = bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
-  return isZip ? readXlsx(bytes, knownHeaders) : readCsv(bytes, knownHeaders);
+export async function readSheet(upload: Buffer, knownHeaders: KnownHeaders): Promise<Sheet> {
+  const bytes = hasSignature(upload, GZIP_SIGNATURE)
+    ? gunzipSync(upload, { maxOutputLength: MAX_IMPORT_BYTES })
+    : upload;
+  return hasSignature(bytes, ZIP_SIGNATURE)
+    ? readXlsx(bytes, knownHeaders)
+    : readCsv(bytes, knownHeaders);
 }

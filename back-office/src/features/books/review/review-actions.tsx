@@ -57,6 +57,7 @@ function SettleDialog({ item }: { item: ReviewItem }): ReactElement {
         label={strings.settlement}
         choices={Object.entries(choices).map(([id, name]) => ({ id, name: strings.choices[name] }))}
         row={false}
+        sx={{ '& [role=radiogroup]': { rowGap: 1, mb: 1 } }}
         helperText={false}
       />
       {!item.cardId && <PayerCardInput />}
