@@ -11,7 +11,7 @@ import { waitUntil } from './wait-until.ts';
 import { fundCards, runClients } from './workload/clients.ts';
 
 /** The pause after an audit, as a multiple of its duration. */
-const AUDIT_PAUSE_FACTOR = 5;
+const AUDIT_PAUSE_FACTOR = 9;
 /** Past the last poll of a top-up, and so past every other deadline of a payment. */
 const FINAL_ADVANCE_SECONDS = 4 * DAY_SECONDS;
 

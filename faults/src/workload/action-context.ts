@@ -3,7 +3,7 @@ import type { Random } from '../random.ts';
 import { formatMovement, type Journal } from './journal.ts';
 import type { Holder, Population, Terminal } from './population.ts';
 
-const HOT_CARD_PROBABILITY = 0.25;
+const HOT_CARD_PROBABILITY = 0.1;
 /** With the hot cards, this stays within a card's daily quota of different recipients. */
 const COLD_RECIPIENT_COUNT = 20;
 

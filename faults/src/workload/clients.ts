@@ -44,9 +44,11 @@ export async function runClients(
   admitAction: () => Promise<boolean>,
 ): Promise<void> {
   async function runClient(clientRandom: Random): Promise<void> {
+    // Starting with one of each gives a short run enough of the rare actions.
+    const untriedActions = clientRandom.shuffleItems(ACTIONS);
     while (await admitAction()) {
-      const context = createActionContext(population, journal, clientRandom);
-      await runAction(clientRandom.pickItem(WEIGHTED_ACTIONS).run, context);
+      const { run } = untriedActions.pop() ?? clientRandom.pickItem(WEIGHTED_ACTIONS);
+      await runAction(run, createActionContext(population, journal, clientRandom));
     }
   }
   await Promise.all(range(CLIENT_COUNT).map(() => runClient(random.createChild())));

@@ -11,7 +11,7 @@ interface Debit {
 
 export async function topUpCard(context: ActionContext): Promise<void> {
   const { holder, population, random, expectTransaction } = context;
-  const amount = random.drawInteger(10_000, 60_000);
+  const amount = random.drawInteger(10_000, 80_000);
   const { feeUv } = quoteTopUp(amount, OPERATOR_RATE_PERCENT);
   const operatorId = random.pickItem(population.operators).id;
   await holder.submit('POST /top-ups', {
