@@ -1,7 +1,8 @@
+import type { Home } from '@fuel-card/server/features/home/contract';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -35,7 +36,14 @@ function HeaderActions({ unreadCount }: { unreadCount: number }): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
+interface HomeScreenProps {
+  /** Other features' banners, shown above the card. */
+  renderBanners?: (home: Home) => ReactNode;
+  /** Other features' rows or panels, shown under the actions. */
+  renderSections?: (home: Home) => ReactNode;
+}
+
+export function HomeScreen({ renderBanners, renderSections }: HomeScreenProps): ReactElement {
   const t = useStrings();
   const homeQuery = useHome();
   useHomeRefresh();
@@ -54,8 +62,10 @@ export function HomeScreen(): ReactElement {
             {home.cardStatus !== 'active' && (
               <Banner tone="danger" title={t('cardBlocked')} message={t(home.cardStatus)} />
             )}
+            {renderBanners?.(home)}
             <BalanceCard home={home} updatedAtMs={homeQuery.dataUpdatedAt} />
             <HomeActions />
+            {renderSections?.(home)}
             <BudgetSummary home={home} />
             <RecentTransactions transactions={home.recent} />
           </>

@@ -1,1 +1,6 @@
-export { HomeScreen as default } from '../../features/home/home-screen.tsx';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../../features/home/home-screen.tsx';
+
+export default function HomeRoute(): ReactElement {
+  return <HomeScreen />;
+}
