@@ -17,6 +17,16 @@
       overflow-y: auto;
     }
 
+    /* With the keyboard open, the header and the tabs scroll away with the page. */
+    @media (height < 26rem) {
+      height: auto;
+      min-height: 100dvh;
+
+      > main {
+        overflow-y: visible;
+      }
+    }
+
     @media (width >= 45rem) {
       grid-template: 'header header' auto 'navigation main' minmax(0, 1fr) / auto minmax(0, 1fr);
     }

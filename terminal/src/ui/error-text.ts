@@ -9,7 +9,7 @@ const REFUSAL_STRINGS = {
     token_invalid:
       'Ce code est inconnu, déjà utilisé ou expiré. Vérifiez-le ou demandez-en un nouveau.',
     token_expired: 'Ce code a expiré. Demandez au client d’en générer un nouveau.',
-    too_many_wrong_codes: 'Trop de codes erronés. Le QR code fonctionne toujours.',
+    too_many_wrong_codes: 'Trop de codes erronés. Le code QR fonctionne toujours.',
     code_invalid: 'Ce code n’est pas valide.',
     rate_limited: 'Trop d’essais.',
     operation_cancelled: 'La connexion a été coupée et rien n’a été enregistré. Réessayez.',

@@ -4,7 +4,7 @@ export const useFillStrings = defineStrings('fill', {
   fr: {
     title: 'Faire le plein',
     ceiling: 'Montant maximum',
-    ceilingAdvice: 'Ce montant est réservé. Vous ne payez que le carburant servi.',
+    ceilingAdvice: 'Ce montant sera réservé. Vous ne payez que le carburant servi.',
     ceilingTooSmall: 'Ce montant est trop petit.',
     upTo: 'Jusqu’à {{litres}}',
     answerWithin: 'Temps pour répondre',
@@ -23,7 +23,7 @@ export const useFillStrings = defineStrings('fill', {
   en: {
     title: 'Fill the tank',
     ceiling: 'Maximum amount',
-    ceilingAdvice: 'This amount is held. You pay only for what is poured.',
+    ceilingAdvice: 'This amount will be held. You pay only for what is poured.',
     ceilingTooSmall: 'This amount is too small.',
     upTo: 'Up to {{litres}}',
     answerWithin: 'Time to answer',

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useCountdown } from '../../platform/use-countdown.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { MessageState } from '../../ui/states.tsx';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { FillScreen } from './fill-screen.tsx';
 import { PaymentCode } from './payment-code.tsx';

@@ -24,6 +24,8 @@ export function closeShift(
     },
     decide({ shift, openRequests }, now) {
       if (shift.closedAt) return acceptOperation(undefined);
+      // Opening a sale takes no lock on its shift. One that commits at this instant is missed
+      // here, but still counts in the report, which is summed on reading.
       if (openRequests.length > 0) {
         return refuseOperation({ code: 'conflict', reason: 'sale_in_progress' });
       }

@@ -197,6 +197,12 @@ describe('the list of sales', () => {
     expect(await listSaleIds(`?receiptNumber=${receiptNumber}`)).toEqual([request.id]);
   });
 
+  test('can be narrowed to those in progress', async () => {
+    await sellFuel(holder, terminal, 750);
+    const fill = await authorizeFill(holder, terminal, 750);
+    expect(await listSaleIds('?isInProgress=true')).toEqual([fill.id]);
+  });
+
   test('drops a shift 24 hours after it closed', async () => {
     await sellFuel(holder, terminal, 750);
     await closeShift();

@@ -22,7 +22,7 @@ export interface PaymentTokenState {
   transaction?: Transaction;
 }
 
-/** The statuses that a request leaves without its reader's doing. */
+/** The statuses that a long poll can wait on. */
 type OpenStatus = 'pending' | 'authorized';
 
 export interface FuelApi {

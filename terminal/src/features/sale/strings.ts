@@ -2,14 +2,14 @@ import { defineStrings } from '../../platform/i18n.ts';
 
 export const useStrings = defineStrings('sale', {
   fr: {
-    scanTitle: 'Scannez le QR code',
+    scanTitle: 'Scannez le code QR',
     shortCode: 'Ou saisissez le code court',
-    unreadableCode: 'Saisissez les {{length}} chiffres affichés sous le QR code.',
+    unreadableCode: 'Saisissez les {{length}} chiffres affichés sous le code QR.',
     turnCameraOn: 'Activer la caméra',
     turnCameraOff: 'Éteindre la caméra',
     cameraUnavailable:
       'Caméra indisponible. Autorisez-la dans le navigateur ou saisissez le code court.',
-    foreignQrCode: 'Ce QR code n’est pas un code de paiement.',
+    foreignQrCode: 'Ce code QR n’est pas un code de paiement.',
     inProgress: 'Ventes en cours',
     upTo: 'Jusqu’à {{amount}}',
     newSale: 'Nouvelle vente',
@@ -74,7 +74,7 @@ export const useStrings = defineStrings('sale', {
     pourUpTo: '{{fuel}}: pour up to',
     timeToCharge: 'Time left to charge:',
     aboveCeiling: 'The ceiling is {{amount}}.',
-    serveAnother: 'Serve another customer meanwhile',
+    serveAnother: 'Serve another customer',
     holdLapsed: 'The hold has lapsed',
     holdLapsedAdvice:
       'Stop pouring. If fuel was poured, enter it: the network will review the sale.',
