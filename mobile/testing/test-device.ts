@@ -20,7 +20,10 @@ function createSubscriber() {
 
 export function createTestDevice() {
   return {
-    settings: { apiUrl: API_URL },
+    settings: {
+      apiUrl: API_URL,
+      stadia: { apiKey: 'test-key', apiUrl: API_URL, tilesUrl: API_URL },
+    },
     name: 'Test phone',
     secrets: createMemoryStore(),
     storage: createMemoryStore(),
@@ -30,6 +33,13 @@ export function createTestDevice() {
       subscribeToArrivals: createSubscriber(),
       subscribeToTaps: createSubscriber(),
     },
+    location: {
+      getPermission: jest.fn(async () => 'denied' as const),
+      requestPermission: jest.fn(async () => undefined),
+      getPosition: jest.fn(async () => ({ lat: 6.37, lng: 2.42 })),
+      openSettings: jest.fn(async () => undefined),
+    },
+    MapView: jest.fn(() => null),
     subscribeToConnectivity: createSubscriber(),
     subscribeToUncaughtErrors: createSubscriber(),
     preventScreenCapture: createSubscriber(),

@@ -15,6 +15,7 @@ import { useNumberText } from './use-number-text.ts';
 interface FuelSectionProps extends TripSectionProps {
   priceText: string;
   stationPrice: StationPrice | undefined;
+  isLoadingPrices: boolean;
 }
 
 export function FuelSection({
@@ -22,6 +23,7 @@ export function FuelSection({
   onChange,
   priceText,
   stationPrice,
+  isLoadingPrices,
 }: FuelSectionProps): ReactElement {
   const t = useStrings();
   const language = useLanguage();
@@ -57,7 +59,7 @@ export function FuelSection({
         variant="heading"
         value={priceText}
         onChangeText={setTypedPrice}
-        hint={isPriceTyped ? undefined : describePriceSource()}
+        hint={isPriceTyped || isLoadingPrices ? undefined : describePriceSource()}
         error={getFieldError(parsePrice(priceText))}
       />
       {isPriceTyped && stationPrice && (

@@ -31,6 +31,7 @@ export function SimulatorScreen(): ReactElement {
         onChange={updateForm}
         priceText={priceText}
         stationPrice={stationPrice}
+        isLoadingPrices={stations.query.isPending}
       />
     </Screen>
   );

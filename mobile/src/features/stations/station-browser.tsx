@@ -68,14 +68,16 @@ export function StationBrowser({ stations, timeZone }: StationBrowserProps): Rea
 
   return (
     <Screen title={t('title')} actions={mapAction} isScrollable={false}>
-      {map.isAvailable && (
+      {isMapVisible && (
         <StationsMap
+          // A map of another size has to fit its bounds again.
+          key={String(isMapExpanded)}
           entries={matches}
           position={location.position}
           showsAll={filters.searchText !== ''}
           onStationPress={openStation}
           onError={map.reportFailure}
-          style={[styles.map, !isMapVisible && styles.hidden]}
+          style={styles.map}
         />
       )}
       <View style={[styles.list, isListHidden && styles.hidden]}>

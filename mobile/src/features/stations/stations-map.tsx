@@ -7,7 +7,16 @@ import { createMarkerOverlay, createPositionOverlay } from '../../wallet/map/ove
 import { StadiaMap } from '../../wallet/map/stadia-map.tsx';
 import type { StationEntry } from '../../wallet/stations/sort-stations.ts';
 
-const NEAREST_STATION_COUNT = 4;
+const MAX_FRAMED_STATIONS = 4;
+const NEARBY_RADIUS_KM = 10;
+
+/** The nearest station however far it is, and the next few if they are close. */
+function listNearestStations(entries: StationEntry[]): Position[] {
+  return entries
+    .slice(0, MAX_FRAMED_STATIONS)
+    .filter(({ distanceKm = 0 }, index) => index === 0 || distanceKm <= NEARBY_RADIUS_KM)
+    .map(({ station }) => station);
+}
 
 interface StationsMapProps extends Pick<ViewProps, 'style'> {
   entries: StationEntry[];
@@ -30,7 +39,7 @@ export function StationsMap({
     const stations = entries.map(({ station }) => station);
     const markers = createMarkerOverlay('stations', stations, palette);
     const framedPositions =
-      position && !showsAll ? [position, ...stations.slice(0, NEAREST_STATION_COUNT)] : stations;
+      position && !showsAll ? [position, ...listNearestStations(entries)] : stations;
     return {
       bounds: calculateBounds(framedPositions),
       overlays: [

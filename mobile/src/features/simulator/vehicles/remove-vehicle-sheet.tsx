@@ -4,6 +4,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useErrorMessages } from '../../../wallet/error-messages.ts';
 import { useRemoveVehicle } from './use-saved-vehicles.ts';
 import { useVehicleStrings } from './vehicle-strings.ts';
 
@@ -19,6 +20,7 @@ export function RemoveVehicleSheet({
   onClose,
 }: RemoveVehicleSheetProps): ReactElement {
   const t = useVehicleStrings();
+  const { describeError } = useErrorMessages();
   const removal = useRemoveVehicle();
   const removeButton = (
     <Button
@@ -31,7 +33,7 @@ export function RemoveVehicleSheet({
   return (
     <Sheet title={t('remove')} onClose={onClose} footer={removeButton}>
       <Text>{t('removeQuestion', { label: vehicle.label })}</Text>
-      {removal.isError && <Banner tone="danger" message={t('removeFailed')} />}
+      {removal.isError && <Banner tone="danger" message={describeError(removal.error)} />}
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import { FUEL_NAMES } from '@fuel-card/domain/fuel';
-import { isRefusal } from '@fuel-card/domain/refusal';
 import { MAX_SAVED_VEHICLES, MAX_VEHICLE_LABEL_LENGTH } from '@fuel-card/domain/vehicle';
 import type { Vehicle, VehicleFields } from '@fuel-card/server/features/simulator/contract';
 import { randomUUID } from 'expo-crypto';
@@ -10,6 +9,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
+import { useErrorMessages } from '../../../wallet/error-messages.ts';
 import { useSaveVehicle } from './use-saved-vehicles.ts';
 import { useVehicleStrings } from './vehicle-strings.ts';
 
@@ -32,6 +32,9 @@ export function SaveVehicleSheet({
   const [id] = useState(randomUUID);
   const [label, setLabel] = useState(fields.label);
   const save = useSaveVehicle();
+  const { describeError } = useErrorMessages(({ code }) =>
+    code === 'limit_reached' ? t('limitReached', { limit: MAX_SAVED_VEHICLES }) : undefined,
+  );
 
   const saveButton = (
     <Button
@@ -50,16 +53,7 @@ export function SaveVehicleSheet({
         onChangeText={setLabel}
         maxLength={MAX_VEHICLE_LABEL_LENGTH}
       />
-      {save.isError && (
-        <Banner
-          tone="danger"
-          message={
-            isRefusal(save.error, 'limit_reached')
-              ? t('limitReached', { limit: MAX_SAVED_VEHICLES })
-              : t('saveFailed')
-          }
-        />
-      )}
+      {save.isError && <Banner tone="danger" message={describeError(save.error)} />}
     </Sheet>
   );
 }
