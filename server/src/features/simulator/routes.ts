@@ -28,7 +28,7 @@ const routes: Routes<SimulatorApi> = {
   }),
 
   'DELETE /vehicles/:id': defineRoute({
-    summary: 'Remove a saved vehicle, if the holder has it',
+    summary: 'Remove a saved vehicle',
     access: holderAccess,
     async handle({ caller, params }, { database }) {
       await deleteVehicle(caller.cardId, params.id, database);

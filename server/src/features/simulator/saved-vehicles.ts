@@ -47,5 +47,6 @@ export async function saveVehicle(
 }
 
 export async function deleteVehicle(cardId: string, id: string, database: Database): Promise<void> {
-  await database<VehicleRow>(vehiclesTable.name).where({ id, cardId }).delete();
+  const rowCount = await database<VehicleRow>(vehiclesTable.name).where({ id, cardId }).delete();
+  if (rowCount === 0) throw new RefusalError({ code: 'not_found' });
 }

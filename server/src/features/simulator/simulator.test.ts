@@ -70,7 +70,8 @@ test("another holder's vehicle cannot be replaced", async () => {
 
 test("another holder's vehicle cannot be removed", async () => {
   const { id } = await requireSuccess(saveVehicle(holder));
-  await (await createHolder(server)).send('DELETE', `/vehicles/${id}`);
+  const { body } = await (await createHolder(server)).send('DELETE', `/vehicles/${id}`);
+  expect(body.code).toBe('not_found');
   expect(await listVehicles(holder)).toHaveLength(1);
 });
 

@@ -1,3 +1,4 @@
+import { isRefusal } from '@fuel-card/domain/refusal';
 import type { Vehicle } from '@fuel-card/server/features/simulator/contract';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useHolder } from '../../../platform/holder.ts';
@@ -26,7 +27,11 @@ export function useSaveVehicle(): UseMutationResult<Vehicle, Error, Vehicle> {
 export function useRemoveVehicle(): UseMutationResult<unknown, Error, string> {
   const { api, queryClient } = useHolder();
   return useMutation({
-    mutationFn: (id) => api.request('DELETE /vehicles/:id', { params: { id } }),
+    mutationFn: (id) =>
+      api.request('DELETE /vehicles/:id', { params: { id } }).catch((error: unknown) => {
+        // Another phone, or an attempt whose reply was lost, has already removed it.
+        if (!isRefusal(error, 'not_found')) throw error;
+      }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
   });
 }
