@@ -1,6 +1,8 @@
+import { SPACING } from '@fuel-card/client/design-tokens';
 import type { TripCost } from '@fuel-card/domain/trip';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../platform/connection.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { useIsKeyboardVisible } from '../../platform/use-is-keyboard-visible.ts';
@@ -62,16 +64,9 @@ export function TripResult({ cost }: { cost: TripCost | undefined }): ReactEleme
   }
   return (
     <>
-      <Row
-        testID="trip-result"
-        role="status"
-        aria-live="polite"
-        gap="md"
-        justify="space-between"
-        accessible
-      >
+      <Row testID="trip-result" role="status" aria-live="polite" style={styles.figures} accessible>
         <Amount value={cost.costUv} />
-        <Column align="flex-end">
+        <Column align="flex-end" style={styles.litres}>
           <Text variant="heading">{formatLitres(cost.litres)}</Text>
           <Text variant="caption" color="textMuted">
             {t('litresForDistance', { distance: formatNumber(cost.totalKm) })}
@@ -82,3 +77,9 @@ export function TripResult({ cost }: { cost: TripCost | undefined }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long amount moves the litres to a second line instead of being cut.
+  figures: { flexWrap: 'wrap', columnGap: SPACING.md },
+  litres: { flexGrow: 1 },
+});

@@ -1,7 +1,9 @@
 import type { VehicleRecord } from '@fuel-card/domain/vehicle';
 import type { Vehicle } from '@fuel-card/server/features/simulator/contract';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useLanguage } from '../../platform/i18n.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip, ChipRow } from '../../ui/chips.tsx';
@@ -49,6 +51,21 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
     closeDialog();
   }
 
+  function renderVehicleChip(vehicle: Vehicle): ReactElement {
+    const isSelected = vehicle.id === savedVehicle?.id;
+    // The wrapper keeps a single chip from stretching into the shape of a main button.
+    return (
+      <View key={vehicle.id}>
+        <Chip
+          label={vehicle.label}
+          icon={isSelected ? Check : undefined}
+          isSelected={isSelected}
+          onPress={() => selectVehicle(vehicle)}
+        />
+      </View>
+    );
+  }
+
   return (
     <Column gap="sm">
       <DecimalField
@@ -59,18 +76,7 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
         hint={record && `${recordName}. ${t(record.source)}`}
         error={getFieldError(consumption)}
       />
-      {savedVehicles.length > 0 && (
-        <ChipRow>
-          {savedVehicles.map((vehicle) => (
-            <Chip
-              key={vehicle.id}
-              label={vehicle.label}
-              isSelected={vehicle.id === savedVehicle?.id}
-              onPress={() => selectVehicle(vehicle)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {savedVehicles.length > 0 && <ChipRow>{savedVehicles.map(renderVehicleChip)}</ChipRow>}
       <Button
         variant="secondary"
         icon={CarFront}
