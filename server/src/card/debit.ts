@@ -1,5 +1,6 @@
 import { findExceededLimit } from '@fuel-card/domain/budget';
 import type { Refusal } from '@fuel-card/domain/refusal';
+import { countSecondsUntil } from '@fuel-card/domain/time';
 import type { FailureReason } from '@fuel-card/domain/transaction';
 import { getCardAccount, LOYALTY_ACCOUNT, type Account } from '../ledger/accounts.ts';
 import { postToLedger, type Posting } from '../ledger/ledger.ts';
@@ -48,8 +49,19 @@ export function refuseDebit(
   );
 }
 
+/** After a PIN reset, the only debit allowed is fuel that a station's terminal asked for. */
+function findPumpOnlyRefusal({ payingCard, draft }: Debit, now: Date): DebitRefusal | undefined {
+  const { pumpOnlyUntil } = payingCard;
+  if (!pumpOnlyUntil || pumpOnlyUntil <= now || draft.amountUv >= 0) return undefined;
+  if (draft.type === 'fuel' && draft.stationId) return undefined;
+  const retryAfterSeconds = countSecondsUntil(pumpOnlyUntil, now);
+  return { code: 'limit_reached', reason: 'pump_only', retryAfterSeconds };
+}
+
 function checkFunds(debit: Debit, now: Date): Decision<TransactionRow> {
   const { payingCard: card, draft } = debit;
+  const pumpOnlyRefusal = findPumpOnlyRefusal(debit, now);
+  if (pumpOnlyRefusal) return refuseDebit(debit, pumpOnlyRefusal, now);
   if (-draft.amountUv > getAvailableUv(card)) {
     return refuseDebit(debit, { code: 'insufficient_balance' }, now);
   }
@@ -63,8 +75,8 @@ function checkFunds(debit: Debit, now: Date): Decision<TransactionRow> {
 }
 
 /**
- * Checks, in order: card status, PIN, balance, per-transaction limit, monthly limit. The result is
- * the transaction to pass to `settleDebit` or `placeHold`.
+ * Checks, in order: card status, PIN, the pump-only period, balance, per-transaction limit, monthly
+ * limit. The result is the transaction to pass to `settleDebit` or `placeHold`.
  */
 export function authorizeDebit(debit: Debit, now: Date): Decision<TransactionRow> {
   const statusRefusal = findStatusRefusal(debit.payingCard);

@@ -1,7 +1,6 @@
-import type { Refusal } from '@fuel-card/domain/refusal';
+import { RefusalError, type Refusal } from '@fuel-card/domain/refusal';
 import { addSeconds, DAY_SECONDS, HOUR_SECONDS } from '@fuel-card/domain/time';
 import type { SessionCaller } from '../access/holder-access.ts';
-import { countWrongPin, findLockoutRefusal } from '../access/pin-lockout.ts';
 import {
   acceptOperation,
   refuseOperation,
@@ -10,9 +9,12 @@ import {
 } from '../operations/operation.ts';
 import type { Config } from '../platform/config.ts';
 import { writeWithQuery } from '../platform/database/row-writes.ts';
+import { recomputeScryptHash } from '../platform/scrypt-hash.ts';
 import { areDigestsEqual, computeHmac } from '../platform/secrets.ts';
-import { updateCard, type CardRow } from '../tables/cards.ts';
+import type { Services } from '../services.ts';
+import { cardsTable, type CardRow } from '../tables/cards.ts';
 import type { SessionRow } from '../tables/sessions.ts';
+import { countPinFailure, findPinLimitRefusal, resetPinFailures } from './pin-limits.ts';
 
 export const SESSION_LIFETIME_SECONDS = 30 * DAY_SECONDS;
 
@@ -42,6 +44,21 @@ export function createPinAttempt(pin: string, caller: SessionCaller, config: Con
   };
 }
 
+/** For any session. For one with no verifier yet, scrypt runs here, outside the card's lock. */
+export async function createSessionPinAttempt(
+  pin: string,
+  cardId: string,
+  caller: SessionCaller,
+  { loader, config }: Services,
+): Promise<PinAttempt> {
+  const { session } = caller;
+  if (session.pinVerifier) return createPinAttempt(pin, caller, config);
+  const card = await loader.getRow(cardsTable.byId, cardId);
+  if (!card.pinHash) throw new RefusalError({ code: 'conflict', reason: 'pin_missing' });
+  const candidateHash = await recomputeScryptHash(pin, card.pinHash, config);
+  return { session, matches: (pinHash) => areDigestsEqual(candidateHash, pinHash) };
+}
+
 export function findStatusRefusal(card: CardRow): Refusal | undefined {
   return card.status === 'active' ? undefined : { code: 'card_blocked', reason: card.status };
 }
@@ -59,12 +76,12 @@ function extendSession(session: SessionRow, now: Date): Write[] {
 
 /** The one place where a holder's PIN is compared and its tries are counted. `card` is locked. */
 export function checkPin(card: CardRow, attempt: PinAttempt, now: Date): Decision<undefined> {
-  const refusal = findStatusRefusal(card) ?? findLockoutRefusal(card, now);
+  const { session } = attempt;
+  const refusal = findStatusRefusal(card) ?? findPinLimitRefusal(card, session, now);
   if (refusal) return refuseOperation(refusal);
-  if (!card.pinHash || !attempt.matches(card.pinHash)) {
-    const wrongPin = countWrongPin(card, now);
-    return refuseOperation(wrongPin.refusal, [updateCard(card.id, wrongPin.changes)]);
-  }
-  const resetWrites = card.failedPinCount > 0 ? [updateCard(card.id, { failedPinCount: 0 })] : [];
-  return acceptOperation(undefined, [...resetWrites, ...extendSession(attempt.session, now)]);
+  if (!card.pinHash || !attempt.matches(card.pinHash)) return countPinFailure(card, session, now);
+  return acceptOperation(undefined, [
+    ...resetPinFailures(card, session),
+    ...extendSession(session, now),
+  ]);
 }

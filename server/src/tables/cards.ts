@@ -15,6 +15,12 @@ export interface CardRow {
   pinHash: string | null;
   failedPinCount: number;
   blockedUntil: Date | null;
+  /** Wrong PINs in a row from sessions that have proved the PIN. A lockout does not reset it. */
+  wrongPinStreak: number;
+  /** Wrong PINs from sessions that never proved it. The holder's own payments do not reset it. */
+  failedSignInCount: number;
+  /** After a PIN reset, money leaves only at a pump until this instant. */
+  pumpOnlyUntil: Date | null;
   language: Language;
   timeZone: string;
   /** The latest month stamp. `monthSpendUv` belongs to it. */
@@ -39,6 +45,9 @@ export const cardsTable = defineTable<CardRow>()({
     pinHash: 'text',
     failedPinCount: 'integer',
     blockedUntil: 'timestamptz',
+    wrongPinStreak: 'integer',
+    failedSignInCount: 'integer',
+    pumpOnlyUntil: 'timestamptz',
     language: 'text',
     timeZone: 'text',
     month: 'text',
@@ -56,6 +65,9 @@ export const cardsTable = defineTable<CardRow>()({
     'pinHash',
     'failedPinCount',
     'blockedUntil',
+    'wrongPinStreak',
+    'failedSignInCount',
+    'pumpOnlyUntil',
     'language',
     'timeZone',
     'month',

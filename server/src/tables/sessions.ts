@@ -4,6 +4,8 @@ export interface SessionRow {
   id: string;
   /** The number that the SMS code proved. */
   phone: string;
+  /** When an SMS code last proved `phone`. */
+  phoneVerifiedAt: Date | null;
   /** Null until the number has a profile. */
   cardId: string | null;
   deviceName: string | null;
@@ -19,6 +21,7 @@ export const sessionsTable = defineTable<SessionRow>()({
   columns: {
     id: 'uuid',
     phone: 'text',
+    phoneVerifiedAt: 'timestamptz',
     cardId: 'uuid',
     deviceName: 'text',
     pinVerifier: 'text',

@@ -18,6 +18,12 @@ export interface Home {
   /** Counts up to 100. */
   unreadNoticeCount: number;
   recent: Transaction[];
+  needsRecoveryCode?: true;
+  /** Someone has asked to reset the PIN through an identity check. */
+  hasOpenRecoveryRequest?: true;
+  areSignInsClosed?: true;
+  /** Until this instant, money leaves only at a pump. */
+  pumpOnlyUntil?: string;
 }
 
 export interface HomeApi {

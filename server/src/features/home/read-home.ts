@@ -1,4 +1,5 @@
 import { countDaysLeftInMonth } from '@fuel-card/domain/month';
+import { areSignInsClosed } from '../../card/pin-limits.ts';
 import { getBudget, getCardMonth, getMonthSpendUv } from '../../card/spend.ts';
 import { queryRows } from '../../platform/database/connection.ts';
 import { buildColumnList } from '../../platform/database/table.ts';
@@ -18,6 +19,8 @@ interface HomeRow {
   holder: JsonRow;
   recent: JsonRow[];
   unreadNoticeCount: number;
+  hasRecoveryCode: boolean;
+  hasOpenRecoveryRequest: boolean;
 }
 
 // One statement, so that the balance and the list come from the same snapshot.
@@ -34,7 +37,11 @@ const SELECT_HOME = `
       select from notices where card_id = card.id
         and sequence > coalesce((select last_read_sequence from inboxes where card_id = card.id), 0)
       limit ${MAX_UNREAD_COUNT}
-    ) unread) as unread_notice_count
+    ) unread) as unread_notice_count,
+    exists (select from recovery_codes where id = card.id) as has_recovery_code,
+    exists (
+      select from recovery_requests where card_id = card.id and closed_at is null
+    ) as has_open_recovery_request
   from (select ${buildColumnList(cardsTable)} from cards where id = ?) card`;
 
 export async function readHome(cardId: string, { database, clock }: Services): Promise<Home> {
@@ -66,5 +73,10 @@ export async function readHome(cardId: string, { database, clock }: Services): P
     budget: getBudget(card),
     unreadNoticeCount: row.unreadNoticeCount,
     recent: row.recent.map(transactionsTable.parseRow).map(toTransaction),
+    needsRecoveryCode: !row.hasRecoveryCode || undefined,
+    hasOpenRecoveryRequest: row.hasOpenRecoveryRequest || undefined,
+    areSignInsClosed: areSignInsClosed(card) || undefined,
+    pumpOnlyUntil:
+      card.pumpOnlyUntil && card.pumpOnlyUntil > now ? card.pumpOnlyUntil.toISOString() : undefined,
   };
 }

@@ -33,6 +33,9 @@ const ERASURE_STATEMENTS = [
   `delete from inboxes where card_id = :cardId`,
   `delete from recipient_quotas where id = :cardId`,
   `delete from vehicles where card_id = :cardId`,
+  `delete from recovery_codes where id = :cardId`,
+  `delete from recovery_requests where card_id = :cardId`,
+  `delete from top_up_reports where card_id = :cardId`,
   // The operator may still collect a timed-out top-up, which is then owed back to its payer.
   `update top_ups set payer_phone = null, provider_state = null, next_action = null
     where card_id = :cardId and status <> 'timed_out'`,

@@ -1,13 +1,9 @@
-import { randomUUIDv7 } from 'node:crypto';
-import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
+import { createSessionToken, createUnopenedSession } from '../../access/holder-sessions.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { createRandomToken } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
 import { cardByUserId, type CardRow } from '../../tables/cards.ts';
 import { userByPhone } from '../../tables/users.ts';
 import type { SignInStep } from './contract.ts';
-
-const UNOPENED_SESSION_LIFETIME_SECONDS = DAY_SECONDS;
 
 function getNextStep(card: CardRow | undefined): SignInStep {
   if (!card) return 'profile';
@@ -22,17 +18,9 @@ export async function createSession(
 ): Promise<{ token: string; next: SignInStep }> {
   const user = await loader.findRow(userByPhone, phone);
   const card = user && (await loader.getRow(cardByUserId, user.id));
-  const sessionId = randomUUIDv7();
-  const now = clock.now();
-  await database('sessions').insert({
-    id: sessionId,
-    phone,
-    cardId: card?.id,
-    deviceName,
-    createdAt: now,
-    expiresAt: addSeconds(now, UNOPENED_SESSION_LIFETIME_SECONDS),
-  });
-  const token = sessionTokens.sign({ sessionId, secret: createRandomToken() });
+  const { id, token } = createSessionToken(sessionTokens);
+  const fields = { id, phone, cardId: card?.id ?? null, deviceName: deviceName ?? null };
+  await database('sessions').insert(createUnopenedSession(fields, clock.now()));
   return { token, next: getNextStep(card) };
 }
 

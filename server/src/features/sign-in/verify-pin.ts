@@ -1,13 +1,11 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import type { SessionCaller } from '../../access/holder-access.ts';
-import { checkPin, computePinVerifier, createPinAttempt, type PinAttempt } from '../../card/pin.ts';
+import { checkPin, computePinVerifier, createSessionPinAttempt } from '../../card/pin.ts';
 import type { EmptyResponse } from '../../http/endpoint.ts';
 import { sendNotice } from '../../notices/notice-writes.ts';
 import { acceptOperation, defineOperation, refuseOperation } from '../../operations/operation.ts';
 import { lockRow } from '../../operations/row-requests.ts';
 import { updateRow } from '../../platform/database/row-writes.ts';
-import { recomputeScryptHash } from '../../platform/scrypt-hash.ts';
-import { areDigestsEqual } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
 import { cardsTable } from '../../tables/cards.ts';
 import { sessionsTable } from '../../tables/sessions.ts';
@@ -23,19 +21,6 @@ const NEW_DEVICE_TEXTS = {
   },
 };
 
-/** For a session with no verifier yet. scrypt runs here, outside the card's lock. */
-async function createScryptAttempt(
-  pin: string,
-  cardId: string,
-  { session }: SessionCaller,
-  { loader, config }: Services,
-): Promise<PinAttempt> {
-  const card = await loader.getRow(cardsTable.byId, cardId);
-  if (!card.pinHash) throw new RefusalError({ code: 'conflict', reason: 'pin_missing' });
-  const candidateHash = await recomputeScryptHash(pin, card.pinHash, config);
-  return { session, matches: (pinHash) => areDigestsEqual(candidateHash, pinHash) };
-}
-
 export async function verifyPin(
   pin: string,
   caller: SessionCaller,
@@ -43,9 +28,7 @@ export async function verifyPin(
 ): Promise<EmptyResponse> {
   const { id: sessionId, cardId } = caller.session;
   if (!cardId) throw new RefusalError({ code: 'conflict', reason: 'profile_required' });
-  const attempt = caller.session.pinVerifier
-    ? createPinAttempt(pin, caller, services.config)
-    : await createScryptAttempt(pin, cardId, caller, services);
+  const attempt = await createSessionPinAttempt(pin, cardId, caller, services);
 
   const operation = defineOperation({
     name: 'verify-pin',
