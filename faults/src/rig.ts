@@ -50,7 +50,7 @@ export async function startRig(scope: Scope, seed: number, mutation?: Mutation):
     network.fetch('/webhooks/mobile-money', callback).catch(noop);
   }
   const gateway = await startGateway(scope, sendCallback, random.createChild());
-  const servers: ServerPool = await startServerPool(scope, {
+  const servers = await startServerPool(scope, {
     databaseUrl: proxy.url,
     gatewayUrl: gateway.url,
     mutation,
