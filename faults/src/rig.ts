@@ -59,7 +59,12 @@ export async function startRig(scope: Scope, seed: number, mutation?: Mutation):
   const config = { ...createDevConfig({ DATABASE_URL: checksUrl }), scryptCost: SCRYPT_COST };
   const population = await createPopulation(
     { database, config, clock: systemClock },
-    { fetch: network.fetch, journal, signal },
+    {
+      fetch: network.fetch,
+      journal,
+      signal,
+      hasInternalErrors: () => network.internalErrors.length > 0,
+    },
   );
   return {
     signal,

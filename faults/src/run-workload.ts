@@ -70,6 +70,8 @@ async function auditRepeatedly(run: Run): Promise<void> {
       run.audits.push(await auditLedger(database, auditChecks));
     } catch (error) {
       if (!isDatabaseUnavailable(error)) throw error;
+      // A pause could outlast a short run, which needs one complete audit.
+      if (run.audits.length === 0 && !signal.aborted) continue;
     }
     const resumeMs = performance.now() + (performance.now() - startMs) * AUDIT_PAUSE_FACTOR;
     await waitUntil(() => run.isFinished || performance.now() > resumeMs, signal);

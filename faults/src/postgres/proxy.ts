@@ -4,8 +4,8 @@ import { listenOnLoopback, LOOPBACK_HOST } from '../network/loopback.ts';
 import type { Scope } from '../scope.ts';
 import { getPostgresUrl } from './instance.ts';
 
-/** The end of the simple-query message with which knex commits. */
-const COMMIT_MESSAGE = 'COMMIT;\0';
+/** The simple-query message with which knex commits: its type, its length and its text. */
+const COMMIT_MESSAGE = 'Q\0\0\0\x0cCOMMIT;\0';
 
 /** One address that follows the primary, as a virtual IP does in production. */
 export interface DatabaseProxy {

@@ -37,5 +37,6 @@ const server = await startServer({
 });
 
 clockOffsetMs = Number(await exchangeMessage(server.port));
-await server.runDueWork(clock.now());
+// The checks report whatever a failure leaves open.
+await server.runDueWork(clock.now()).catch(console.error);
 process.send?.('advanced');

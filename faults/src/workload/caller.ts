@@ -15,6 +15,7 @@ import type { OperationsApi } from '@fuel-card/server/features/operations/contra
 import type { Journal } from './journal.ts';
 
 const INITIAL_RETRY_DELAY_MS = 15;
+const MAX_ATTEMPTS_IN_FAILED_RUN = 10;
 
 type CallRoute<Api, Routes extends keyof Api> = <Route extends Routes>(
   route: Route,
@@ -35,6 +36,7 @@ export interface CallerOptions {
   fetch: typeof fetch;
   journal: Journal;
   signal: AbortSignal;
+  hasInternalErrors: () => boolean;
 }
 
 function createStore({ pendingOperations }: Journal): PendingOperationStore {
@@ -47,7 +49,7 @@ function createStore({ pendingOperations }: Journal): PendingOperationStore {
 
 export function createCaller<Api extends OperationsApi>(
   token: string,
-  { fetch, journal, signal }: CallerOptions,
+  { fetch, journal, signal, hasInternalErrors }: CallerOptions,
 ): Caller<Api> {
   const api = createApiClient<Api>({ baseUrl: '', getToken: () => token, fetch });
   const request = api.request as Caller<Api>['read'];
@@ -78,6 +80,10 @@ export function createCaller<Api extends OperationsApi>(
       try {
         const result = await retryUntilAnswered(() => {
           attemptCount += 1;
+          // One 500 fails the run. A request that always gets one must not also hang it.
+          if (attemptCount > MAX_ATTEMPTS_IN_FAILED_RUN && hasInternalErrors()) {
+            throw new RefusalError({ code: 'operation_cancelled' });
+          }
           return request(route, input);
         }, retryOptions);
         journal.outcomeCounts.increment('done');

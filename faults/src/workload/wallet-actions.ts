@@ -1,7 +1,8 @@
 import { HOLDER_PIN as pin } from '@fuel-card/dev/signed-in-holders';
 import { quoteTopUp } from '@fuel-card/domain/fees';
-import { calculatePointsValueUv } from '@fuel-card/domain/points';
+import { calculatePointsEarned, calculatePointsValueUv } from '@fuel-card/domain/points';
 import type { ActionContext } from './action-context.ts';
+import { buyFuel } from './fuel-actions.ts';
 import { OPERATOR_RATE_PERCENT, POINTS_RULE } from './population.ts';
 
 interface Debit {
@@ -29,7 +30,10 @@ export async function sendTransfer(context: ActionContext): Promise<void> {
 
 export async function convertPoints(context: ActionContext): Promise<void> {
   const { holder, random, expectTransaction } = context;
-  const points = random.drawInteger(POINTS_RULE.minConvert, 150);
+  await buyFuel(context);
+  const earnedPoints = calculatePointsEarned(context.amountUv, POINTS_RULE.pointsPerUvSpent);
+  // Up to a quarter more than this sale earned, so that some conversions are refused.
+  const points = random.drawInteger(POINTS_RULE.minConvert, Math.ceil(earnedPoints * 1.25));
   const amountUv = calculatePointsValueUv(points, POINTS_RULE.uvPerPoint);
   await holder.submit('POST /points/conversions', { body: { points, amountUv, pin } });
   expectTransaction(holder, 'points_conversion', amountUv);
