@@ -99,6 +99,8 @@ export function createThemeOptions(mode: ColorScheme): ThemeOptions {
   return {
     palette: {
       mode,
+      // With the default of 0.2, a hovered button in the dark theme falls below AA contrast.
+      tonalOffset: 0.1,
       primary: { main: colors.primary, contrastText: colors.onPrimary },
       secondary: { main: colors.brand, contrastText: colors.onBrand },
       success: { main: colors.success, contrastText: colors.onStatus },
