@@ -43,6 +43,15 @@ test('French headers, decimal commas and typed hours are understood', async () =
   ]);
 });
 
+test('a negative longitude is read in each spreadsheet format', async () => {
+  const { sampleRows } = await previewRows(
+    'Plateau;Abidjan;5,32;-4,01;;;',
+    'Cocody;Abidjan;5,35;(3,98);;;',
+    'Abobo;Abidjan;5,42;4,02-;;;',
+  );
+  expect(sampleRows.map(({ lng }) => lng)).toEqual([-4.01, -3.98, -4.02]);
+});
+
 test('a preview stores nothing', async () => {
   expect((await previewRows(AKPAKPA)).counts.created).toBe(1);
   expect(await listStations()).toEqual([]);

@@ -22,6 +22,9 @@ import type { PriceField, StationImportField } from './contract.ts';
 import { getIdentityKey, type StationIdentity } from './match-stations.ts';
 import { MAX_CODE_LENGTH, parseHoursForStorage } from './stations.ts';
 
+/** A spreadsheet's number format may write a western longitude as `(4.02)` or `4.02-`. */
+const ACCOUNTING_NEGATIVE = /^\((.+)\)$|^(.+)-$/;
+
 /** The field of an empty cell is absent. */
 export interface StationFileRow extends StationIdentity, Partial<Record<PriceField, number>> {
   openingHours?: string;
@@ -34,7 +37,7 @@ function createCoordinateParser(maxDegrees: number): CellParser<number> {
     decimalCount: COORDINATE_DECIMALS,
   });
   return (cell, format) => {
-    const result = parseDegrees(cell, format);
+    const result = parseDegrees(String(cell).replace(ACCOUNTING_NEGATIVE, '-$1$2'), format);
     return result.isValid ? acceptCell(Number(result.value)) : result;
   };
 }
