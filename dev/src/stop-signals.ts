@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 const PARENT_CHECK_INTERVAL_MS = 250;
+const INITIAL_PARENT_ID = process.ppid;
 
 /** Calls `stop` once, however many signals arrive. */
 export function onStopSignal(stop: () => Promise<void>): void {
@@ -9,8 +10,7 @@ export function onStopSignal(stop: () => Promise<void>): void {
 
   // npm forwards a signal only to the script's shell, and Debian's exits without passing it on.
   if (!process.env.npm_lifecycle_event) return;
-  const shellProcessId = process.ppid;
   setInterval(() => {
-    if (process.ppid !== shellProcessId) stopOnce();
+    if (process.ppid !== INITIAL_PARENT_ID) stopOnce();
   }, PARENT_CHECK_INTERVAL_MS).unref();
 }
