@@ -47,6 +47,9 @@ create view top_up_report_states as
     end as status
   from top_up_reports report join top_ups using (id);
 
+-- A refund has no payee while its card has no number.
+alter table refunds drop constraint pending_has_a_payee;
+
 create function fold_search_text(source text) returns text language sql immutable parallel safe
   return lower(regexp_replace(normalize(translate(source, '’', ''''), nfd), '[\u0300-\u036f]', '', 'g'));
 

@@ -38,7 +38,7 @@ const POLICY = [
   [/ \/staff\/session$/, ANY_STAFF],
   [/^GET \/staff\/(stations|operators|approvals|review-items)(\/:id)?$/, ANY_STAFF],
   [/^POST \/staff\/(card-lookups|approvals\/(adjustment|review|:id\/reject))$/, ANY_STAFF],
-  [/^POST \/staff\/approvals\/transfer-reversal$/, SUPPORT],
+  [/^POST \/staff\/approvals\/(order-cancellation|transfer-reversal)$/, SUPPORT],
   [/ \/staff\/(holder|recovery-requests|top-up)/, SUPPORT],
   [
     / \/staff\/(approvals|review-items|statement|station-dues|trial-balance|refunds|dashboard)/,

@@ -25,7 +25,13 @@ export interface RefundRequest {
 }
 
 export type DeletionBlocker =
-  'held_funds' | 'balance' | 'pending_top_up' | 'pending_payment' | 'open_order';
+  | 'held_funds'
+  | 'balance'
+  | 'pending_top_up'
+  | 'pending_payment'
+  | 'open_order'
+  | 'open_report'
+  | 'refund_without_payee';
 
 export interface SettingsApi {
   /** Signs the other devices out. The `newPin` problem `unchanged` means that it equals `pin`. */

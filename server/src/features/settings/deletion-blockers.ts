@@ -1,7 +1,7 @@
 import { queryRows, type Database } from '../../platform/database/connection.ts';
 import type { DeletionBlocker } from './contract.ts';
 
-/** An account cannot be deleted while one of these selects a row. A pending refund is no obstacle. */
+/** An account cannot be deleted while one of these selects a row. A payable refund is no obstacle. */
 const BLOCKER_QUERIES: Record<DeletionBlocker, string> = {
   held_funds: `select from cards where id = :cardId and held_uv > 0`,
   balance: `select from cards where id = :cardId and balance_uv > held_uv`,
@@ -9,6 +9,9 @@ const BLOCKER_QUERIES: Record<DeletionBlocker, string> = {
   pending_payment: `select from payment_requests
     where status = 'pending' and (holder_card_id = :cardId or paying_card_id = :cardId)`,
   open_order: `select from orders where card_id = :cardId and status in ('placed', 'ready')`,
+  open_report: `select from top_up_report_states where card_id = :cardId and status = 'open'`,
+  refund_without_payee: `select from refunds
+    where card_id = :cardId and status = 'pending' and payee_phone is null`,
 };
 
 export async function listDeletionBlockers(

@@ -44,6 +44,8 @@ const ERASURE_STATEMENTS = [
     where top_up_id in (select id from top_ups where card_id = :cardId)`,
   `update review_items set details = details - 'reason' where card_id = :cardId`,
   `update refunds set payee_phone = null where card_id = :cardId and status in ('paid', 'cancelled')`,
+  `update passes set bearer_phone = null
+    where closed_at is not null and (card_id = :cardId or bearer_phone = :phone)`,
   `delete from sessions where card_id = :cardId or (card_id is null and phone = :phone)`,
   `delete from sms_codes where phone = :phone`,
   `update users set phone = null, full_name = '', account_type = 'individual', company_name = null, city = ''

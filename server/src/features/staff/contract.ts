@@ -1,3 +1,4 @@
+import type { CountryCode } from '@fuel-card/domain/phone';
 import type { StaffRole } from '@fuel-card/domain/staff';
 import type { EmptyResponse, IdParams, List } from '../../http/endpoint.ts';
 import type { Page, PageQuery } from '../../http/page.ts';
@@ -10,7 +11,7 @@ export interface StaffIdentity {
 
 export interface StaffSession {
   member: StaffIdentity & { id: string };
-  network: { name: string; country: string; currency: string; timeZone: string };
+  network: { name: string; country: CountryCode; currency: string; timeZone: string };
   /** The server's date in the network's time zone, as `2027-01-31`. */
   today: string;
 }

@@ -9,6 +9,8 @@ export interface ApprovalDetails {
   payout: { stationId: string; amountUv: number };
   refund: { refundId: string };
   'order-cancellation': { orderId: string };
+  /** `transactionId` is either side of the transfer. */
+  'transfer-reversal': { transactionId: string };
 }
 
 export type ApprovalKindName = keyof ApprovalDetails;
