@@ -1,3 +1,41 @@
+import { KeyRound, MessageSquareWarning, UserSearch } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
+import { pickString } from '../../platform/strings.ts';
+import { HolderPage } from './holders/holder-page.tsx';
+import { SearchPage } from './holders/search-page.tsx';
+import { searchStrings } from './holders/strings.ts';
+import { RecoveryList } from './recovery/recovery-list.tsx';
+import { recoveryStrings } from './recovery/strings.ts';
+import { ReportList } from './reports/report-list.tsx';
+import { reportStrings } from './reports/strings.ts';
+import { TopUpPage } from './reports/top-up-page.tsx';
+import { identifierStrings } from './strings.ts';
 
-export const supportFeature: BackOfficeFeature = {};
+const roles = ['admin', 'support'] as const;
+
+const MENU_PAGES = [
+  { path: '/holders', icon: UserSearch, strings: searchStrings },
+  { path: '/recovery-requests', icon: KeyRound, strings: recoveryStrings },
+  { path: '/top-up-reports', icon: MessageSquareWarning, strings: reportStrings },
+];
+
+export const supportFeature: BackOfficeFeature = {
+  resources: [
+    { name: 'recovery-requests', list: RecoveryList, roles },
+    { name: 'top-up-reports', list: ReportList, roles },
+    { name: 'holder-transactions', roles },
+  ],
+  routes: [
+    { path: '/holders', element: <SearchPage />, roles },
+    { path: '/holders/:id', element: <HolderPage />, roles },
+    { path: '/top-ups/:id', element: <TopUpPage />, roles },
+  ],
+  menuEntries: MENU_PAGES.map(({ path, icon, strings }) => ({
+    group: 'support',
+    path,
+    icon,
+    roles,
+    label: pickString<{ title: string }>(strings, ({ title }) => title),
+  })),
+  strings: identifierStrings,
+};

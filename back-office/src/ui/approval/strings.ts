@@ -13,6 +13,7 @@ export const approvalRequestStrings = defineStrings({
       payout: 'Versement à une station',
       refund: 'Remboursement',
       'order-cancellation': 'Annulation de commande',
+      'transfer-reversal': 'Annulation de transfert',
     },
   },
   en: {
@@ -27,6 +28,7 @@ export const approvalRequestStrings = defineStrings({
       payout: 'Station payout',
       refund: 'Refund',
       'order-cancellation': 'Order cancellation',
+      'transfer-reversal': 'Transfer reversal',
     },
   },
 });

@@ -1,0 +1,37 @@
+import type { QueuedRecoveryRequest } from '@fuel-card/server/features/support/contract';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import { useStrings } from '../../../platform/strings.ts';
+import { RowLink } from '../../../ui/fields.tsx';
+import { ListPage, SelectFilter } from '../../../ui/list-page.tsx';
+import { supportStrings } from '../strings.ts';
+import { useRequestColumns } from './request-columns.tsx';
+import { recoveryStrings } from './strings.ts';
+
+const Column = DataTable.Col<QueuedRecoveryRequest>;
+
+export function RecoveryList(): ReactElement {
+  const { title, description, empty, statuses } = useStrings(recoveryStrings);
+  const { holder, status } = useStrings(supportStrings);
+  const columns = useRequestColumns();
+  return (
+    <ListPage
+      title={title}
+      description={description}
+      emptyText={empty}
+      sort={{ field: 'createdAt', order: 'ASC' }}
+      filterDefaultValues={{ status: 'pending' }}
+      filters={<SelectFilter source="status" label={status} options={statuses} />}
+    >
+      <Column
+        label={holder}
+        render={({ cardId, holderName }) => (
+          <RowLink to={`/holders/${cardId}`}>{holderName}</RowLink>
+        )}
+      />
+      {Object.entries(columns).map(([label, renderCell]) => (
+        <Column key={label} label={label} render={renderCell} />
+      ))}
+    </ListPage>
+  );
+}

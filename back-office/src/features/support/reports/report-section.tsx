@@ -1,0 +1,52 @@
+import { MAX_REPORT_ANSWER_LENGTH } from '@fuel-card/domain/support';
+import type { TopUpReport } from '@fuel-card/server/features/support/contract';
+import type { ReactElement } from 'react';
+import { maxLength, required, TextInput } from 'react-admin';
+import { api } from '../../../platform/api.ts';
+import { useStrings } from '../../../platform/strings.ts';
+import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { Instant } from '../../../ui/fields.tsx';
+import { Section } from '../../../ui/page.tsx';
+import { Facts } from '../record-parts.tsx';
+import { supportStrings } from '../strings.ts';
+import { ReportStatusBadge } from './report-status-badge.tsx';
+import { reportStrings } from './strings.ts';
+
+export function ReportSection({
+  topUpId,
+  report,
+}: {
+  topUpId: string;
+  report: TopUpReport;
+}): ReactElement {
+  const strings = useStrings(reportStrings);
+  const common = useStrings(supportStrings);
+  const closeDialog = (
+    <ActionDialog<{ answer: string }>
+      label={strings.close}
+      description={strings.closeEffect}
+      onSubmit={(body) =>
+        api.request('POST /staff/top-up-reports/:id/close', { params: { id: topUpId }, body })
+      }
+    >
+      <TextInput
+        source="answer"
+        label={strings.answer}
+        validate={[required(), maxLength(MAX_REPORT_ANSWER_LENGTH)]}
+        multiline
+      />
+    </ActionDialog>
+  );
+  return (
+    <Section title={strings.report} actions={report.status === 'open' && closeDialog}>
+      <Facts
+        facts={{
+          [common.status]: <ReportStatusBadge status={report.status} />,
+          [common.date]: <Instant instant={report.createdAt} />,
+          [strings.operatorReference]: report.operatorReference,
+          [strings.answer]: report.answer,
+        }}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,116 @@
+import { defineStrings } from '../../../platform/strings.ts';
+
+export const reportStrings = defineStrings({
+  fr: {
+    title: 'Recharges signalées',
+    description: 'Les recharges que leur titulaire dit débitées mais non créditées.',
+    empty: 'Aucun signalement à traiter.',
+    statuses: { open: 'À traiter', credited: 'Créditée', closed: 'Clos sans crédit' },
+    operator: 'Opérateur',
+    operatorReference: 'Référence donnée',
+    report: 'Signalement',
+    close: 'Clore sans créditer',
+    closeEffect:
+      'Si l’opérateur confirme le paiement plus tard, la recharge sera quand même créditée.',
+    answer: 'Réponse au titulaire',
+  },
+  en: {
+    title: 'Reported top-ups',
+    description: 'Top-ups that their holders say were charged but not credited.',
+    empty: 'No report is waiting.',
+    statuses: { open: 'Open', credited: 'Credited', closed: 'Closed, no credit' },
+    operator: 'Operator',
+    operatorReference: 'Reference given',
+    report: 'Report',
+    close: 'Close without a credit',
+    closeEffect: 'If the operator confirms the payment later, the top-up is still credited.',
+    answer: 'Answer to the holder',
+  },
+});
+
+export const topUpStrings = defineStrings({
+  fr: {
+    title: 'Recharge',
+    statuses: {
+      pending: 'En attente',
+      succeeded: 'Créditée',
+      failed: 'Échouée',
+      timed_out: 'Sans réponse',
+    },
+    fee: 'Frais',
+    payer: 'Numéro débité',
+    reference: 'Notre référence',
+    query: 'Interroger la passerelle',
+    answers: {
+      succeeded: 'La passerelle confirme le paiement. Son effet figure dans les événements.',
+      failed:
+        'Selon la passerelle, le paiement a échoué. Le relevé de l’opérateur peut encore prouver le contraire.',
+      pending: 'La passerelle attend toujours l’opérateur. Réessayez plus tard.',
+      not_found: 'La passerelle ne connaît pas ce paiement.',
+      no_answer: 'La passerelle n’a pas répondu. Réessayez plus tard.',
+    },
+    events: 'Événements de la passerelle',
+    noEvents: 'La passerelle n’a encore donné aucun résultat définitif.',
+    source: 'Origine',
+    sources: {
+      collect: 'Demande de paiement',
+      webhook: 'Notification',
+      poll: 'Interrogation',
+      staff: 'Équipe',
+    },
+    result: 'Résultat',
+    results: { succeeded: 'Payé', failed: 'Échec' },
+    operatorTransactionId: 'Référence de l’opérateur',
+    effect: 'Effet',
+    effects: {
+      credited: 'Carte créditée',
+      failed: 'Recharge échouée',
+      duplicate: 'Déjà connu',
+      amount_mismatch: 'Autre montant : à examiner',
+      failure_after_success: 'Échec après un succès : à examiner',
+      payer_erased: 'Compte supprimé : à examiner',
+    },
+  },
+  en: {
+    title: 'Top-up',
+    statuses: {
+      pending: 'Pending',
+      succeeded: 'Credited',
+      failed: 'Failed',
+      timed_out: 'Timed out',
+    },
+    fee: 'Fee',
+    payer: 'Number charged',
+    reference: 'Our reference',
+    query: 'Ask the gateway again',
+    answers: {
+      succeeded: 'The gateway confirms the payment. Its effect is listed in the events.',
+      failed:
+        'The gateway says that the payment failed. The operator’s statement may still prove otherwise.',
+      pending: 'The gateway is still waiting for the operator. Try again later.',
+      not_found: 'The gateway does not know this payment.',
+      no_answer: 'The gateway did not answer. Try again later.',
+    },
+    events: 'Gateway events',
+    noEvents: 'The gateway has given no final result yet.',
+    source: 'Source',
+    sources: {
+      collect: 'Payment request',
+      webhook: 'Callback',
+      poll: 'Status query',
+      staff: 'Staff',
+    },
+    result: 'Result',
+    results: { succeeded: 'Paid', failed: 'Failed' },
+    operatorTransactionId: 'Operator’s reference',
+    effect: 'Effect',
+    effects: {
+      credited: 'Card credited',
+      failed: 'Top-up failed',
+      duplicate: 'Already known',
+      amount_mismatch: 'Another amount: sent to review',
+      failure_after_success: 'Failure after a success: sent to review',
+      payer_erased: 'Deleted account: sent to review',
+    },
+  },
+});
