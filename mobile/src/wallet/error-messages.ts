@@ -23,9 +23,12 @@ export function useErrorMessages(describeFeatureRefusal?: DescribeRefusal): Erro
   const t = useRefusalStrings();
 
   function describeCode({ code, reason, attemptsLeft, retryAfterSeconds }: Refusal): string {
+    if (reason === 'frozen' || reason === 'recovery_required' || reason === 'sign_ins_closed')
+      return t(reason);
     if (retryAfterSeconds) {
       const delay = formatDelay(retryAfterSeconds);
       if (code === 'wrong_pin' || reason === 'pin_lockout') return t('lockout', { delay });
+      if (reason === 'pump_only') return t('pumpOnly', { delay });
       if (code === 'rate_limited') return t('retryAfter', { delay });
     }
     if (code === 'wrong_pin' && attemptsLeft) return t('attemptsLeft', { count: attemptsLeft });

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { HolderContext } from '../platform/holder.ts';
 import { isCardBlocked } from '../platform/pin-verifier.ts';
 import { PinPad } from '../ui/pin-pad.tsx';
-import { Sheet } from '../ui/sheet.tsx';
+import { Overlay, SheetPanel } from '../ui/sheet.tsx';
 import { Text } from '../ui/text.tsx';
 import { useErrorMessages, type DescribeRefusal } from './error-messages.ts';
 import { useWalletStrings } from './strings.ts';
@@ -63,16 +63,26 @@ interface PinSheetProps extends Pick<PinPromptProps, 'onSubmit' | 'describeRefus
   onClose: () => void;
 }
 
-/** Asks for the PIN before an action that is not a debit. `onSubmit` closes it on success. */
-export function PinSheet({ message, onClose, ...prompt }: PinSheetProps): ReactElement {
+/** The content of `PinSheet`, for a sequence that shows several steps in one `Overlay`. */
+export function PinPanel({ message, onClose, ...prompt }: PinSheetProps): ReactElement {
   const t = useWalletStrings();
   return (
-    <Sheet title={t('enterPin')} onClose={onClose}>
+    <SheetPanel title={t('enterPin')} onClose={onClose}>
       <PinPrompt {...prompt}>
         <Text color="textMuted" align="center">
           {message}
         </Text>
       </PinPrompt>
-    </Sheet>
+    </SheetPanel>
+  );
+}
+
+/** Asks for the PIN before an action that is not a debit. `onSubmit` closes it on success. */
+export function PinSheet(props: PinSheetProps): ReactElement {
+  const t = useWalletStrings();
+  return (
+    <Overlay title={t('enterPin')} onClose={props.onClose}>
+      <PinPanel {...props} />
+    </Overlay>
   );
 }

@@ -1,6 +1,6 @@
 import { defineStrings } from '../platform/i18n.ts';
 
-/** The keys in snake case are refusal codes. */
+/** The keys in snake case are refusal codes and reasons. */
 export const useRefusalStrings = defineStrings('refusals', {
   fr: {
     invalid_request: 'Certaines informations ne sont pas valides. Vérifiez votre saisie.',
@@ -29,6 +29,13 @@ export const useRefusalStrings = defineStrings('refusals', {
     attemptsLeft_one: 'Code PIN incorrect. Il vous reste {{count}} essai.',
     attemptsLeft_other: 'Code PIN incorrect. Il vous reste {{count}} essais.',
     lockout: 'Carte bloquée après trop de codes PIN incorrects. Réessayez dans {{delay}}.',
+    frozen: 'Carte gelée. Le code de secours ou l’assistance peut la dégeler.',
+    recovery_required:
+      'Trop de codes PIN incorrects. Remplacez-le avec «\u00A0PIN oublié\u00A0», à l’ouverture.',
+    sign_ins_closed:
+      'Nouvelles connexions fermées. Rouvrez-les depuis un appareil connecté, ou touchez «\u00A0PIN oublié\u00A0».',
+    pumpOnly:
+      'Code PIN remplacé\u00A0: votre carte ne paie qu’à la pompe pendant encore {{delay}}.',
     retryAfter: 'Trop de tentatives. Réessayez dans {{delay}}.',
     noAnswer: 'Pas de réponse. Vérifiez votre connexion, puis réessayez.',
     unexpected: 'Un problème est survenu sur ce téléphone. Réessayez.',
@@ -60,6 +67,11 @@ export const useRefusalStrings = defineStrings('refusals', {
     attemptsLeft_one: 'Wrong PIN. {{count}} try left.',
     attemptsLeft_other: 'Wrong PIN. {{count}} tries left.',
     lockout: 'Card blocked after too many wrong PINs. Try again in {{delay}}.',
+    frozen: 'Card frozen. The recovery code or support can unfreeze it.',
+    recovery_required: 'Too many wrong PINs. Reset it with “Forgot PIN” when the app opens.',
+    sign_ins_closed:
+      'New sign-ins are closed. Reopen them from a signed-in device, or tap “Forgot PIN”.',
+    pumpOnly: 'After the PIN reset, your card pays only at a pump for another {{delay}}.',
     retryAfter: 'Too many attempts. Try again in {{delay}}.',
     noAnswer: 'No answer. Check your connection, then try again.',
     unexpected: 'Something went wrong on this phone. Try again.',

@@ -4,10 +4,15 @@ import type { SignIn } from '../../platform/session.ts';
 import { PinHeading } from '../../ui/pin-pad.tsx';
 import { PinPrompt } from '../../wallet/pin-prompt.tsx';
 import { useWalletStrings } from '../../wallet/strings.ts';
-import { PinLayout } from './pin-layout.tsx';
+import { PinLayout, type SheetComponent } from './pin-layout.tsx';
+
+interface EnterPinScreenProps {
+  signIn: SignIn;
+  HelpSheet: SheetComponent;
+}
 
 /** A known holder's first PIN on this phone. Only the server can check it. */
-export function EnterPinScreen({ signIn }: { signIn: SignIn }): ReactElement {
+export function EnterPinScreen({ signIn, HelpSheet }: EnterPinScreenProps): ReactElement {
   const t = useWalletStrings();
   const { session } = useServices();
 
@@ -17,7 +22,7 @@ export function EnterPinScreen({ signIn }: { signIn: SignIn }): ReactElement {
   }
 
   return (
-    <PinLayout>
+    <PinLayout HelpSheet={HelpSheet}>
       <PinPrompt onSubmit={verifyPin}>
         <PinHeading title={t('enterPin')} />
       </PinPrompt>

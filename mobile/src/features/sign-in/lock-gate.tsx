@@ -6,14 +6,19 @@ import { useServices, useSessionState } from '../../platform/services.tsx';
 import { PinHeading } from '../../ui/pin-pad.tsx';
 import { PinPrompt } from '../../wallet/pin-prompt.tsx';
 import { useWalletStrings } from '../../wallet/strings.ts';
-import { PinLayout } from './pin-layout.tsx';
+import { PinLayout, type SheetComponent } from './pin-layout.tsx';
 import { unlockSession } from './unlock-session.ts';
+
+interface LockGateProps {
+  HelpSheet: SheetComponent;
+  children: ReactNode;
+}
 
 /**
  * Provides the holder, and hides `children` behind the PIN. They stay mounted, so that a form or a
  * pending top-up survives a visit to another app, and Home is ready when the last digit is typed.
  */
-export function LockGate({ children }: { children: ReactNode }): ReactElement | null {
+export function LockGate({ HelpSheet, children }: LockGateProps): ReactElement | null {
   const t = useWalletStrings();
   const { session } = useServices();
   const state = useSessionState();
@@ -28,7 +33,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement | 
           {children}
         </View>
         {isLocked && (
-          <PinLayout>
+          <PinLayout HelpSheet={HelpSheet}>
             <PinPrompt
               initialError={lockError}
               onSubmit={(pin) => unlockSession(pin, holder, session)}

@@ -1,21 +1,32 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandSurface, Wordmark } from '../../ui/brand-surface.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ScrollBody } from '../../ui/screen.tsx';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { SignOutSheet } from '../../wallet/sign-out-sheet.tsx';
 import { useStrings } from './strings.ts';
 
+/** Another feature's sheet, which a route file passes in. */
+export type SheetComponent = ComponentType<{ onClose: () => void }>;
+
+interface PinLayoutProps {
+  /** For a holder whom the PIN does not let in. */
+  HelpSheet?: SheetComponent;
+  children: ReactNode;
+}
+
 /** The green screen around a PIN pad, with the way out for someone who is not this holder. */
-export function PinLayout({ children }: { children: ReactNode }): ReactElement {
+export function PinLayout({ HelpSheet, children }: PinLayoutProps): ReactElement {
   const t = useStrings();
   const insets = useSafeAreaInsets();
   const network = useNetwork().data;
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'help' | 'sign_out'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
   const padding = { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom };
   return (
     <>
@@ -25,15 +36,21 @@ export function PinLayout({ children }: { children: ReactNode }): ReactElement {
           <Wordmark name={network?.name} />
           <View style={styles.content}>
             {children}
-            <Button
-              variant="text"
-              label={t('useAnotherNumber')}
-              onPress={() => setIsSigningOut(true)}
-            />
+            <Row justify="center" style={styles.links}>
+              {HelpSheet && (
+                <Button variant="text" label={t('pinHelp')} onPress={() => setOpenSheet('help')} />
+              )}
+              <Button
+                variant="text"
+                label={t('useAnotherNumber')}
+                onPress={() => setOpenSheet('sign_out')}
+              />
+            </Row>
           </View>
         </ScrollBody>
       </BrandSurface>
-      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
+      {openSheet === 'help' && HelpSheet && <HelpSheet onClose={closeSheet} />}
+      {openSheet === 'sign_out' && <SignOutSheet onClose={closeSheet} />}
     </>
   );
 }
@@ -41,4 +58,5 @@ export function PinLayout({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
+  links: { flexWrap: 'wrap' },
 });

@@ -1,29 +1,56 @@
 import { useState, type ReactElement } from 'react';
 import { useSessionState } from '../../platform/services.tsx';
-import { CodeSheet, type SentCode } from './code-sheet.tsx';
+import type { SentCode } from '../../wallet/sms-code/request-code.ts';
+import { CodeSheet } from './code-sheet.tsx';
 import { CreatePinScreen } from './create-pin-screen.tsx';
 import { EnterPinScreen } from './enter-pin-screen.tsx';
+import type { SheetComponent } from './pin-layout.tsx';
 import { ProfileScreen } from './profile-screen.tsx';
 import { WelcomeScreen } from './welcome-screen.tsx';
 
-const STEP_SCREENS = { profile: ProfileScreen, create_pin: CreatePinScreen, pin: EnterPinScreen };
+interface PhoneVerificationProps {
+  wasSessionEnded: boolean;
+  LostPhoneSheet: SheetComponent;
+}
 
-function PhoneVerification({ wasSessionEnded }: { wasSessionEnded: boolean }): ReactElement {
+function PhoneVerification({
+  wasSessionEnded,
+  LostPhoneSheet,
+}: PhoneVerificationProps): ReactElement {
   // State, not a route parameter: no URL may hold a phone number.
   const [sentCode, setSentCode] = useState<SentCode>();
+  const [isPhoneLost, setIsPhoneLost] = useState(false);
   return (
     <>
-      <WelcomeScreen wasSessionEnded={wasSessionEnded} onCodeSent={setSentCode} />
+      <WelcomeScreen
+        wasSessionEnded={wasSessionEnded}
+        onCodeSent={setSentCode}
+        onLostPhone={() => setIsPhoneLost(true)}
+      />
       {sentCode && <CodeSheet sentCode={sentCode} onClose={() => setSentCode(undefined)} />}
+      {isPhoneLost && <LostPhoneSheet onClose={() => setIsPhoneLost(false)} />}
     </>
   );
 }
 
-export function SignInScreen(): ReactElement | null {
+interface SignInScreenProps {
+  HelpSheet: SheetComponent;
+  LostPhoneSheet: SheetComponent;
+}
+
+export function SignInScreen({
+  HelpSheet,
+  LostPhoneSheet,
+}: SignInScreenProps): ReactElement | null {
   const state = useSessionState();
-  if (state.status === 'signed_out')
-    return <PhoneVerification wasSessionEnded={state.wasEndedByServer} />;
+  if (state.status === 'signed_out') {
+    return (
+      <PhoneVerification wasSessionEnded={state.wasEndedByServer} LostPhoneSheet={LostPhoneSheet} />
+    );
+  }
   if (state.status !== 'signing_in') return null;
-  const StepScreen = STEP_SCREENS[state.step];
-  return <StepScreen signIn={state} />;
+  if (state.step === 'profile') return <ProfileScreen signIn={state} />;
+  if (state.step === 'create_pin') return <CreatePinScreen signIn={state} />;
+  // A PIN reset replaces the token, and the previous session's error must go with it.
+  return <EnterPinScreen key={state.token} signIn={state} HelpSheet={HelpSheet} />;
 }

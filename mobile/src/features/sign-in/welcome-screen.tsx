@@ -9,7 +9,7 @@ import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePalette } from '../../ui/theme.ts';
 import { useNetwork } from '../../wallet/network-query.ts';
-import type { SentCode } from './code-sheet.tsx';
+import type { SentCode } from '../../wallet/sms-code/request-code.ts';
 import { PhoneForm } from './phone-form.tsx';
 import { StationDrawing } from './station-drawing.tsx';
 import { useStrings } from './strings.ts';
@@ -17,9 +17,14 @@ import { useStrings } from './strings.ts';
 interface WelcomeScreenProps {
   wasSessionEnded: boolean;
   onCodeSent: (sentCode: SentCode) => void;
+  onLostPhone: () => void;
 }
 
-export function WelcomeScreen({ wasSessionEnded, onCodeSent }: WelcomeScreenProps): ReactElement {
+export function WelcomeScreen({
+  wasSessionEnded,
+  onCodeSent,
+  onLostPhone,
+}: WelcomeScreenProps): ReactElement {
   const t = useStrings();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -46,7 +51,7 @@ export function WelcomeScreen({ wasSessionEnded, onCodeSent }: WelcomeScreenProp
         </BrandSurface>
         <Column gap="lg" style={styles.form}>
           {wasSessionEnded && <Banner message={t('sessionEnded')} />}
-          <PhoneForm onCodeSent={onCodeSent} />
+          <PhoneForm onCodeSent={onCodeSent} onLostPhone={onLostPhone} />
         </Column>
       </KeyboardAvoidingView>
     </View>

@@ -1,18 +1,17 @@
 import { formatCountdown } from '@fuel-card/client/dates';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useLanguage } from '../../platform/i18n.ts';
-import { useServices } from '../../platform/services.tsx';
+import { useDevice } from '../../platform/services.tsx';
 import { useCountdown } from '../../platform/use-countdown.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useErrorMessages } from '../../wallet/error-messages.ts';
-import type { SentCode } from './code-sheet.tsx';
-import { useStrings } from './strings.ts';
+import { useErrorMessages } from '../error-messages.ts';
+import type { CodeDelivery } from './request-code.ts';
+import { useSmsCodeStrings } from './strings.ts';
 
 function ResendDelay({ seconds, children }: { seconds: number; children: ReactNode }): ReactNode {
-  const t = useStrings();
+  const t = useSmsCodeStrings();
   const secondsLeft = useCountdown(seconds);
   if (secondsLeft === 0) return children;
   return (
@@ -22,13 +21,12 @@ function ResendDelay({ seconds, children }: { seconds: number; children: ReactNo
   );
 }
 
-export function ResendCode({ phone, resendAfterSeconds }: SentCode): ReactElement {
-  const t = useStrings();
+export function ResendCode({ sendCode, resendAfterSeconds }: CodeDelivery): ReactElement {
+  const t = useSmsCodeStrings();
   const { describeError } = useErrorMessages();
-  const language = useLanguage();
-  const { publicApi, device } = useServices();
+  const device = useDevice();
   const resend = useMutation({
-    mutationFn: () => publicApi.request('POST /auth/otp', { body: { phone, language } }),
+    mutationFn: sendCode,
     onSuccess: () => device.showToast(t('codeResent')),
   });
   const delaySeconds = resend.isIdle ? resendAfterSeconds : (resend.data?.resendAfterSeconds ?? 0);

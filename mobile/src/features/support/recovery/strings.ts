@@ -1,0 +1,66 @@
+import { defineStrings } from '../../../platform/i18n.ts';
+
+export const useRecoveryStrings = defineStrings('recovery', {
+  fr: {
+    title: 'Aide',
+    forgotPin: 'J’ai oublié mon code PIN',
+    forgotPinTitle: 'Code PIN oublié',
+    lostPhone: 'Geler la carte d’un téléphone perdu',
+    unfreeze: 'Dégeler ma carte',
+    unfreezeAdvice: 'Pas de code de secours\u00A0? L’assistance peut dégeler votre carte.',
+    unfrozen: 'Carte dégelée',
+    smsIntro: 'Vérifions d’abord que le numéro de cette carte est bien le vôtre.',
+    sendCode: 'Recevoir un code par SMS',
+    codeHint: 'Les 16 chiffres que vous avez notés.',
+    noCode: 'Je n’ai pas ce code',
+    newPin: 'Nouveau code PIN',
+    pinReset: 'Code PIN remplacé. Saisissez-le pour continuer.',
+    requestIntro:
+      'L’assistance vérifie votre identité. {{hours}} heures plus tard, vous choisissez un nouveau code PIN sur ce téléphone. Votre argent reste sur la carte.',
+    requestRejected:
+      'Votre dernière demande a été refusée. Contactez l’assistance avant d’en faire une autre.',
+    sendRequest: 'Faire la demande',
+    myRequest: 'Ma demande de nouveau PIN',
+    identity_check: 'Contactez l’assistance',
+    waiting: 'Identité vérifiée',
+    ready: 'Choisissez votre nouveau PIN',
+    rejected: 'Demande refusée',
+    requestNumber: 'Numéro de demande',
+    identityAdvice:
+      'Donnez-lui ce numéro, et gardez une pièce d’identité à portée de main. Elle ne demande jamais de PIN ni de code SMS.',
+    waitAdvice:
+      'Revenez ici, sur ce téléphone, à partir du {{date}} pour choisir votre nouveau code PIN.',
+    cancelRequest: 'Annuler la demande de nouveau PIN',
+    cancelRequestHint: 'Avec le code PIN actuel',
+  },
+  en: {
+    title: 'Help',
+    forgotPin: 'I forgot my PIN',
+    forgotPinTitle: 'Forgotten PIN',
+    lostPhone: 'Freeze the card of a lost phone',
+    unfreeze: 'Unfreeze my card',
+    unfreezeAdvice: 'No recovery code? Support can unfreeze your card.',
+    unfrozen: 'Card unfrozen',
+    smsIntro: 'First, let us check that this card’s number is yours.',
+    sendCode: 'Get a code by SMS',
+    codeHint: 'The 16 digits that you wrote down.',
+    noCode: 'I do not have this code',
+    newPin: 'New PIN',
+    pinReset: 'PIN reset. Enter it to continue.',
+    requestIntro:
+      'Support checks your identity. {{hours}} hours later, you choose a new PIN on this phone. Your money stays on the card.',
+    requestRejected: 'Your last request was rejected. Contact support before you make another.',
+    sendRequest: 'Make the request',
+    myRequest: 'My PIN reset request',
+    identity_check: 'Contact support',
+    waiting: 'Identity checked',
+    ready: 'Choose your new PIN',
+    rejected: 'Request rejected',
+    requestNumber: 'Request number',
+    identityAdvice:
+      'Give them this number, and have your ID at hand. They never ask for a PIN or an SMS code.',
+    waitAdvice: 'Come back here, on this phone, from {{date}} to choose your new PIN.',
+    cancelRequest: 'Cancel the PIN reset request',
+    cancelRequestHint: 'With the current PIN',
+  },
+});

@@ -1,0 +1,1 @@
+export { RecoveryCodeScreen as default } from '../../../features/support/recovery-code-screen.tsx';
