@@ -1,6 +1,7 @@
 import { HOLDER_PIN as pin } from '@fuel-card/dev/signed-in-holders';
 import { quoteTopUp } from '@fuel-card/domain/fees';
 import { calculatePointsEarned, calculatePointsValueUv } from '@fuel-card/domain/points';
+import type { Transaction } from '@fuel-card/domain/transaction';
 import type { ActionContext } from './action-context.ts';
 import { buyFuel } from './fuel-actions.ts';
 import { OPERATOR_RATE_PERCENT, POINTS_RULE } from './population.ts';
@@ -21,11 +22,14 @@ export async function topUpCard(context: ActionContext): Promise<void> {
   expectTransaction(holder, 'topup', amount - feeUv);
 }
 
-export async function sendTransfer(context: ActionContext): Promise<void> {
+export async function sendTransfer(context: ActionContext): Promise<Transaction> {
   const { holder, recipient, amountUv, expectTransaction } = context;
-  await holder.submit('POST /transfers', { body: { phone: recipient.phone, amountUv, pin } });
+  const transfer = await holder.submit('POST /transfers', {
+    body: { phone: recipient.phone, amountUv, pin },
+  });
   expectTransaction(holder, 'transfer_out', -amountUv);
   expectTransaction(recipient, 'transfer_in', amountUv);
+  return transfer;
 }
 
 export async function convertPoints(context: ActionContext): Promise<void> {
