@@ -6,8 +6,8 @@ import { useServices, useSessionState } from '../../platform/services.tsx';
 import { PinHeading } from '../../ui/pin-pad.tsx';
 import { PinPrompt } from '../../wallet/pin-prompt.tsx';
 import { useWalletStrings } from '../../wallet/strings.ts';
+import { unlockSession } from '../../wallet/unlock-session.ts';
 import { PinLayout, type SheetComponent } from './pin-layout.tsx';
-import { unlockSession } from './unlock-session.ts';
 
 interface LockGateProps {
   HelpSheet: SheetComponent;

@@ -14,7 +14,7 @@ export const actionStrings = defineStrings({
       'Vérifiez d’abord l’identité du titulaire. Il se reconnecte ensuite avec un code SMS et son PIN.',
     detach: 'Détacher le numéro',
     detachEffect:
-      'Le numéro redevient libre pour une inscription. L’argent reste sur cette carte, et ses appareils connectés le restent. Un remboursement en attente revient sur la carte.',
+      'Le numéro redevient libre pour une inscription. L’argent reste sur cette carte, et ses appareils connectés le restent. Un remboursement en cours attendra le prochain numéro.',
     attach: 'Rattacher un numéro',
     attachEffect:
       'Vérifiez d’abord l’identité du titulaire. Il se connecte ensuite avec ce numéro et son PIN.',
@@ -32,7 +32,7 @@ export const actionStrings = defineStrings({
       'Check the holder’s identity first. They then sign in with an SMS code and their PIN.',
     detach: 'Detach the number',
     detachEffect:
-      'The number becomes free for a new sign-up. The money stays on this card, and its signed-in devices stay signed in. A pending refund goes back on the card.',
+      'The number becomes free for a new sign-up. The money stays on this card, and its signed-in devices stay signed in. A pending refund waits for the next number.',
     attach: 'Attach a number',
     attachEffect:
       'Check the holder’s identity first. They then sign in with this number and their PIN.',

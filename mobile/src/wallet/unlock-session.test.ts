@@ -1,9 +1,9 @@
 import { ConnectionError } from '@fuel-card/client/api-client';
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { refuseWith } from '../../../testing/api-stub.ts';
-import { PIN, WRONG_PIN } from '../../../testing/fixtures.ts';
-import { createMemoryStore } from '../../../testing/test-device.ts';
-import { createPinVerifier } from '../../platform/pin-verifier.ts';
+import { refuseWith } from '../../testing/api-stub.ts';
+import { PIN, WRONG_PIN } from '../../testing/fixtures.ts';
+import { createMemoryStore } from '../../testing/test-device.ts';
+import { createPinVerifier } from '../platform/pin-verifier.ts';
 import { unlockSession } from './unlock-session.ts';
 
 let holder;

@@ -1,8 +1,8 @@
 import { isTransientError } from '@fuel-card/client/retry';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { onlineManager } from '@tanstack/react-query';
-import type { Holder } from '../../platform/holder.ts';
-import type { Session } from '../../platform/session.ts';
+import type { Holder } from '../platform/holder.ts';
+import type { Session } from '../platform/session.ts';
 
 type PinHolder = Pick<Holder, 'api' | 'pinVerifier'>;
 
