@@ -1,3 +1,6 @@
+import type { ParseResult } from './parse-result.ts';
+import { parsePhone, type CountryCode, type PhoneProblem } from './phone.ts';
+
 export const MIN_PASS_UV = 100;
 /** The highest value of the `MAX_PASS_UV` setting. Every SMS template fits this amount. */
 export const MAX_PASS_UV_LIMIT = 1_000_000;
@@ -18,4 +21,12 @@ export type PassSmsStatus = 'pending' | 'accepted' | 'refused' | 'unknown';
 /** Whether the pass's amount is still held on the card. */
 export function isPassActive(status: PassStatus): boolean {
   return status === 'open' || status === 'claimed';
+}
+
+/** Holders may sign in with other countries' numbers, but a pass is never sent abroad. */
+export function parseRecipientPhone(
+  text: string,
+  country: CountryCode,
+): ParseResult<string, PhoneProblem> {
+  return parsePhone(text, { country, allowedCountries: [country] });
 }

@@ -1,3 +1,4 @@
+import { MAX_PASS_UV_LIMIT, MIN_PASS_UV } from '@fuel-card/domain/pass';
 import { isSupportedCountry, type CountryCode, type PhoneRegion } from '@fuel-card/domain/phone';
 import Joi from 'joi';
 import { IANAZone } from 'luxon';
@@ -28,6 +29,7 @@ export interface Config {
   requestsPerAddressPerMinute: number;
   requestsPerSessionPerMinute: number;
   smsPerAddressPerHour: number;
+  maxPassUv: number;
   /** Where an operator's payment page sends the payer back to. */
   topUpReturnUrl: string;
 }
@@ -76,7 +78,7 @@ const SETTING_SCHEMAS = {
     'an IANA time zone such as Africa/Porto-Novo',
   ).required(),
   EXTRA_PHONE_COUNTRIES: createCheckedString(
-    (list) => splitList(list).every(isSupportedCountry),
+    (list) => splitList(list).every((country) => isSupportedCountry(country)),
     'a list of country codes such as TG,CI',
   ).default(''),
   SESSION_SECRET: secretSchema,
@@ -89,6 +91,7 @@ const SETTING_SCHEMAS = {
   REQUESTS_PER_ADDRESS_PER_MINUTE: countSchema.default(30_000),
   REQUESTS_PER_SESSION_PER_MINUTE: countSchema.default(600),
   SMS_PER_ADDRESS_PER_HOUR: countSchema.default(300),
+  MAX_PASS_UV: countSchema.min(MIN_PASS_UV).max(MAX_PASS_UV_LIMIT).default(50_000),
   TOP_UP_RETURN_URL: Joi.string().uri().default('fuelcard://'),
 };
 
@@ -140,6 +143,7 @@ export function readConfig(environment: Environment): Config {
     requestsPerAddressPerMinute: Number(settings.REQUESTS_PER_ADDRESS_PER_MINUTE),
     requestsPerSessionPerMinute: Number(settings.REQUESTS_PER_SESSION_PER_MINUTE),
     smsPerAddressPerHour: Number(settings.SMS_PER_ADDRESS_PER_HOUR),
+    maxPassUv: Number(settings.MAX_PASS_UV),
     topUpReturnUrl: settings.TOP_UP_RETURN_URL,
   };
 }

@@ -4,7 +4,7 @@ import {
   type PaymentRequest,
 } from '@fuel-card/domain/payment-request';
 import { addSeconds, MINUTE_SECONDS } from '@fuel-card/domain/time';
-import { chargeHold, openHoldsByCard, releaseHold } from '../card/holds.ts';
+import { chargeHold, releaseHold } from '../card/holds.ts';
 import { addEarnedPoints } from '../card/sales.ts';
 import { getStationAccount } from '../ledger/accounts.ts';
 import { createHoldReleasedTexts } from '../notices/hold-texts.ts';
@@ -16,9 +16,16 @@ import {
   type Decision,
   type Write,
 } from '../operations/operation.ts';
-import { lockOwnedRows, type RowRequest } from '../operations/row-requests.ts';
+import type { RowRequest } from '../operations/row-requests.ts';
 import type { HoldRow } from '../tables/holds.ts';
 import { keepLateCharge } from './late-charge.ts';
+import {
+  endPassClaim,
+  findActivePass,
+  lockPassRows,
+  markPassUsed,
+  type PassRows,
+} from './pass-writes.ts';
 import {
   acceptRequestChanges,
   createFuelDraft,
@@ -30,15 +37,13 @@ import {
 } from './sale.ts';
 
 /** A sale that is charged against a hold: a fill or a pass. */
-export interface HeldSaleRows extends SaleRows {
-  openHolds: HoldRow[];
-}
+export type HeldSaleRows = SaleRows & PassRows;
 
 /** The hold is found under the card's lock, since it may be placed after `ids` were read. */
 export function lockHeldSaleRows(ids: SaleIds): {
   [Name in keyof HeldSaleRows]: RowRequest<HeldSaleRows[Name]>;
 } {
-  return { ...lockSaleRows(ids), openHolds: lockOwnedRows(openHoldsByCard, ids.payingCardId) };
+  return { ...lockSaleRows(ids), ...lockPassRows(ids.payingCardId) };
 }
 
 /** The fields that let the station pour up to the amount of `hold`. */
@@ -56,10 +61,10 @@ function getHold({ request, openHolds }: HeldSaleRows): HoldRow {
   return hold;
 }
 
-/** A pass keeps its hold, and so can be claimed again. */
-function releaseUnchargedHold(rows: HeldSaleRows, now: Date): Write[] {
+function releaseUnchargedHold(rows: HeldSaleRows, status: 'voided' | 'lapsed', now: Date): Write[] {
   const { request, payingCard } = rows;
-  if (request.kind === 'pass') return [];
+  const pass = findActivePass(rows, request.holdId);
+  if (pass) return endPassClaim(rows, pass, status, now);
   const hold = getHold(rows);
   const texts = createHoldReleasedTexts(hold.amountUv, request.stationName);
   return [...releaseHold(payingCard, hold, now), sendNotice({ cardId: payingCard.id, texts }, now)];
@@ -72,7 +77,7 @@ export function endAuthorization(
   now: Date,
 ): Accepted<PaymentRequest> {
   const accepted = acceptRequestChanges(rows.request, { status }, now);
-  return appendWrites(accepted, releaseUnchargedHold(rows, now));
+  return appendWrites(accepted, releaseUnchargedHold(rows, status, now));
 }
 
 /** Charges what was poured. Status, balance and budget were checked when the hold was placed. */
@@ -96,12 +101,19 @@ export function chargeHeldSale(
   const poured = { amountUv, litres };
   if (request.status === 'lapsed') return keepLateCharge(request, poured, now);
   if (request.expiresAt <= now) {
-    return appendWrites(keepLateCharge(request, poured, now), releaseUnchargedHold(rows, now));
+    return appendWrites(
+      keepLateCharge(request, poured, now),
+      releaseUnchargedHold(rows, 'lapsed', now),
+    );
   }
 
   const draft = addEarnedPoints(createFuelDraft({ ...request, ...poured }), pointsRule);
   const payee = getStationAccount(request.stationId);
   const { transaction, writes } = chargeHold(payingCard, getHold(rows), { draft, payee }, now);
   const changes = { ...poured, status: 'paid' as const, transactionId: transaction.id };
-  return appendWrites(acceptRequestChanges(request, changes, now), writes);
+  const pass = findActivePass(rows, request.holdId);
+  return appendWrites(acceptRequestChanges(request, changes, now), [
+    ...writes,
+    ...(pass ? markPassUsed(pass, transaction.id, now) : []),
+  ]);
 }

@@ -11,6 +11,7 @@ import {
   sellFuel,
   submitSale,
 } from '../../../testing/fuel-fixtures.ts';
+import { sendPass } from '../../../testing/pass-fixtures.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
 import { createAttendant } from '../../access/attendants.ts';
 import { createPairingCode } from '../../access/pairing-codes.ts';
@@ -83,6 +84,10 @@ const SCENARIOS = {
     await runNextExamples(1);
     await approveFill(holder, { id: values.saleId }, 10_000);
     await runNextExamples(2);
+  },
+  async 'Taking a fuel pass'(runNextExamples) {
+    Object.assign(values, (await sendPass(server, holder)).claim);
+    await runNextExamples(1);
   },
   async 'After a lost reply'(runNextExamples) {
     values.key = randomUUID();
