@@ -9,7 +9,11 @@ import { terminalStateQuery } from '../../platform/terminal-state.ts';
 
 const LONG_POLL_SECONDS = 25;
 const NEXT_POLL_DELAY_MS = 100;
-const OPENING_ROUTES = ['POST /terminal/payment-requests', 'POST /terminal/fills'];
+const OPENING_ROUTES = [
+  'POST /terminal/payment-requests',
+  'POST /terminal/fills',
+  'POST /terminal/pass-claims',
+];
 
 /** The customer's code, from its scan until the request is sent. It is never written to storage. */
 export const scannedCodeStore = createStore<string | undefined>(undefined);

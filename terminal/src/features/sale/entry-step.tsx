@@ -2,14 +2,12 @@ import type { FuelType } from '@fuel-card/domain/fuel';
 import type { FuelQuantity } from '@fuel-card/domain/payment-request';
 import { Fuel } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { useTerminalState } from '../../platform/terminal-state.ts';
-import { useFormatters } from '../../platform/use-formatters.ts';
-import { Banner, ErrorBanner } from '../../ui/banner.tsx';
+import { ErrorBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { ChoiceGroup } from '../../ui/choice-group.tsx';
 import { Page } from '../../ui/page.tsx';
 import { parseQuantity, type QuantityEntry } from '../../ui/quantity-entry.ts';
 import { QuantityFields } from '../../ui/quantity-fields.tsx';
+import { FuelChoice, useSelectedFuel } from './fuel-choice.tsx';
 import { useStrings } from './strings.ts';
 
 export interface SaleDraft {
@@ -36,15 +34,8 @@ export function EntryStep({
   onBack,
 }: EntryStepProps): ReactElement {
   const t = useStrings();
-  const { formatFuel, formatUnitPrice } = useFormatters();
-  const { fuels } = useTerminalState();
   const [submittedKind, setSubmittedKind] = useState<'fixed' | 'fill'>();
-
-  const stockedFuels = fuels.filter(({ isInStock }) => isInStock);
-  const fuel =
-    stockedFuels.length === 1 && !draft.fuelType
-      ? stockedFuels[0]
-      : stockedFuels.find(({ fuelType }) => fuelType === draft.fuelType);
+  const fuel = useSelectedFuel(draft.fuelType);
 
   function requestPayment(): void {
     setSubmittedKind('fixed');
@@ -77,18 +68,10 @@ export function EntryStep({
         </>
       }
     >
-      {stockedFuels.length === 0 && <Banner tone="warning">{t('noFuelInStock')}</Banner>}
-      <ChoiceGroup
-        label={t('fuel')}
-        choices={fuels.map(({ fuelType, priceUv, isInStock }) => ({
-          value: fuelType,
-          label: formatFuel(fuelType),
-          detail: isInStock ? formatUnitPrice(priceUv) : t('outOfStock'),
-          isDisabled: !isInStock,
-        }))}
+      <FuelChoice
         value={fuel?.fuelType}
+        isSubmitted={submittedKind !== undefined}
         onChange={(fuelType) => onChange({ ...draft, fuelType })}
-        error={submittedKind && !fuel ? t('chooseFuel') : undefined}
       />
       <QuantityFields
         entry={draft.entry}

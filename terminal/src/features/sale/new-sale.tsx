@@ -8,6 +8,8 @@ import { useStore } from '../../platform/store.ts';
 import { EMPTY_QUANTITY_ENTRY } from '../../ui/quantity-entry.ts';
 import { scannedCodeStore, showRequest } from './current-sale.ts';
 import { EntryStep, type SaleDraft } from './entry-step.tsx';
+import { PassStep } from './pass-step.tsx';
+import { isPassCode } from './payment-code.ts';
 import { ScanStep } from './scan-step.tsx';
 
 /** Without a `quantity`, asks for a fill. */
@@ -32,6 +34,7 @@ export function NewSale(): ReactElement {
   const token = useStore(scannedCodeStore);
   // Kept here, so that the figures survive a refused code and the scan of the next one.
   const [draft, setDraft] = useState<SaleDraft>({ entry: EMPTY_QUANTITY_ENTRY });
+  const [isTypingPass, setIsTypingPass] = useState(false);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: openRequest,
     onSuccess: showRequest,
@@ -42,11 +45,14 @@ export function NewSale(): ReactElement {
 
   function discardSale(): void {
     reset();
+    setIsTypingPass(false);
     setDraft({ entry: EMPTY_QUANTITY_ENTRY });
     scannedCodeStore.setValue(undefined);
   }
 
-  if (!token) return <ScanStep error={error} />;
+  const isPassSale = token ? isPassCode(token) : isTypingPass;
+  if (isPassSale) return <PassStep key={token} scannedCode={token} onBack={discardSale} />;
+  if (!token) return <ScanStep error={error} onTypePass={() => setIsTypingPass(true)} />;
   return (
     <EntryStep
       draft={draft}

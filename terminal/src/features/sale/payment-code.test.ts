@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { parsePaymentCode } from './payment-code.ts';
+import { isPassCode, parsePaymentCode } from './payment-code.ts';
 
 const TOKEN = '0123456789abcdef'.repeat(2);
 
@@ -18,6 +18,15 @@ test.each(['04821937', '0482 1937', '0482-1937', ' 04.82.19.37 '])(
     expect(parsePaymentCode(text)).toBe('04821937');
   },
 );
+
+test.each([
+  [`${TOKEN}01234567`, true],
+  ['0482 1937 5560', true],
+  [TOKEN, false],
+  ['0482 1937', false],
+])('%j is a fuel pass: %s', (text, expected) => {
+  expect(isPassCode(parsePaymentCode(text))).toBe(expected);
+});
 
 test.each(['', '0482193', '048219377', TOKEN.slice(1), 'WIFI:S:Station;;'])(
   '%j is not a payment code',

@@ -1,7 +1,7 @@
+import { PASS_CODE_LENGTH, PASS_TOKEN_LENGTH } from '@fuel-card/domain/pass';
 import { SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
 
-const TOKEN_PATTERN = /^[0-9a-f]{32}$/;
-const SHORT_CODE_PATTERN = new RegExp(`^\\d{${SHORT_CODE_LENGTH}}$`);
+const TOKEN_PATTERN = new RegExp(`^(?:[0-9a-f]{32}|[0-9a-f]{${PASS_TOKEN_LENGTH}})$`);
 
 /** What the digits 0 to 9 become when a scanner types QWERTY into AZERTY, and the reverse. */
 const MISMATCHED_DIGIT_ROWS = ['à&é"\'(-è_ç', ')!@#$%^&*('];
@@ -21,8 +21,21 @@ export function parseToken(text: string): string | undefined {
   return [scannedText, ...corrections].find((candidate) => TOKEN_PATTERN.test(candidate));
 }
 
-/** Reads a token or a short code. */
-export function parsePaymentCode(text: string): string | undefined {
+function parseDigits(text: string, digitCount: number): string | undefined {
   const digits = text.replace(/[\s.-]/g, '');
-  return SHORT_CODE_PATTERN.test(digits) ? digits : parseToken(text);
+  return /^\d+$/.test(digits) && digits.length === digitCount ? digits : undefined;
+}
+
+export function parsePassCode(text: string): string | undefined {
+  return parseDigits(text, PASS_CODE_LENGTH);
+}
+
+/** Reads the token or the digits of a payment or of a fuel pass. */
+export function parsePaymentCode(text: string): string | undefined {
+  return parseDigits(text, SHORT_CODE_LENGTH) ?? parsePassCode(text) ?? parseToken(text);
+}
+
+/** `code` comes from `parsePaymentCode`. */
+export function isPassCode(code: string): boolean {
+  return code.length === PASS_TOKEN_LENGTH || code.length === PASS_CODE_LENGTH;
 }

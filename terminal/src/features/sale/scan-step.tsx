@@ -1,4 +1,5 @@
 import { SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
+import { Ticket } from 'lucide-react';
 import { useRef, useState, type ReactElement } from 'react';
 import { useDocumentEvent } from '../../platform/use-document-event.ts';
 import { ErrorBanner } from '../../ui/banner.tsx';
@@ -12,7 +13,12 @@ import { parsePaymentCode } from './payment-code.ts';
 import { SalesInProgress } from './sales-in-progress.tsx';
 import { useStrings } from './strings.ts';
 
-export function ScanStep({ error }: { error: Error | null }): ReactElement {
+interface ScanStepProps {
+  error: Error | null;
+  onTypePass: () => void;
+}
+
+export function ScanStep({ error, onTypePass }: ScanStepProps): ReactElement {
   const t = useStrings();
   const tCommon = useCommonStrings();
   const inputRef = useRef<HTMLInputElement>(null);
@@ -58,6 +64,9 @@ export function ScanStep({ error }: { error: Error | null }): ReactElement {
         }}
         error={isUnreadable ? t('unreadableCode', { length: SHORT_CODE_LENGTH }) : undefined}
       />
+      <Button variant="secondary" icon={Ticket} onClick={onTypePass}>
+        {t('typePass')}
+      </Button>
     </Page>
   );
 }
