@@ -21,6 +21,15 @@ import { expect, test } from './support-test.ts';
 
 const HOUR_SECONDS = 3_600;
 
+/** Types the new PIN twice in the sheet, which covers another PIN pad, and then signs in with it. */
+async function chooseNewPin(phone) {
+  for (const digit of NEW_PIN + NEW_PIN) {
+    await phone.sheet.getByRole('button', { name: digit, exact: true }).click();
+  }
+  await expect(phone.getText('PIN reset. Enter it to continue.')).toBeVisible();
+  await phone.typePin(NEW_PIN);
+}
+
 test('lost phone: the holder freezes the card from another phone, and support lifts the freeze', async ({
   phone,
   backOffice,
@@ -66,9 +75,7 @@ test('forgotten PIN: the recovery code that Home offered resets it', async ({ ph
   await phone.getField('SMS code').fill(await readSmsCode(server, holder.phone));
   await phone.getField('Recovery code').fill(recoveryCode);
   await phone.pressButton('Continue');
-  await phone.typePin(NEW_PIN + NEW_PIN);
-  await expect(phone.getText('PIN reset. Enter it to continue.')).toBeVisible();
-  await phone.typePin(NEW_PIN);
+  await chooseNewPin(phone);
 
   await expect(phone.getText(/pays only at a pump until/)).toBeVisible();
 });
@@ -99,11 +106,7 @@ test('forgotten PIN: an identity check and 72 hours reset it', async ({
 
   await openHelp();
   await phone.pressButton(/My PIN reset request/);
-  await expect(phone.getText('New PIN')).toBeVisible();
-  for (const digit of NEW_PIN + NEW_PIN)
-    await phone.sheet.getByRole('button', { name: digit, exact: true }).click();
-  await expect(phone.getText('PIN reset. Enter it to continue.')).toBeVisible();
-  await phone.typePin(NEW_PIN);
+  await chooseNewPin(phone);
   await expect(phone.balance).toHaveText('4,900 UV');
 });
 

@@ -29,6 +29,7 @@ export type DeletionBlocker =
   | 'balance'
   | 'pending_top_up'
   | 'pending_payment'
+  | 'late_charge'
   | 'open_order'
   | 'open_report'
   | 'refund_without_payee';

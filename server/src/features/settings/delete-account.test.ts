@@ -11,6 +11,7 @@ import {
 } from '../../../testing/fixtures.ts';
 import {
   authorizeFill,
+  chargeFill,
   createTerminal,
   issueToken,
   openRequest,
@@ -55,11 +56,20 @@ async function listTablesContaining(text) {
   return tables.map(({ name }) => name);
 }
 
+/** Leaves an empty card, and a fill that was charged after its hold had expired. */
+async function createLateCharge(holder) {
+  const fill = await authorizeFill(holder, terminal, 750);
+  await server.advanceClock(1_800);
+  await requireSuccess(chargeFill(terminal, fill, 750));
+  await requireSuccess(requestRefund(holder, 750));
+}
+
 test.each([
   ['balance', 1, () => undefined],
   ['held_funds', 750, (holder) => authorizeFill(holder, terminal, 750)],
   ['pending_top_up', 0, (holder) => requestTopUp(holder, operator, 5_000)],
   ['pending_payment', 0, (holder) => openRequest(holder, terminal, 750)],
+  ['late_charge', 750, createLateCharge],
   ['open_order', 1_000, (holder) => placeOrder(holder, terminal.stationId, [item])],
 ])('deletion is refused for the blocker %s', async (blocker, balanceUv, createBlocker) => {
   const holder = await createHolder(server, { balanceUv });

@@ -8,6 +8,8 @@ const BLOCKER_QUERIES: Record<DeletionBlocker, string> = {
   pending_top_up: `select from top_ups where card_id = :cardId and status = 'pending'`,
   pending_payment: `select from payment_requests
     where status = 'pending' and (holder_card_id = :cardId or paying_card_id = :cardId)`,
+  late_charge: `select from review_items
+    where card_id = :cardId and kind = 'late_charge' and settled_at is null`,
   open_order: `select from orders where card_id = :cardId and status in ('placed', 'ready')`,
   open_report: `select from top_up_report_states where card_id = :cardId and status = 'open'`,
   refund_without_payee: `select from refunds

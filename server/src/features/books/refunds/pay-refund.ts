@@ -25,10 +25,12 @@ export const refundKind: ApprovalKind<'refund'> = {
     defineOperation({
       name: 'pay-refund',
       rows: { refund: lockRow(refundsTable, refundId) },
-      decide({ refund: { status, cardId, amountUv } }) {
+      decide({ refund: { status, cardId, amountUv, payeePhone } }) {
         if (status !== 'pending') {
           return refuseOperation({ code: 'conflict', reason: `refund_${status}` });
         }
+        // Support has detached the number. The refund waits for the next one.
+        if (!payeePhone) return refuseOperation({ code: 'conflict', reason: 'payee_missing' });
         return acceptOperation({ subjectId: refundId, cardId, amountUv }, [
           postToLedger({
             id: approval.id,
