@@ -1,3 +1,4 @@
+import { SPACING } from '@fuel-card/client/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button.tsx';
@@ -24,7 +25,7 @@ export function PhoneForm({ onCodeSent, onLostPhone }: PhoneFormProps): ReactEle
         <ConnectionGate>
           <Button label={t('sendCode')} isBusy={isSubmitting} onPress={submit} />
         </ConnectionGate>
-        <Row justify="center" style={styles.links}>
+        <Row justify="space-between" style={styles.links}>
           <LanguageButton />
           <Button variant="text" label={t('lostPhone')} onPress={onLostPhone} />
         </Row>
@@ -33,4 +34,4 @@ export function PhoneForm({ onCodeSent, onLostPhone }: PhoneFormProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ links: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ links: { flexWrap: 'wrap', columnGap: SPACING.xl } });

@@ -1,6 +1,6 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandSurface, Wordmark } from '../../ui/brand-surface.tsx';
@@ -35,7 +35,8 @@ export function PinLayout({ HelpSheet, children }: PinLayoutProps): ReactElement
         <ScrollBody>
           <Wordmark name={network?.name} />
           <View style={styles.content}>
-            {children}
+            {/* Help may lift the refusal that the pad shows, so opening it resets the pad. */}
+            <Fragment key={String(openSheet === 'help')}>{children}</Fragment>
             <Row justify="center" style={styles.links}>
               {HelpSheet && (
                 <Button variant="text" label={t('pinHelp')} onPress={() => setOpenSheet('help')} />
@@ -58,5 +59,5 @@ export function PinLayout({ HelpSheet, children }: PinLayoutProps): ReactElement
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  links: { flexWrap: 'wrap' },
+  links: { flexWrap: 'wrap', columnGap: SPACING.xl },
 });

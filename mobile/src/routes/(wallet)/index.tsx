@@ -1,12 +1,23 @@
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../../features/home/home-screen.tsx';
+import { OfflinePassBanner, PassShortcut } from '../../features/passes/home-entries.tsx';
 import { RecoveryCodeOffer, SecurityBanners } from '../../features/support/home-banners.tsx';
 
 export default function HomeRoute(): ReactElement {
   return (
     <HomeScreen
-      renderBanners={(home) => <SecurityBanners home={home} />}
-      renderSections={(home) => home.needsRecoveryCode && <RecoveryCodeOffer />}
+      renderBanners={(home) => (
+        <>
+          <OfflinePassBanner />
+          <SecurityBanners home={home} />
+        </>
+      )}
+      renderSections={(home) => (
+        <>
+          <PassShortcut home={home} />
+          {home.needsRecoveryCode && <RecoveryCodeOffer />}
+        </>
+      )}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Holder } from '../../access/holder-access.ts';
+import { revokeSessions } from '../../access/holder-sessions.ts';
 import { checkPin, computePinVerifier, createPinAttempt } from '../../card/pin.ts';
 import type { EmptyResponse } from '../../http/endpoint.ts';
 import { createFieldError } from '../../http/validate.ts';
@@ -40,10 +41,7 @@ export async function changePin(
           pinVerifier: computePinVerifier(newPin, pinHash, caller, config),
         }),
         writeWithQuery((database) =>
-          database('sessions')
-            .where({ cardId, revokedAt: null })
-            .whereNot({ id: session.id })
-            .update({ revokedAt: now, pushToken: null }),
+          revokeSessions(database, cardId, now).whereNot({ id: session.id }),
         ),
         sendNotice({ cardId, texts: PIN_CHANGED_TEXTS, link: '/settings/devices' }, now),
       ]);

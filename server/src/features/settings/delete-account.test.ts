@@ -19,6 +19,7 @@ import {
   submitSale,
 } from '../../../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../../../testing/http-client.ts';
+import { listTablesContaining } from '../../../testing/table-scan.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
 import {
   addDevice,
@@ -30,7 +31,6 @@ import {
   requestRefund,
   sendTransfer,
 } from '../../../testing/wallet-fixtures.ts';
-import { queryRows } from '../../platform/database/connection.ts';
 
 const server = useTestServer();
 let terminal;
@@ -42,19 +42,6 @@ beforeAll(async () => {
   operator = await createOperator(server);
   item = await createShopItem(server, { priceUv: 1_000 });
 });
-
-/** Scans every row of every table, except the stand-ins' own, which play outside services. */
-async function listTablesContaining(text) {
-  const tables = await queryRows(
-    server.database,
-    `select tablename as name from pg_tables
-     where case when schemaname not in ('pg_catalog', 'information_schema', 'stand_ins') then
-       strpos(query_to_xml(format('table %I.%I', schemaname, tablename), false, false, '')::text, ?) > 0
-     end order by name`,
-    [text],
-  );
-  return tables.map(({ name }) => name);
-}
 
 /** Leaves an empty card, and a fill that was charged after its hold had expired. */
 async function createLateCharge(holder) {
@@ -128,14 +115,14 @@ describe('a deleted account that used every feature', () => {
     paymentToken = (await issueToken(holder)).token;
 
     for (const text of Object.values(PERSONAL_DATA)) {
-      tablesBeforeDeletion[text] = await listTablesContaining(text);
+      tablesBeforeDeletion[text] = await listTablesContaining(server, text);
     }
     await requireSuccess(deleteAccount(holder));
   });
 
   test.each(Object.entries(PERSONAL_DATA))('leaves its %s in no table', async (_, text) => {
     expect(tablesBeforeDeletion[text]).not.toEqual([]);
-    expect(await listTablesContaining(text)).toEqual([]);
+    expect(await listTablesContaining(server, text)).toEqual([]);
   });
 
   test('is signed out on every device', async () => {
@@ -171,7 +158,7 @@ test('a pending refund allows deletion, and alone keeps the number', async () =>
   const holder = await createHolder(server, { balanceUv: 1_900 });
   await requestRefund(holder, 1_900);
   await requireSuccess(deleteAccount(holder));
-  expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+  expect(await listTablesContaining(server, holder.phone)).toEqual(['refunds']);
 });
 
 test('a timed-out top-up that is collected after deletion is owed to its payer', async () => {
@@ -183,7 +170,7 @@ test('a timed-out top-up that is collected after deletion is owed to its payer',
   expect(await server.database('refunds').where({ cardId: holder.cardId })).toMatchObject([
     { amountUv: 4_900, payeePhone: holder.phone, status: 'pending' },
   ]);
-  expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+  expect(await listTablesContaining(server, holder.phone)).toEqual(['refunds']);
 });
 
 describe('a refund that staff approved before the deletion', () => {
@@ -195,8 +182,8 @@ describe('a refund that staff approved before the deletion', () => {
     const { id } = await requireSuccess(requestRefund(holder, 4_900));
     await books.moveMoney('refund', { refundId: id });
     await requireSuccess(deleteAccount(holder));
-    expect(await listTablesContaining(holder.phone)).toEqual(['refunds']);
+    expect(await listTablesContaining(server, holder.phone)).toEqual(['refunds']);
     await requireSuccess(books.requester.post(`/staff/refunds/${id}/paid`));
-    expect(await listTablesContaining(holder.phone)).toEqual([]);
+    expect(await listTablesContaining(server, holder.phone)).toEqual([]);
   });
 });

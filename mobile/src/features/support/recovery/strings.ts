@@ -16,7 +16,7 @@ export const useRecoveryStrings = defineStrings('recovery', {
     newPin: 'Nouveau code PIN',
     pinReset: 'Code PIN remplacé. Saisissez-le pour continuer.',
     requestIntro:
-      'L’assistance vérifie votre identité. {{hours}} heures plus tard, vous choisissez un nouveau code PIN sur ce téléphone. Votre argent reste sur la carte.',
+      'L’assistance vérifie votre identité. {{hours}}\u00A0heures plus tard, vous choisissez un nouveau code PIN sur ce téléphone. Votre argent reste sur la carte.',
     requestRejected:
       'Votre dernière demande a été refusée. Contactez l’assistance avant d’en faire une autre.',
     sendRequest: 'Faire la demande',
@@ -48,7 +48,7 @@ export const useRecoveryStrings = defineStrings('recovery', {
     newPin: 'New PIN',
     pinReset: 'PIN reset. Enter it to continue.',
     requestIntro:
-      'Support checks your identity. {{hours}} hours later, you choose a new PIN on this phone. Your money stays on the card.',
+      'Support checks your identity. {{hours}}\u00A0hours later, you choose a new PIN on this phone. Your money stays on the card.',
     requestRejected: 'Your last request was rejected. Contact support before you make another.',
     sendRequest: 'Make the request',
     myRequest: 'My PIN reset request',
