@@ -88,6 +88,13 @@ create table notices (
 );
 create index on notices (card_id, sequence);
 
+create table push_outbox (
+  id uuid primary key,
+  notice_ids json not null,
+  created_at timestamptz not null
+);
+create index on push_outbox (created_at);
+
 create table inboxes (
   card_id uuid primary key references cards,
   last_read_sequence bigint not null

@@ -9,6 +9,7 @@ import type { WebApps } from './http/web-apps.ts';
 import { registerDatabaseGauges } from './monitoring/database-gauges.ts';
 import { startNightlyAudit } from './monitoring/nightly-audit.ts';
 import { startPushDelivery } from './notices/push-delivery.ts';
+import { relayPushOutbox } from './notices/push-queue.ts';
 import { startWakeListener } from './notices/wake-channel.ts';
 import { createRunner, RUNNER_CONNECTION_COUNT } from './operations/runner.ts';
 import { ConfigError, type Config } from './platform/config.ts';
@@ -95,7 +96,7 @@ async function startServices(
     jobs,
     wakeListener,
     loader: createRowLoader(paymentDatabase),
-    runner: createRunner({ database: paymentDatabase, clock, jobs, metrics }),
+    runner: createRunner({ database: paymentDatabase, clock, metrics }),
     sessionTokens: createSessionTokens(config.sessionSecret),
     rateLimits: createRateLimits(config),
     sms: guardSmsSender(options.sms, logger),
@@ -130,7 +131,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await startMonitoring(services, cleanup);
     for (const feature of features) await feature.startWorkers?.(services);
     const dueTasks = features.flatMap((feature) => feature.dueTasks ?? []);
-    const dueWork = startDueWork(dueTasks, services);
+    const dueWork = startDueWork([...dueTasks, relayPushOutbox], services);
     cleanup.defer(dueWork.stop);
 
     const core = { services, runDueWork: dueWork.runDueWork };

@@ -16,9 +16,9 @@ const GAUGES = [
   },
   {
     name: 'fuel_card_push_lag_seconds',
-    help: 'The age of the oldest push job that is not finished',
-    sql: `select extract(epoch from now() - min(created_on)) from pgboss.job
-      where name = '${PUSH_QUEUE}' and state < 'completed'`,
+    help: 'The age of the oldest push that is not sent',
+    sql: `select extract(epoch from now() - least(min(created_on), (select min(created_at) from push_outbox)))
+      from pgboss.job where name = '${PUSH_QUEUE}' and state < 'completed'`,
   },
   {
     name: 'fuel_card_last_audit_timestamp_seconds',

@@ -1,5 +1,9 @@
+import { randomUUIDv7 } from 'node:crypto';
 import { fromKnex } from 'pg-boss';
 import type { Database } from '../platform/database/connection.ts';
+import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
+import { defineTable } from '../platform/database/table.ts';
+import { selectDueRows } from '../platform/due-work.ts';
 import type { Jobs } from '../platform/jobs.ts';
 
 export const PUSH_QUEUE = 'push';
@@ -15,13 +19,40 @@ export interface PushJob {
   targets: PushTarget[];
 }
 
-/** The job commits with the notices, so a crash between the commit and the send loses no push. */
-export async function enqueuePushes(
-  jobs: Jobs,
-  transaction: Database,
-  noticeIds: string[],
-): Promise<void> {
-  if (noticeIds.length === 0) return;
-  const job: PushJob = { targets: noticeIds.map((noticeId) => ({ noticeId })) };
-  await jobs.send(PUSH_QUEUE, job, { db: fromKnex(transaction) });
+interface OutboxRow {
+  id: string;
+  noticeIds: string[];
+  createdAt: Date;
+}
+
+const outboxTable = defineTable<OutboxRow>()({
+  name: 'push_outbox',
+  columns: { id: 'uuid', noticeIds: 'json', createdAt: 'timestamptz' },
+  mutableFields: [],
+});
+
+/**
+ * Commits with the notices, so a crash loses no push. Unlike a pg-boss job, it needs no statement
+ * of its own.
+ */
+export function addToPushOutbox(noticeIds: string[], now: Date): RowWrite {
+  return insertRow(outboxTable, { id: randomUUIDv7(), noticeIds, createdAt: now });
+}
+
+/** A due task: turns many rows of the outbox into one job. */
+export async function relayPushOutbox(
+  { database, jobs }: { database: Database; jobs: Jobs },
+  now: Date,
+): Promise<number> {
+  return database.transaction(async (transaction) => {
+    const dueRows = selectDueRows(transaction, 'pushOutbox', 'createdAt', now);
+    const rows = await transaction<OutboxRow>('pushOutbox')
+      .whereIn('id', dueRows.select('id'))
+      .delete('noticeIds');
+    const targets = rows.flatMap(({ noticeIds }) => noticeIds.map((noticeId) => ({ noticeId })));
+    if (targets.length > 0) {
+      await jobs.send(PUSH_QUEUE, { targets } satisfies PushJob, { db: fromKnex(transaction) });
+    }
+    return rows.length;
+  });
 }

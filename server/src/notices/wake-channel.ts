@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { chunk } from 'es-toolkit';
 import pg from 'pg';
-import { queryRows, type Database } from '../platform/database/connection.ts';
+import { queryRows, type Database, type Query } from '../platform/database/connection.ts';
 import { SOCKET_OPTIONS } from '../platform/database/socket-options.ts';
 import type { Logger } from '../platform/logger.ts';
 
@@ -17,11 +17,15 @@ export interface WakeListener {
   stop: () => Promise<void>;
 }
 
+export function createWakeQuery(topics: string[]): Query {
+  const payloads = chunk(topics, TOPICS_PER_PAYLOAD).map((payloadTopics) => payloadTopics.join());
+  return { sql: `select pg_notify('${CHANNEL}', unnest(?::text[]))`, bindings: [payloads] };
+}
+
 /** PostgreSQL delivers the topics only if `transaction` commits. */
 export async function publishWakeTopics(transaction: Database, topics: string[]): Promise<void> {
-  for (const payloadTopics of chunk(topics, TOPICS_PER_PAYLOAD)) {
-    await queryRows(transaction, 'select pg_notify(?, ?)', [CHANNEL, payloadTopics.join()], 'wake');
-  }
+  const { sql, bindings } = createWakeQuery(topics);
+  if (topics.length > 0) await queryRows(transaction, sql, bindings);
 }
 
 export async function startWakeListener(

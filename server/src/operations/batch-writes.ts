@@ -1,11 +1,10 @@
 import { applyPosting } from '../ledger/ledger.ts';
-import { enqueuePushes } from '../notices/push-queue.ts';
-import { publishWakeTopics } from '../notices/wake-channel.ts';
+import { addToPushOutbox } from '../notices/push-queue.ts';
+import { createWakeQuery } from '../notices/wake-channel.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
 import type { AnyRow, Table } from '../platform/database/table.ts';
 import { writeRows, type TableChange } from '../platform/database/write-rows.ts';
-import type { Jobs } from '../platform/jobs.ts';
 import { cardsTable, type CardRow } from '../tables/cards.ts';
 import { noticesTable } from '../tables/notices.ts';
 import { operationsTable } from './idempotency.ts';
@@ -16,7 +15,7 @@ export interface BatchWrites {
   /** Only a registered row can be updated. */
   registerLockedRows: (table: Table, rows: AnyRow[]) => void;
   apply: (write: Write) => void;
-  flush: (transaction: Database, jobs: Jobs) => Promise<void>;
+  flush: (transaction: Database) => Promise<void>;
 }
 
 interface TableState {
@@ -88,11 +87,10 @@ export function createBatchWrites(now: Date): BatchWrites {
         applyRowWrite(write);
       }
     },
-    async flush(transaction, jobs) {
-      await writeRows(transaction, listChanges());
+    async flush(transaction) {
+      if (noticeIds.length > 0) applyRowWrite(addToPushOutbox(noticeIds, now));
+      await writeRows(transaction, listChanges(), createWakeQuery(wakeTopics));
       for (const runQuery of queries) await runQuery(transaction);
-      await enqueuePushes(jobs, transaction, noticeIds);
-      await publishWakeTopics(transaction, wakeTopics);
     },
   };
 }

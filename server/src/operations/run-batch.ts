@@ -1,5 +1,4 @@
 import type { Database } from '../platform/database/connection.ts';
-import type { Jobs } from '../platform/jobs.ts';
 import type { Clock } from '../ports/clock.ts';
 import { createBatchReads, type BatchReads } from './batch-reads.ts';
 import { createBatchWrites, type BatchWrites } from './batch-writes.ts';
@@ -110,7 +109,7 @@ export async function runBatch(
   transaction: Database,
   submissions: Submission[],
   lockMode: BatchLockMode,
-  { clock, jobs }: { clock: Clock; jobs: Jobs },
+  clock: Clock,
 ): Promise<Map<Submission, Decision<unknown>>> {
   const locks = await acquireLocks(transaction, submissions, lockMode);
   const lockedSubmissions = submissions.filter(
@@ -126,6 +125,6 @@ export async function runBatch(
     for (const write of decision.writes) writes.apply(write);
     decisions.set(submission, decision);
   }
-  await writes.flush(transaction, jobs);
+  await writes.flush(transaction);
   return decisions;
 }

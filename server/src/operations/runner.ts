@@ -2,7 +2,6 @@ import { RefusalError } from '@fuel-card/domain/refusal';
 import { Semaphore } from 'es-toolkit';
 import type { Database } from '../platform/database/connection.ts';
 import { isDeadlock, isUniqueViolation } from '../platform/database/errors.ts';
-import type { Jobs } from '../platform/jobs.ts';
 import type { Metrics } from '../platform/metrics.ts';
 import { UnavailableError } from '../platform/unavailable-error.ts';
 import type { Clock } from '../ports/clock.ts';
@@ -29,7 +28,6 @@ interface RunnerDependencies {
   /** At least `RUNNER_CONNECTION_COUNT` connections, apart from those that slow reads use. */
   database: Database;
   clock: Clock;
-  jobs: Jobs;
   metrics: Metrics;
 }
 
@@ -61,7 +59,7 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
     try {
       return await dependencies.database.transaction(async (transaction) => {
         progress.isInsideTransaction = true;
-        const decisions = await runBatch(transaction, batch, lockMode, dependencies);
+        const decisions = await runBatch(transaction, batch, lockMode, dependencies.clock);
         progress.isInsideTransaction = false;
         return decisions;
       });

@@ -1,7 +1,10 @@
 import { hash } from 'node:crypto';
 
 // Each prepared statement takes memory in every PostgreSQL backend that has run it.
-const MAX_PREPARED_STATEMENTS = 200;
+const MAX_PREPARED_STATEMENTS = 300;
+// A mixed batch often has a shape that never comes again, and must not use up a name.
+const USES_BEFORE_PREPARING = 4;
+const MAX_COUNTED_SHAPES = 1_000;
 
 interface Statement {
   sql: string;
@@ -9,13 +12,22 @@ interface Statement {
 }
 
 const statementsByShape = new Map<string, Statement>();
+const useCountsByShape = new Map<string, number>();
 
-/** Builds the statement for `shape` once, and names it so that PostgreSQL plans it once. */
+function countUse(shape: string): number {
+  if (useCountsByShape.size >= MAX_COUNTED_SHAPES) useCountsByShape.clear();
+  const useCount = (useCountsByShape.get(shape) ?? 0) + 1;
+  useCountsByShape.set(shape, useCount);
+  return useCount;
+}
+
+/** Gives the statement of a frequent `shape` a name, so that PostgreSQL plans it only once. */
 export function getStatement(shape: string, buildSql: () => string): Statement {
-  const cachedStatement = statementsByShape.get(shape);
-  if (cachedStatement) return cachedStatement;
+  const preparedStatement = statementsByShape.get(shape);
+  if (preparedStatement) return preparedStatement;
   const sql = buildSql();
-  if (statementsByShape.size >= MAX_PREPARED_STATEMENTS) return { sql };
+  const isCacheFull = statementsByShape.size >= MAX_PREPARED_STATEMENTS;
+  if (isCacheFull || countUse(shape) < USES_BEFORE_PREPARING) return { sql };
   const statement = { sql, name: hash('sha1', sql) };
   statementsByShape.set(shape, statement);
   return statement;

@@ -1,56 +1,63 @@
-import { queryRows, toColumnName, type Database } from './connection.ts';
+import type { Knex } from 'knex';
+import { queryRows, toColumnName, type Database, type Query } from './connection.ts';
 import { getStatement } from './statement-cache.ts';
-import type { AnyRow, Table } from './table.ts';
+import type { Table } from './table.ts';
 
-export type TableChange =
-  | { kind: 'insert'; table: Table<object>; rows: object[] }
-  | { kind: 'update'; table: Table<object>; rows: AnyRow[] };
-
-function buildRecordSetSql(table: Table<object>, fields: readonly string[]): string {
-  const definitions = fields.map((field) => `"${field}" ${table.columns[field] ?? 'text'}`);
-  return `json_to_recordset(?::json) as source(${definitions.join(', ')})`;
+export interface TableChange {
+  kind: 'insert' | 'update';
+  table: Table<object>;
+  rows: object[];
 }
 
-function buildInsertSql(table: Table<object>): string {
-  const fields = Object.keys(table.columns);
+function listFields({ kind, table }: TableChange): string[] {
+  return kind === 'insert' ? Object.keys(table.columns) : ['id', ...table.mutableFields];
+}
+
+/** Each column travels as one array, and `unnest` turns the arrays back into rows. */
+function buildChangeSql(change: TableChange): string {
+  const { name, columns: columnTypes } = change.table;
+  const fields = listFields(change);
   const columns = fields.map((field) => `"${toColumnName(field)}"`);
-  return `insert into ${table.name} (${columns.join(', ')})
-    select * from ${buildRecordSetSql(table, fields)}`;
+  const source = `unnest(${fields.map((field) => `?::${columnTypes[field] ?? 'text'}[]`).join()})`;
+  if (change.kind === 'insert')
+    return `insert into ${name} (${columns.join()}) select * from ${source}`;
+  const assignments = columns.slice(1).map((column) => `${column} = source.${column}`);
+  return `update ${name} target set ${assignments.join()}
+    from ${source} as source(${columns.join()}) where target.id = source.id`;
 }
 
-function buildUpdateSql(table: Table<object>): string {
-  const assignments = table.mutableFields.map(
-    (field) => `"${toColumnName(field)}" = source."${field}"`,
-  );
-  // The array of ids keeps the planner on the primary key: it cannot size the record set.
-  return `update ${table.name} target set ${assignments.join(', ')}
-    from ${buildRecordSetSql(table, ['id', ...table.mutableFields])}
-    where target.id = source.id and target.id = any(?::${table.columns.id ?? 'uuid'}[])`;
-}
-
-function buildSql(changes: TableChange[]): string {
-  const clauses = changes.map(({ kind, table }, index) => {
-    const sql = kind === 'insert' ? buildInsertSql(table) : buildUpdateSql(table);
-    return `change_${index} as (${sql})`;
-  });
-  return `with ${clauses.join(', ')} select`;
+function listColumnValues(change: TableChange): Knex.RawBinding[] {
+  const rows = change.rows as Record<string, unknown>[];
+  return listFields(change).map((field) => {
+    // pg would take a JSON array for another dimension of the SQL array.
+    const isJson = change.table.columns[field]?.startsWith('json');
+    return rows.map(({ [field]: value = null }) =>
+      isJson && value !== null ? JSON.stringify(value) : value,
+    );
+  }) as Knex.RawBinding[];
 }
 
 function describeShape({ kind, table }: TableChange): string {
   return `${kind} ${table.name}`;
 }
 
-/** Applies all `changes` in one statement. Foreign keys are checked at its end. */
-export async function writeRows(transaction: Database, changes: TableChange[]): Promise<void> {
+/** Runs all `changes` and `finalSelect` as one statement. Foreign keys are checked at its end. */
+export async function writeRows(
+  transaction: Database,
+  changes: TableChange[],
+  finalSelect: Query = { sql: 'select', bindings: [] },
+): Promise<void> {
   if (changes.length === 0) return;
   const sortedChanges = changes.toSorted((first, second) =>
     describeShape(first) < describeShape(second) ? -1 : 1,
   );
-  const { sql, name } = getStatement(sortedChanges.map(describeShape).join(), () =>
-    buildSql(sortedChanges),
-  );
-  const bindings = sortedChanges.flatMap(({ kind, rows }) =>
-    kind === 'insert' ? [JSON.stringify(rows)] : [JSON.stringify(rows), rows.map(({ id }) => id)],
-  );
+  const shape = sortedChanges.map(describeShape).join() + finalSelect.sql;
+  const { sql, name } = getStatement(shape, () => {
+    const clauses = sortedChanges.map(
+      (change, index) => `change_${index} as (${buildChangeSql(change)})`,
+    );
+    return `with ${clauses.join()} ${finalSelect.sql}`;
+  });
+  const bindings = [...sortedChanges.flatMap(listColumnValues), ...finalSelect.bindings];
   await queryRows(transaction, sql, bindings, name);
 }
