@@ -5,7 +5,6 @@ import {
   requestTopUp,
 } from '@fuel-card/server/testing/fixtures';
 import { requireSuccess } from '@fuel-card/server/testing/http-client';
-import { createStaff } from '@fuel-card/server/testing/staff-fixtures';
 import { createRecoveryCode, NEW_PIN } from '@fuel-card/server/testing/support-fixtures';
 import { readBalance, sendTransfer } from '@fuel-card/server/testing/wallet-fixtures';
 import {

@@ -19,7 +19,7 @@ interface CodePanelProps {
   inputRef?: TextFieldProps['ref'];
   initialError?: string;
   /** Called at the last digit. A rejection is shown beside the field. */
-  onSubmit: (code: string) => Promise<unknown> | void;
+  onSubmit: (code: string) => Promise<void> | void;
   onClose: () => void;
 }
 
