@@ -1,6 +1,13 @@
 import type { ActionContext } from './action-context.ts';
 import { abandonFill, buyFuel, correctSale, fillTank, voidFill } from './fuel-actions.ts';
+import {
+  cancelPassDuringClaim,
+  cancelSentPass,
+  spendPass,
+  spendRestoredPass,
+} from './pass-actions.ts';
 import { adjustCard, payRefund, payStation, settleShortPayment } from './staff-actions.ts';
+import { sendTransferBack } from './support-actions.ts';
 import {
   cancelOrder,
   cancelRefund,
@@ -25,7 +32,12 @@ export const ACTIONS: Action[] = [
   { weight: 4, run: voidFill },
   { weight: 2, run: abandonFill },
   { weight: 6, run: correctSale },
+  { weight: 15, run: spendPass },
+  { weight: 4, run: spendRestoredPass },
+  { weight: 4, run: cancelPassDuringClaim },
+  { weight: 4, run: cancelSentPass },
   { weight: 120, run: sendTransfer },
+  { weight: 6, run: sendTransferBack },
   { weight: 25, run: convertPoints },
   { weight: 6, run: placeOrder },
   { weight: 4, run: cancelOrder },

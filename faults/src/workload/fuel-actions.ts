@@ -52,14 +52,19 @@ async function authorizeFill({ holder, terminal, amountUv }: ActionContext): Pro
   return { id };
 }
 
-export async function fillTank(context: ActionContext): Promise<void> {
+/** Pours a random part of an authorized sale's ceiling. */
+export async function chargeSale(context: ActionContext, params: IdParams): Promise<void> {
   const { holder, terminal, amountUv, random, expectTransaction } = context;
   const pouredUv = random.drawInteger(100, amountUv);
   const { status } = await terminal.submit('POST /terminal/payment-requests/:id/charge', {
-    params: await authorizeFill(context),
+    params,
     body: getQuantity(pouredUv),
   });
   if (status === 'paid') expectTransaction(holder, 'fuel', -pouredUv);
+}
+
+export async function fillTank(context: ActionContext): Promise<void> {
+  await chargeSale(context, await authorizeFill(context));
 }
 
 export async function voidFill(context: ActionContext): Promise<void> {
