@@ -33,7 +33,7 @@ export function usePassListQuery({ isEnabled = true } = {}): UseQueryResult<Pass
     },
     enabled: isEnabled,
     refetchInterval: ({ state }) =>
-      state.data?.items.some(isSendingSms) ? SMS_POLL_INTERVAL_MS : false,
+      !state.error && state.data?.items.some(isSendingSms) ? SMS_POLL_INTERVAL_MS : false,
     meta: { isPersisted: true },
   });
 }
