@@ -3,7 +3,9 @@ import { strToU8, zipSync } from 'fflate';
 
 const RELATIONSHIPS_URL = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-function buildRowXml(row, rowIndex) {
+type Row = (string | number)[];
+
+function buildRowXml(row: Row, rowIndex: number): string {
   const cells = row.map((value, columnIndex) => {
     const address = `${String.fromCharCode(65 + columnIndex)}${rowIndex + 1}`;
     return typeof value === 'number'
@@ -14,7 +16,7 @@ function buildRowXml(row, rowIndex) {
 }
 
 /** A minimal XLSX file. Each sheet is rows of up to 26 strings or numbers. */
-export function createWorkbook(rowsBySheetName) {
+export function createWorkbook(rowsBySheetName: Record<string, Row[]>): Buffer {
   const sheets = Object.entries(rowsBySheetName).map(([name, rows], index) => ({
     id: index + 1,
     name,
@@ -27,7 +29,7 @@ export function createWorkbook(rowsBySheetName) {
     ({ id }) =>
       `<Relationship Id="rId${id}" Type="${RELATIONSHIPS_URL}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
   );
-  const files = {
+  const files: Record<string, string> = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS_URL}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${relationshipTags.join('')}</Relationships>`,
   };

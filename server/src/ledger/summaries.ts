@@ -5,7 +5,7 @@ import { queryRows, type Database } from '../platform/database/connection.ts';
 import type { AuditCheck } from './audit.ts';
 
 /** A busy day is summed before it closes, so that a report never adds many more entries live. */
-const MAX_UNSUMMED_ENTRIES = 5_000;
+export const MAX_UNSUMMED_ENTRIES = 5_000;
 const MAX_ENTRIES_PER_RUN = 100_000;
 const WRITER_POLL_INTERVAL_MS = 20;
 const MAX_WRITER_POLL_COUNT = 10;
