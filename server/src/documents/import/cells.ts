@@ -20,6 +20,17 @@ const GROUPED_DIGITS = /^\d{1,3}([ ,.])\d{3}(?:\1\d{3})*$/;
 const ZERO_FRACTION = /[.,](?:0{1,2}|0{4,})$|(?<=\d{4})[.,]000$/;
 /** Spreadsheet programs keep 15 significant digits. */
 const MAX_EXACT_CELL_NUMBER = 1e15;
+/** Most cells need no cleaning, which is slow. */
+const CLEAN_TEXT = /^[!-~À-ÿ]+(?: [!-~À-ÿ]+)?$/;
+
+export function cleanCellText(text: string): string {
+  if (CLEAN_TEXT.test(text)) return text;
+  return text
+    .replace(/[\s\p{Cc}\u200B\u200E\u200F]+/gu, ' ')
+    .trim()
+    .toWellFormed()
+    .normalize();
+}
 
 export function acceptCell<Value>(value: Value): ParseResult<Value, never> {
   return { isValid: true, value };

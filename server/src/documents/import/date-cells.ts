@@ -12,7 +12,7 @@ const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?!\d)/;
 const DAY_THEN_NAME = /^(?:[a-z]+\.?,? )?(\d{1,2})(?:er)?[ -]([a-z]+)\.?,?[ -](\d{4}|\d{2})(?!\d)/;
 const NAME_THEN_DAY = /^(?:[a-z]+,? )?([a-z]+)\.? (\d{1,2}),? (\d{4})(?!\d)/;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,]\d+)?$/;
-const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+export const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 /** English and French, in full or abbreviated. */
 const MONTH_PATTERNS = 'jan fe[bv] mar a[pv]r ma[iy] jui?n jui?l aug|aou sep oct nov dec'

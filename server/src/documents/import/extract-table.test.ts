@@ -9,18 +9,23 @@ import { readImport } from './read-import.ts';
 
 const knownHeaders = { name: ['nom', 'name'], amount: ['montant', 'amount'] };
 
-async function readTable(content) {
+function readTable(content) {
   const request = { bytes: Buffer.from(content), knownHeaders };
-  const { layout, rowBatches } = await extractTable(request);
+  const { layout, rowBatches } = extractTable(request);
   return { layout, rows: [...rowBatches].flat() };
 }
 
-async function readCells(content) {
-  return (await readTable(content)).rows.map(({ cells }) => cells);
+function readCells(content) {
+  return readTable(content).rows.map(({ cells }) => cells);
 }
 
 function expectRefusal(promise, reason) {
   return expect(promise).rejects.toMatchObject({ refusal: { reason } });
+}
+
+function expectTableRefusal(content, reason) {
+  const refusal = expect.objectContaining({ reason });
+  expect(() => readTable(content)).toThrow(expect.objectContaining({ refusal }));
 }
 
 describe('CSV', () => {
@@ -42,26 +47,26 @@ describe('CSV', () => {
     ['a separator line', `sep=;\n${TEXT}`],
     ['empty rows and a total', `${TEXT};\n\nTotal;1,5\n;\n`],
     ['other header spellings', ' MONTANT (XOF) ;Note; nom\n1,5;x; Sèmè  Marché '],
-  ])('a file with %s gives the same cells', async (_, content) => {
-    expect(await readCells(content)).toEqual([{ name: 'Sèmè Marché', amount: '1,5' }]);
+  ])('a file with %s gives the same cells', (_, content) => {
+    expect(readCells(content)).toEqual([{ name: 'Sèmè Marché', amount: '1,5' }]);
   });
 
-  test('rows are numbered as a spreadsheet shows them', async () => {
-    const { rows } = await readTable('Title\n\nName,Amount\n"A\nB",1\n\nC,2');
+  test('rows are numbered as a spreadsheet shows them', () => {
+    const { rows } = readTable('Title\n\nName,Amount\n"A\nB",1\n\nC,2');
     expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
   });
 
-  test('a last row named Total is kept if it has other text', async () => {
-    expect(await readCells('Name,City,Amount\nTotal,Cotonou,750')).toHaveLength(1);
+  test('a last row named Total is kept if it has other text', () => {
+    expect(readCells('Name,City,Amount\nTotal,Cotonou,750')).toHaveLength(1);
   });
 
-  test('a row that an unquoted separator widened is flagged', async () => {
-    const { rows } = await readTable('Name,Amount\nA,5,000');
+  test('a row that an unquoted separator widened is flagged', () => {
+    const { rows } = readTable('Name,Amount\nA,5,000');
     expect(rows).toMatchObject([{ hasExtraCells: true }]);
   });
 
-  test('empty and repeated headers get distinct names', async () => {
-    const { layout } = await readTable('Name,,Amount,Amount\nA,B,1,2');
+  test('empty and repeated headers get distinct names', () => {
+    const { layout } = readTable('Name,,Amount,Amount\nA,B,1,2');
     expect(layout.columns.map(({ name }) => name)).toEqual(['Name', '#2', 'Amount', 'Amount #4']);
   });
 
@@ -70,19 +75,19 @@ describe('CSV', () => {
     ['no_rows', 'Name,Amount\n'],
     ['unclosed_quote', 'Name,Amount\n"A,1\nB,2\n'],
     ['unreadable_file', '%PDF-1.7\n1 0 obj'],
-  ])('%s is the refusal for %j', (reason, content) => expectRefusal(readTable(content), reason));
+  ])('%s is the refusal for %j', (reason, content) => expectTableRefusal(content, reason));
 
   test('a file past the row limit is refused', () =>
-    expectRefusal(readTable(`Name,Amount\n${'A\n'.repeat(MAX_IMPORT_ROWS + 1)}`), 'too_many_rows'));
+    expectTableRefusal(`Name,Amount\n${'A\n'.repeat(MAX_IMPORT_ROWS + 1)}`, 'too_many_rows'));
 });
 
 describe('XLSX', () => {
-  test('the sheet with the known headers is read, and the others are named', async () => {
+  test('the sheet with the known headers is read, and the others are named', () => {
     const workbook = createWorkbook({
       Cover: [['January']],
       Lines: [['Title'], [], ['Nom', 'Montant'], ['Sèmè', 1.125]],
     });
-    const { rows, layout } = await readTable(workbook);
+    const { rows, layout } = readTable(workbook);
     expect(rows).toMatchObject([{ rowNumber: 4, cells: { name: 'Sèmè', amount: 1.125 } }]);
     expect(layout.ignoredSheets).toEqual(['Cover']);
   });
@@ -93,7 +98,7 @@ describe('XLSX', () => {
     );
     // The unpacked size is 24 bytes into an entry of the ZIP central directory.
     archive.writeUInt32LE(300_000_000, archive.lastIndexOf('PK\x01\x02') + 24);
-    return expectRefusal(readTable(archive), 'content_too_large');
+    expectTableRefusal(archive, 'content_too_large');
   });
 });
 

@@ -51,11 +51,12 @@ function isTotalsRow(cells: Cell[]): boolean {
 }
 
 /** Finds the table in a file, and keeps its mapped columns. */
-export async function extractTable(
-  request: TableRequest,
-): Promise<{ layout: TableLayout; rowBatches: Iterable<TableRow[]> }> {
+export function extractTable(request: TableRequest): {
+  layout: TableLayout;
+  rowBatches: Iterable<TableRow[]>;
+} {
   const { bytes, knownHeaders } = request;
-  const sheet = await readSheet(bytes, knownHeaders);
+  const sheet = readSheet(bytes, knownHeaders);
   const headerIndex = findHeaderRow(sheet.rows, knownHeaders).index;
   const headerRow = sheet.rows[headerIndex] ?? [];
   const columnNames = nameColumns(headerRow.slice(0, MAX_COLUMN_COUNT));

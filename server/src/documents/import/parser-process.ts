@@ -29,7 +29,7 @@ function toRefusal(error: unknown): Refusal {
 
 const [request] = (await once(process, 'message')) as [TableRequest];
 try {
-  const { layout, rowBatches } = await extractTable(request);
+  const { layout, rowBatches } = extractTable(request);
   await sendMessage({ kind: 'layout', layout });
   for (const rows of rowBatches) await sendMessage({ kind: 'rows', rows });
   await sendMessage({ kind: 'end' });

@@ -5,10 +5,10 @@ import chardet from 'chardet';
 import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
-import type { Cell } from './cells.ts';
+import { cleanCellText, type Cell } from './cells.ts';
 import { createFileRefusal } from './file-refusal.ts';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT, type KnownHeaders } from './headers.ts';
+import { readWorkbook, type WorkbookParts } from './xlsx/workbook.ts';
 
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
@@ -17,30 +17,11 @@ const MAX_SHEET_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT;
 const SAMPLE_LENGTH = 256 * 1024;
 /** The empty string lets papaparse guess, which title rows can mislead. */
 const DELIMITERS = ['', ';', ',', '\t'];
-/** Most cells need no cleaning, which is slow. */
-const CLEAN_TEXT = /^[!-~]+(?: [!-~]+)?$/;
 
 export interface Sheet {
   /** Empty rows are kept, so that an index gives the row's number. */
   rows: Cell[][];
   ignoredSheets: string[];
-}
-
-function toCell(value: unknown): Cell {
-  if (typeof value === 'number') return value;
-  if (typeof value === 'boolean') return String(value);
-  if (value instanceof Date) return value.toISOString();
-  if (typeof value !== 'string') return '';
-  if (CLEAN_TEXT.test(value)) return value;
-  return value
-    .replace(/[\s\p{Cc}\u200B\u200E\u200F]+/gu, ' ')
-    .trim()
-    .toWellFormed()
-    .normalize();
-}
-
-function toCells(rows: unknown[][]): Cell[][] {
-  return rows.map((row) => row.map(toCell));
 }
 
 function readCsv(bytes: Buffer, knownHeaders: KnownHeaders): Sheet {
@@ -65,7 +46,7 @@ function readCsv(bytes: Buffer, knownHeaders: KnownHeaders): Sheet {
       if (errors.some(({ type }) => type === 'Quotes') && data.join().includes('\n')) {
         throw createFileRefusal('unclosed_quote', { rowNumber: rows.length + 1 });
       }
-      const row = data.map(toCell);
+      const row = data.map(cleanCellText);
       if (row.some((cell) => cell !== '')) filledRowCount += 1;
       if (filledRowCount > MAX_SHEET_ROWS) throw createFileRefusal('too_many_rows');
       rows.push(row);
@@ -86,25 +67,23 @@ function countFilledRows({ buffer, byteOffset, byteLength }: Uint8Array): number
 }
 
 /** Refuses before any XML is parsed. fflate never unpacks an entry beyond its declared size. */
-function enforceWorkbookLimits(bytes: Buffer): void {
+function unpackWorkbook(bytes: Buffer): WorkbookParts {
   let unpackedBytes = 0;
-  const worksheets = unzipSync(bytes, {
+  const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       unpackedBytes += originalSize;
       if (unpackedBytes > MAX_UNPACKED_BYTES) throw createFileRefusal('content_too_large');
-      return name.startsWith('xl/worksheets/');
+      return /\.(?:xml|rels)$/.test(name);
     },
   });
-  if (Object.values(worksheets).some((xml) => countFilledRows(xml) > MAX_SHEET_ROWS)) {
+  if (Object.values(parts).some((xml) => countFilledRows(xml) > MAX_SHEET_ROWS)) {
     throw createFileRefusal('too_many_rows');
   }
+  return parts;
 }
 
-async function readXlsx(bytes: Buffer, knownHeaders: KnownHeaders): Promise<Sheet> {
-  enforceWorkbookLimits(bytes);
-  const sheets = (await readWorkbook(new Uint8Array(bytes).buffer))
-    .filter(({ data }) => data.length > 0)
-    .map(({ sheet, data }) => ({ name: sheet, rows: toCells(data) }));
+function readXlsx(bytes: Buffer, knownHeaders: KnownHeaders): Sheet {
+  const sheets = readWorkbook(unpackWorkbook(bytes)).filter(({ rows }) => rows.length > 0);
   const bestSheet = maxBy(sheets, ({ rows }) => findHeaderRow(rows, knownHeaders).matchCount);
   return {
     rows: bestSheet?.rows ?? [],
@@ -117,7 +96,7 @@ function hasSignature(bytes: Buffer, signature: Buffer): boolean {
 }
 
 /** The content decides the format, whatever the file's name. */
-export async function readSheet(upload: Buffer, knownHeaders: KnownHeaders): Promise<Sheet> {
+export function readSheet(upload: Buffer, knownHeaders: KnownHeaders): Sheet {
   const bytes = hasSignature(upload, GZIP_SIGNATURE)
     ? gunzipSync(upload, { maxOutputLength: MAX_IMPORT_BYTES })
     : upload;
