@@ -10,8 +10,8 @@ import { Linking, Platform } from 'react-native';
 import type { Device, Unsubscribe } from '../platform/device.ts';
 import { createConnectivitySubscriber } from './connectivity.ts';
 import { keychainStore } from './keychain.ts';
+import { LazyMapView } from './lazy-map-view.tsx';
 import { nativeLocation } from './location.ts';
-import { NativeMapView } from './map-view.tsx';
 import { createPushService } from './push.ts';
 import { readSettings } from './settings.ts';
 import { deleteSharedFiles, shareFile, shareText } from './sharing.ts';
@@ -43,7 +43,7 @@ export function createNativeDevice(): Device {
     storage: AsyncStorage,
     push: createPushService(),
     location: nativeLocation,
-    MapView: NativeMapView,
+    MapView: LazyMapView,
     subscribeToConnectivity: createConnectivitySubscriber(settings.apiUrl),
     subscribeToUncaughtErrors,
     preventScreenCapture,

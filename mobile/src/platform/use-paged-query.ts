@@ -8,6 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { useStoredValue } from './use-stored-value.ts';
 
+/** A refetch requests every loaded page again, one after the other. */
+const MAX_REFETCHED_PAGE_COUNT = 5;
+
 export type Pages<Item> = InfiniteData<List<Item>>;
 
 export interface StoredPage<Item> extends List<Item> {
@@ -64,6 +67,9 @@ export function usePagedQuery<Item>({
     select: flattenPages,
     refetchOnMount: 'always',
     refetchOnWindowFocus: ({ state }) => (state.data?.pages.length ?? 0) <= 1,
+    // An invalidation skips a static query, so a longer list waits for a pull to refresh.
+    staleTime: ({ state }) =>
+      (state.data?.pages.length ?? 0) > MAX_REFETCHED_PAGE_COUNT ? 'static' : 0,
     gcTime: 0,
   });
 
