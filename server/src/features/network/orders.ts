@@ -16,6 +16,13 @@ import { cancelOrder } from '../../wallet/cancel-order.ts';
 import { markOrderReady } from '../../wallet/mark-order-ready.ts';
 import type { Order, OrderQuery } from './contract.ts';
 
+/** Folds each station's name once. `searchFields` would fold it again for every order. */
+const WORD_MATCH_SQL = `(
+  strpos(orders.id::text, lower(:word)) > 0 or pickup_station_id in (
+    select id from stations where strpos(fold_search_text(name), fold_search_text(:word)) > 0
+  )
+)`;
+
 /** Names no holder: looking at one is a support action, which the log records. */
 export async function listOrders(
   database: Database,
@@ -26,9 +33,8 @@ export async function listOrders(
     .select('orders.id', 'sequence', 'items', 'totalUv', 'status', 'orders.createdAt')
     .select('stations.name as stationName');
   // A receipt number is the end of the id, in groups that dashes separate.
-  const query = { ...pageQuery, q: q?.replaceAll('-', ' ') };
-  const page = await readPage<Omit<Order, 'receiptNumber'>>(database, orders, query, {
-    searchFields: ['id', 'stationName'],
+  for (const word of q?.split(/[ -]/) ?? []) orders.whereRaw(WORD_MATCH_SQL, { word });
+  const page = await readPage<Omit<Order, 'receiptNumber'>>(database, orders, pageQuery, {
     filters: { status },
   });
   const items = page.items.map((order) => ({
