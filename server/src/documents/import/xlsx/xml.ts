@@ -17,7 +17,7 @@ function removePrefix(name: string): string {
 
 /** Decodes `xml` a chunk at a time, so that it never exists as one string. */
 export function visitXml(xml: Uint8Array, { onOpen, onClose }: XmlVisitor): void {
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ xmlns: false, position: false });
   let text = '';
   const appendText = (part: string): void => {
     text += part;
