@@ -37,7 +37,10 @@ const POLICY = [
   [/ \/terminal\//, ['terminal']],
   [/ \/staff\/session$/, ANY_STAFF],
   [/^GET \/staff\/(stations|operators|approvals|review-items)(\/:id)?$/, ANY_STAFF],
-  [/^POST \/staff\/(card-lookups|approvals\/(adjustment|review|:id\/reject))$/, ANY_STAFF],
+  [
+    /^POST \/staff\/(card-lookups|approval-rejections\/:id|approvals\/(adjustment|review))$/,
+    ANY_STAFF,
+  ],
   [/^POST \/staff\/approvals\/(order-cancellation|transfer-reversal)$/, SUPPORT],
   [/ \/staff\/(holder|recovery-requests|top-up)/, SUPPORT],
   [

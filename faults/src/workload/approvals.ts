@@ -29,7 +29,7 @@ async function approveOrReject(
   );
   if (!refusal) return;
   const rejectionRefusal = await catchRefusal(
-    approver.send('POST /staff/approvals/:id/reject', { params, body: { reason: REASON } }),
+    approver.send('POST /staff/approval-rejections/:id', { params, body: { reason: REASON } }),
   );
   if (rejectionRefusal?.reason !== 'already_approved') throw new RefusalError(refusal);
 }

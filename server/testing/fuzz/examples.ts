@@ -31,7 +31,7 @@ export async function readRecentIds(database) {
 /** `/orders/{id}` and `orderId` both name an order. Undefined for a field that is not an id. */
 function getNoun(path, fieldName) {
   const isPathParameter = path.includes(`{${fieldName}}`);
-  if (isPathParameter && path.includes('/approvals/')) return 'approval';
+  if (isPathParameter && path.includes('/approval')) return 'approval';
   const name = isPathParameter
     ? path.split(`/{${fieldName}}`)[0].split('/').at(-1)
     : /^(.+)Ids?$/.exec(fieldName)?.[1];

@@ -173,7 +173,7 @@ export type ApprovalsApi = ApprovalApi<'adjustment'> & {
   };
   /** Enough to check the card against a ticket, but not to send a refund early. */
   'GET /staff/approvals/:id/holder': { params: IdParams; response: ApprovalHolder };
-  'POST /staff/approvals/:id/reject': {
+  'POST /staff/approval-rejections/:id': {
     params: IdParams;
     body: { reason: string };
     response: EmptyResponse;

@@ -85,7 +85,7 @@ export function ApprovalDecision({ approval }: { approval: Approval }): ReactEle
         description={strings.rejectDescription}
         successText={strings.rejected}
         onSubmit={(body) =>
-          api.request('POST /staff/approvals/:id/reject', { params: { id }, body })
+          api.request('POST /staff/approval-rejections/:id', { params: { id }, body })
         }
       >
         <ReasonInput />

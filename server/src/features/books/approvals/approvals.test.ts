@@ -18,7 +18,7 @@ function requestCredit(options?) {
 }
 
 function rejectApproval({ id }, staff = books.approver) {
-  return staff.post(`/staff/approvals/${id}/reject`, { reason: 'Wrong card' });
+  return staff.post(`/staff/approval-rejections/${id}`, { reason: 'Wrong card' });
 }
 
 test('a request moves no money', async () => {

@@ -75,7 +75,7 @@ export const approvalRoutes: Routes<ApprovalsApi> = {
     },
   }),
 
-  'POST /staff/approvals/:id/reject': defineRoute({
+  'POST /staff/approval-rejections/:id': defineRoute({
     summary: 'Reject a request to move money, or withdraw your own',
     access: staffAccess,
     body: { reason: reasonSchema },
