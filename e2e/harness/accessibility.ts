@@ -5,7 +5,12 @@ const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Fails if axe finds a WCAG 2.2 AA violation outside `excludedSelectors`. */
 export async function expectAccessible(page: Page, excludedSelectors: string[] = []) {
-  const builder = new AxeBuilder({ page }).withTags(WCAG_AA_TAGS);
+  const builder = new AxeBuilder({ page })
+    // Every rule still runs, but axe does not describe the nodes that pass.
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_AA_TAGS)
+    // The default mode opens a second page, only to merge the results of several frames.
+    .setLegacyMode(page.frames().length === 1);
   for (const selector of excludedSelectors) builder.exclude(selector);
   const { violations } = await builder.analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>

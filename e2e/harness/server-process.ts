@@ -44,7 +44,8 @@ async function forkServer(config) {
     exited.then(([code]) => Promise.reject(new Error(`The server exited with code ${code}`))),
   ]);
   async function stopProcess() {
-    child.kill();
+    // Unlike a signal, this lets Node write its compile cache.
+    if (child.connected) child.disconnect();
     await exited;
   }
   return { url, stopProcess };

@@ -1,25 +1,11 @@
 import { findChromium } from '@fuel-card/dev/prerequisites/chromium';
 import { test as baseTest } from '@playwright/test';
 import { buildApp } from './app-builds.ts';
+import { CHROMIUM_ARGUMENTS } from './chromium-arguments.ts';
 import { startServerProcess, type ServerOptions, type ServerProcess } from './server-process.ts';
 import { serveSinglePageApp } from './static-server.ts';
 
 export { expect } from '@playwright/test';
-
-const CHROMIUM_ARGUMENTS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-  '--no-first-run',
-];
-
-/** For `test.use({ launchOptions })`, when a file needs more Chromium arguments. */
-export function createLaunchOptions(extraArguments: string[] = []) {
-  return {
-    executablePath: findChromium(process.env),
-    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
-  };
-}
 
 interface TestFixtures {
   /** Starts a server and a database that only this test uses. */
@@ -42,7 +28,12 @@ const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 600_000 } as const;
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [
-    ({ launchOptions }, use) => use({ ...createLaunchOptions(), ...launchOptions }),
+    ({ launchOptions }, use) =>
+      use({
+        executablePath: findChromium(process.env),
+        args: CHROMIUM_ARGUMENTS,
+        ...launchOptions,
+      }),
     { scope: 'worker' },
   ],
   isDatabaseEmpty: [false, { scope: 'worker', option: true }],

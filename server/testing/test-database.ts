@@ -47,6 +47,8 @@ export async function createTestDatabase() {
     ]);
     if (template.rowCount === 0) await createTemplate(client, templateName);
     await client.query(`create database ${name} template ${templateName}`);
+    // No test crashes PostgreSQL, so no commit needs to wait for the disk.
+    await client.query(`alter database ${name} set synchronous_commit = off`);
   });
   return {
     url: getDatabaseUrl(name),

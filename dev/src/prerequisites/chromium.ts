@@ -2,6 +2,8 @@ import { ConfigError, type Environment } from '@fuel-card/server/platform/config
 import which from 'which';
 
 const DEFAULT_COMMANDS = [
+  // Preferred because it starts no browser UI, which the full build renders for each context.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
