@@ -123,6 +123,10 @@ export interface Transaction {
   reversesTransactionId?: string;
   /** How much of this transaction later ones have undone. */
   reversedUv?: number;
+  /** On an owner's card: the driver who made the sale. */
+  driverName?: string;
+  /** On a driver's receipt: the sale is in the company's history, and changed nothing on `cardId`. */
+  isPaidByCompany?: true;
 }
 
 /** The last 12 hexadecimal digits of the id, which are random in UUID versions 4 and 7. */

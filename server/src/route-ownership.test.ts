@@ -1,14 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@jest/globals';
 import { createHolder, createStation, PIN } from '../testing/fixtures.ts';
-import { createTerminal, issueToken, openRequest } from '../testing/fuel-fixtures.ts';
+import {
+  addDriver,
+  addVehicle,
+  createCompany,
+  inviteDriver,
+  offerException,
+  requestException,
+  VEHICLE_FIELDS,
+} from '../testing/fleet-fixtures.ts';
+import { createTerminal, issueToken, openRequest, payForFuel } from '../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../testing/http-client.ts';
+import { createPass } from '../testing/pass-fixtures.ts';
 import { useTestServer } from '../testing/test-server.ts';
 import {
   createShopItem,
   listItems,
   placeOrder,
   requestRefund,
+  sendTransfer,
 } from '../testing/wallet-fixtures.ts';
 import { routeTable } from './app.ts';
 
@@ -26,6 +37,26 @@ async function createOrder(owner) {
   return readFirstItem('/orders')(owner);
 }
 
+async function receiveTransfer(owner) {
+  await requireSuccess(sendTransfer(await createHolder(server, { balanceUv: 500 }), owner, 500));
+  return readFirstItem('/transactions')(owner);
+}
+
+const RULES = { limitsUv: { sale: 750 } };
+const READING = { vehicleId: randomUUID(), odometerKm: 10_000, isTankFull: true };
+
+const buyFuel = async (owner) =>
+  requireSuccess(payForFuel(owner, await createTerminal(server), 750));
+const createDriver = (owner) => addDriver(server, owner, { rules: RULES });
+const receiveInvitation = async ({ phone }) =>
+  requireSuccess(inviteDriver(await createCompany(server), { phone }));
+const joinCompany = async (holder) =>
+  addDriver(server, await createCompany(server), { holder, rules: RULES });
+const exceedLimit = async (holder) =>
+  offerException(await joinCompany(holder), await createTerminal(server), 1_500);
+const receiveException = async (owner) =>
+  requestException(await createDriver(owner), await createTerminal(server), 1_500);
+
 /** For each route: a function that creates a resource of the owner, and a valid body. */
 const CASES = {
   'GET /transactions/:id': [readFirstItem('/transactions')],
@@ -41,6 +72,31 @@ const CASES = {
   'POST /refunds/:id/cancel': [(owner) => requireSuccess(requestRefund(owner, 10_000))],
   'PUT /vehicles/:id': [createVehicle, VEHICLE],
   'DELETE /vehicles/:id': [createVehicle],
+  'GET /vehicles/:id': [createVehicle],
+  'GET /vehicles/:id/refuels': [createVehicle],
+  'GET /top-ups/:id/report': [readFirstItem('/transactions')],
+  'POST /top-ups/:id/report': [readFirstItem('/transactions'), {}],
+  'POST /transfers/:id/return': [receiveTransfer, { amountUv: 500, pin: PIN }],
+  'POST /passes/:id/cancel': [createPass],
+  'GET /refuels/:id': [buyFuel],
+  'PUT /refuels/:id': [buyFuel, READING],
+  'GET /fleet/drivers/:id': [createDriver],
+  'GET /fleet/drivers/:id/refuels': [createDriver],
+  'PUT /fleet/drivers/:id/rules': [createDriver, { rules: RULES, pin: PIN }],
+  'POST /fleet/drivers/:id/freeze': [createDriver],
+  'POST /fleet/drivers/:id/unfreeze': [createDriver, { pin: PIN }],
+  'DELETE /fleet/drivers/:id': [createDriver],
+  'PUT /fleet/vehicles/:id': [addVehicle, VEHICLE_FIELDS],
+  'DELETE /fleet/vehicles/:id': [addVehicle],
+  'GET /fleet/exceptions/:id': [receiveException],
+  'POST /fleet/exceptions/:id/allow': [receiveException, { pin: PIN }],
+  'POST /fleet/exceptions/:id/deny': [receiveException],
+  'POST /driver-cards/:id/accept': [receiveInvitation],
+  'DELETE /driver-cards/:id': [joinCompany],
+  'GET /driver-cards/:id/vehicles': [joinCompany],
+  'GET /driver-cards/:id/refuels': [joinCompany],
+  'GET /driver-exceptions/:id': [exceedLimit],
+  'POST /driver-exceptions/:id/request': [exceedLimit],
 };
 
 test("every holder's route with an id has a case", () => {

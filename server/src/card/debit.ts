@@ -58,7 +58,7 @@ function findPumpOnlyRefusal({ payingCard, draft }: Debit, now: Date): DebitRefu
   return { code: 'limit_reached', reason: 'pump_only', retryAfterSeconds };
 }
 
-function checkFunds(debit: Debit, now: Date): Decision<TransactionRow> {
+export function checkFunds(debit: Debit, now: Date): Decision<TransactionRow> {
   const { payingCard: card, draft } = debit;
   const pumpOnlyRefusal = findPumpOnlyRefusal(debit, now);
   if (pumpOnlyRefusal) return refuseDebit(debit, pumpOnlyRefusal, now);

@@ -39,6 +39,7 @@ export function createTransaction(
     unitPriceUv: null,
     externalRef: null,
     note: null,
+    driverName: null,
     pointsEarned: 0,
     pointsConverted: null,
     pointsDeductionUv: null,

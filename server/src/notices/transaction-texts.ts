@@ -44,10 +44,10 @@ const PHRASES: Localized<Phrases> = {
 };
 
 function createText(transaction: TransactionRow, language: Language): NoticeText {
-  const { type, counterpartyName, failureReason } = transaction;
+  const { type, counterpartyName, driverName, failureReason } = transaction;
   const phrases = PHRASES[language];
   const amount = formatUv(Math.abs(transaction.amountUv), language);
-  const summary = counterpartyName ? `${amount} · ${counterpartyName}` : amount;
+  const summary = [amount, driverName, counterpartyName].filter(Boolean).join(' · ');
   if (failureReason) {
     return {
       title: phrases.failedTitles[type] ?? phrases.failedTitle,

@@ -34,6 +34,7 @@ export interface TransactionRow {
   unitPriceUv: number | null;
   externalRef: string | null;
   note: string | null;
+  driverName: string | null;
   pointsEarned: number;
   pointsConverted: number | null;
   pointsDeductionUv: number | null;
@@ -69,6 +70,7 @@ export const transactionsTable = defineTable<TransactionRow>()({
     unitPriceUv: 'bigint',
     externalRef: 'text',
     note: 'text',
+    driverName: 'text',
     pointsEarned: 'bigint',
     pointsConverted: 'bigint',
     pointsDeductionUv: 'bigint',
@@ -113,6 +115,7 @@ export function toTransaction(row: TransactionRow): Transaction {
     operatorId: row.operatorId ?? undefined,
     externalRef: row.externalRef ?? undefined,
     note: row.note ?? undefined,
+    driverName: row.driverName ?? undefined,
     pointsConverted: row.pointsConverted ?? undefined,
     pointsDeductionUv: row.pointsDeductionUv ?? undefined,
     reversesTransactionId: row.reversesTransactionId ?? undefined,

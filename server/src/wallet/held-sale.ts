@@ -1,3 +1,4 @@
+import type { Localized } from '@fuel-card/domain/language';
 import {
   HOLD_LIFETIME_MINUTES,
   type FuelQuantity,
@@ -18,6 +19,8 @@ import {
 } from '../operations/operation.ts';
 import type { RowRequest } from '../operations/row-requests.ts';
 import type { HoldRow } from '../tables/holds.ts';
+import type { NoticeText } from '../tables/notices.ts';
+import { recordDriverSale } from './fleet/record-driver-sale.ts';
 import { keepLateCharge } from './late-charge.ts';
 import {
   endPassClaim,
@@ -55,6 +58,15 @@ export function createAuthorization(
   return { status: 'authorized', holdId: hold.id, ceilingUv: hold.amountUv, expiresAt };
 }
 
+/** An owner gets one alert for a driver's fill, when it is charged. */
+export function sendHoldNotice(
+  { payingCard, driverSale }: SaleRows,
+  texts: Localized<NoticeText>,
+  now: Date,
+): Write[] {
+  return driverSale ? [] : [sendNotice({ cardId: payingCard.id, texts }, now)];
+}
+
 function getHold({ request, openHolds }: HeldSaleRows): HoldRow {
   const hold = openHolds.find(({ id }) => id === request.holdId);
   if (!hold) throw new Error(`Authorized payment request ${request.id} has no open hold`);
@@ -67,7 +79,7 @@ function releaseUnchargedHold(rows: HeldSaleRows, status: 'voided' | 'lapsed', n
   if (pass) return endPassClaim(rows, pass, status, now);
   const hold = getHold(rows);
   const texts = createHoldReleasedTexts(hold.amountUv, request.stationName);
-  return [...releaseHold(payingCard, hold, now), sendNotice({ cardId: payingCard.id, texts }, now)];
+  return [...releaseHold(payingCard, hold, now), ...sendHoldNotice(rows, texts, now)];
 }
 
 /** Ends an authorized sale with no charge. */
@@ -107,7 +119,7 @@ export function chargeHeldSale(
     );
   }
 
-  const draft = addEarnedPoints(createFuelDraft({ ...request, ...poured }), pointsRule);
+  const draft = addEarnedPoints(createFuelDraft(rows, poured), pointsRule);
   const payee = getStationAccount(request.stationId);
   const { transaction, writes } = chargeHold(payingCard, getHold(rows), { draft, payee }, now);
   const changes = { ...poured, status: 'paid' as const, transactionId: transaction.id };
@@ -115,5 +127,6 @@ export function chargeHeldSale(
   return appendWrites(acceptRequestChanges(request, changes, now), [
     ...writes,
     ...(pass ? markPassUsed(pass, transaction.id, now) : []),
+    ...recordDriverSale(rows, transaction),
   ]);
 }

@@ -14,6 +14,7 @@ import { writeWithQuery } from '../platform/database/row-writes.ts';
 import { getAvailableUv } from '../tables/cards.ts';
 import type { PaymentRequestRow } from '../tables/payment-requests.ts';
 import { insertReviewItem, type NewReviewItem } from '../tables/review-items.ts';
+import { recordDriverSale } from './fleet/record-driver-sale.ts';
 import {
   acceptRequestChanges,
   createFuelDraft,
@@ -51,11 +52,14 @@ function chargeHolder(rows: SaleRows, now: Date): Decision<PaymentRequest> {
   if (request.amountUv > getAvailableUv(card)) {
     return refuseOperation({ code: 'insufficient_balance' });
   }
-  const draft = addEarnedPoints(createFuelDraft(request), pointsRule);
+  const draft = addEarnedPoints(createFuelDraft(rows), pointsRule);
   const transaction = createTransaction(card, draft, now);
   return appendWrites(
     acceptRequestChanges(request, { status: 'paid', transactionId: transaction.id }, now),
-    settleDebit(card, transaction, getStationAccount(request.stationId)),
+    [
+      ...settleDebit(card, transaction, getStationAccount(request.stationId)),
+      ...recordDriverSale(rows, transaction),
+    ],
   );
 }
 

@@ -12,12 +12,14 @@ import {
   type Refused,
   type Write,
 } from '../operations/operation.ts';
-import { lockRow, readRow, type RowRequest } from '../operations/row-requests.ts';
+import { lockRow, readRow, readWithQuery, type RowRequest } from '../operations/row-requests.ts';
 import { updateRow } from '../platform/database/row-writes.ts';
 import type { Services } from '../services.ts';
 import { cardsTable, type CardRow } from '../tables/cards.ts';
 import { paymentRequestsTable, type PaymentRequestRow } from '../tables/payment-requests.ts';
 import { POINTS_RULE_ID, pointsRuleTable, type PointsRuleRow } from '../tables/points-rule.ts';
+import type { TransactionRow } from '../tables/transactions.ts';
+import { isDriverSale, readDriverSale, type DriverSale } from './fleet/driver-sale.ts';
 
 export type SaleIds = Pick<PaymentRequestRow, 'id' | 'holderCardId' | 'payingCardId'>;
 
@@ -26,6 +28,8 @@ export interface SaleRows {
   payingCard: CardRow;
   request: PaymentRequestRow;
   pointsRule: PointsRuleRow;
+  /** Present when a company pays for its driver. */
+  driverSale?: DriverSale;
 }
 
 export type RequestChanges = Partial<
@@ -41,6 +45,9 @@ export function lockSaleRows(ids: SaleIds): {
     payingCard: lockRow(cardsTable, ids.payingCardId),
     request: lockRow(paymentRequestsTable, ids.id),
     pointsRule: readRow(pointsRuleTable, POINTS_RULE_ID),
+    ...(isDriverSale(ids) && {
+      driverSale: readWithQuery((database) => readDriverSale(database, ids.id)),
+    }),
   };
 }
 
@@ -75,16 +82,21 @@ export function toPaymentRequest(row: PaymentRequestRow, now: Date): PaymentRequ
   };
 }
 
-export function createFuelDraft(request: PaymentRequestRow): TransactionDraft {
+/** `quantity` is for a fill, whose request has none yet. */
+export function createFuelDraft(
+  { request, driverSale }: SaleRows,
+  quantity: Pick<TransactionRow, 'amountUv' | 'litres'> = request,
+): TransactionDraft {
   return {
     type: 'fuel',
-    amountUv: -request.amountUv,
-    spendUv: request.amountUv,
+    amountUv: -quantity.amountUv,
+    spendUv: quantity.amountUv,
     stationId: request.stationId,
     counterpartyName: request.stationName,
     fuelType: request.fuelType,
-    litres: request.litres,
+    litres: quantity.litres,
     unitPriceUv: request.unitPriceUv,
+    driverName: driverSale?.driver.name ?? null,
   };
 }
 

@@ -23,6 +23,7 @@ import {
   type SaleCorrectionRow,
 } from '../../tables/sale-corrections.ts';
 import { transactionsTable, type TransactionRow } from '../../tables/transactions.ts';
+import { correctRefuel } from '../../wallet/fleet/refuel-writes.ts';
 import { checkAttendantPin, type AttendantPinAttempt } from './attendant-pin.ts';
 import type { CorrectionInput, SaleCorrection } from './contract.ts';
 
@@ -105,7 +106,12 @@ export function correctSale(
       };
       return acceptOperation(
         toSaleCorrection({ ...correction, supervisorName: supervisor.name, refundUv }),
-        [...pinCheck.writes, ...refund.writes, insertRow(saleCorrectionsTable, correction)],
+        [
+          ...pinCheck.writes,
+          ...refund.writes,
+          insertRow(saleCorrectionsTable, correction),
+          correctRefuel(sale.id, correction),
+        ],
       );
     },
   });

@@ -1,12 +1,11 @@
 import { randomUUIDv7 } from 'node:crypto';
 import type { PaymentRequest } from '@fuel-card/domain/payment-request';
-import { authorizeDebit } from '../../card/debit.ts';
+import type { RefusalCode } from '@fuel-card/domain/refusal';
 import { placeHold } from '../../card/holds.ts';
 import type { PinAttempt } from '../../card/pin.ts';
 import { createHoldPlacedTexts } from '../../notices/hold-texts.ts';
-import { sendNotice } from '../../notices/notice-writes.ts';
 import { appendWrites, defineOperation, type Operation } from '../../operations/operation.ts';
-import { createAuthorization } from '../../wallet/held-sale.ts';
+import { createAuthorization, sendHoldNotice } from '../../wallet/held-sale.ts';
 import {
   acceptRequestChanges,
   createFuelDraft,
@@ -14,7 +13,14 @@ import {
   updateRequest,
   type SaleIds,
 } from '../../wallet/sale.ts';
+import { authorizeSale } from './authorize-sale.ts';
 import { findAnswerRefusal } from './pending-request.ts';
+
+/**
+ * After any other refusal, the holder can retry with the right PIN or a lower ceiling. A company's
+ * balance refuses with `forbidden`, so that a driver cannot find it by trying one ceiling after another.
+ */
+const FINAL_REFUSAL_CODES: RefusalCode[] = ['card_blocked', 'forbidden'];
 
 /** Holds `ceilingUv` on the card, after the same checks as a debit of that amount. */
 export function approveFill(
@@ -26,15 +32,14 @@ export function approveFill(
     name: 'approve-fill',
     rows: lockSaleRows(ids),
     decide(rows, now) {
-      const { holderCard, payingCard, request } = rows;
+      const { request } = rows;
       const answerRefusal = findAnswerRefusal(rows, 'fill', now);
       if (answerRefusal) return answerRefusal;
 
-      const draft = { ...createFuelDraft({ ...request, amountUv: ceilingUv }), litres: null };
-      const debit = authorizeDebit({ holderCard, payingCard, pinAttempt, draft }, now);
+      const draft = createFuelDraft(rows, { amountUv: ceilingUv, litres: null });
+      const debit = authorizeSale(rows, draft, pinAttempt, now);
       if (debit.outcome === 'refused') {
-        // After any other refusal, the holder can retry with the right PIN or a lower ceiling.
-        if (debit.refusal.code !== 'card_blocked') return debit;
+        if (!FINAL_REFUSAL_CODES.includes(debit.refusal.code)) return debit;
         return appendWrites(debit, updateRequest(request, { status: 'declined' }));
       }
 
@@ -43,7 +48,7 @@ export function approveFill(
       return appendWrites(acceptRequestChanges(request, createAuthorization(hold, now), now), [
         ...debit.writes,
         ...placeHold(hold.id, debit.result),
-        sendNotice({ cardId: payingCard.id, texts }, now),
+        ...sendHoldNotice(rows, texts, now),
       ]);
     },
   });

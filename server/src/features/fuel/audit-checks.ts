@@ -12,7 +12,7 @@ export const fuelAuditChecks: AuditCheck[] = [
   {
     name: 'sale-holds',
     violation: "A sale's hold differs from its ceiling or card, or is open or released wrongly",
-    // The hold of a pass stays open when its claim ends with no charge.
+    // The hold of a pass stays open when its claim is voided.
     sql: `select requests.id as request_id, status, ceiling_uv, holds.amount_uv as held_uv, released_at
       from payment_requests requests left join holds on holds.id = hold_id
       where (hold_id is not null or status = 'authorized') and (

@@ -1,5 +1,5 @@
 import type { Transaction } from '@fuel-card/domain/transaction';
-import { authorizeDebit, settleDebit } from '../../card/debit.ts';
+import { settleDebit } from '../../card/debit.ts';
 import type { PinAttempt } from '../../card/pin.ts';
 import { addEarnedPoints } from '../../card/sales.ts';
 import { getStationAccount } from '../../ledger/accounts.ts';
@@ -10,9 +10,11 @@ import {
   refuseOperation,
   type Operation,
 } from '../../operations/operation.ts';
-import { toTransaction } from '../../tables/transactions.ts';
+import { recordDriverSale } from '../../wallet/fleet/record-driver-sale.ts';
 import { createFuelDraft, lockSaleRows, updateRequest, type SaleIds } from '../../wallet/sale.ts';
+import { authorizeSale } from './authorize-sale.ts';
 import { findAnswerRefusal } from './pending-request.ts';
+import { toSaleReceipt } from './sale-receipt.ts';
 
 export function confirmPayment(
   ids: SaleIds,
@@ -23,7 +25,7 @@ export function confirmPayment(
     name: 'confirm-payment',
     rows: lockSaleRows(ids),
     decide(rows, now) {
-      const { holderCard, payingCard, request, pointsRule } = rows;
+      const { payingCard, request, pointsRule } = rows;
       const answerRefusal = findAnswerRefusal(rows, 'fixed', now);
       if (answerRefusal) return answerRefusal;
       if (request.amountUv !== displayedAmountUv) {
@@ -33,8 +35,8 @@ export function confirmPayment(
         });
       }
 
-      const draft = addEarnedPoints(createFuelDraft(request), pointsRule);
-      const authorization = authorizeDebit({ holderCard, payingCard, pinAttempt, draft }, now);
+      const draft = addEarnedPoints(createFuelDraft(rows), pointsRule);
+      const authorization = authorizeSale(rows, draft, pinAttempt, now);
       if (authorization.outcome === 'refused') {
         const { code, transaction: failed } = authorization.refusal;
         if (code === 'wrong_pin') return authorization;
@@ -44,10 +46,11 @@ export function confirmPayment(
       }
 
       const transaction = authorization.result;
-      return acceptOperation(toTransaction(transaction), [
+      return acceptOperation(toSaleReceipt(request, transaction), [
         ...authorization.writes,
         ...settleDebit(payingCard, transaction, getStationAccount(request.stationId)),
         ...updateRequest(request, { status: 'paid', transactionId: transaction.id }),
+        ...recordDriverSale(rows, transaction),
       ]);
     },
   });

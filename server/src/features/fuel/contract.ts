@@ -1,3 +1,4 @@
+import type { VehicleReading } from '@fuel-card/domain/consumption';
 import type { FuelType } from '@fuel-card/domain/fuel';
 import type { FuelQuantity, PaymentRequest } from '@fuel-card/domain/payment-request';
 import type { Transaction } from '@fuel-card/domain/transaction';
@@ -22,11 +23,20 @@ export interface PaymentTokenState {
   transaction?: Transaction;
 }
 
+/** Makes the driver's company pay. `reading` is required if the company has a vehicle. */
+export interface CompanyCardChoice {
+  driverId: string;
+  reading?: VehicleReading;
+}
+
 /** The statuses that a long poll can wait on. */
 type OpenStatus = 'pending' | 'authorized';
 
 export interface FuelApi {
-  'POST /payment-tokens': { body: { pin: string }; response: PaymentToken };
+  'POST /payment-tokens': {
+    body: { pin: string; company?: CompanyCardChoice };
+    response: PaymentToken;
+  };
   /** Waits until the request's status, or else the token's, is not `knownStatus` (`active`). */
   'GET /payment-tokens/:id': {
     params: IdParams;

@@ -10,7 +10,11 @@ import { insertRow, updateRow } from '../../platform/database/row-writes.ts';
 import { createRandomDigits, createRandomToken, hashToken } from '../../platform/secrets.ts';
 import { cardsTable } from '../../tables/cards.ts';
 import { pendingRequestsByHolder } from '../../tables/payment-requests.ts';
-import { activeTokensByHolder, paymentTokensTable } from '../../tables/payment-tokens.ts';
+import {
+  activeTokensByHolder,
+  paymentTokensTable,
+  type PaymentTokenRow,
+} from '../../tables/payment-tokens.ts';
 import { updateRequest } from '../../wallet/sale.ts';
 import type { PaymentToken } from './contract.ts';
 import { hashShortCode } from './short-code.ts';
@@ -19,16 +23,16 @@ const TOKEN_LIFETIME_SECONDS = 5 * MINUTE_SECONDS;
 
 /** Its result holds the token, so it runs without an idempotency key, which would store it. */
 export function issuePaymentToken(
-  cardId: string,
+  { holderCardId, payingCardId }: Pick<PaymentTokenRow, 'holderCardId' | 'payingCardId'>,
   pinAttempt: PinAttempt,
   config: Config,
 ): Operation<PaymentToken> {
   return defineOperation({
     name: 'issue-payment-token',
     rows: {
-      card: lockRow(cardsTable, cardId),
-      activeTokens: lockOwnedRows(activeTokensByHolder, cardId),
-      pendingRequests: lockOwnedRows(pendingRequestsByHolder, cardId),
+      card: lockRow(cardsTable, holderCardId),
+      activeTokens: lockOwnedRows(activeTokensByHolder, holderCardId),
+      pendingRequests: lockOwnedRows(pendingRequestsByHolder, holderCardId),
     },
     decide({ card, activeTokens, pendingRequests }, now) {
       const pinCheck = checkPin(card, pinAttempt, now);
@@ -47,8 +51,8 @@ export function issuePaymentToken(
         ...pendingRequests.flatMap((request) => updateRequest(request, { status: 'cancelled' })),
         insertRow(paymentTokensTable, {
           id,
-          holderCardId: cardId,
-          payingCardId: cardId,
+          holderCardId,
+          payingCardId,
           tokenHash: hashToken(token),
           shortCodeHash: hashShortCode(shortCode, config),
           status: 'active',

@@ -9,9 +9,10 @@ import {
 } from '../../wallet/sale.ts';
 
 /** An unanswered request becomes an `expired` transaction, unless it has no amount yet. */
-export function expireRequest({ request, payingCard }: SaleRows, now: Date): Write[] {
+export function expireRequest(rows: SaleRows, now: Date): Write[] {
+  const { request, payingCard } = rows;
   if (request.kind !== 'fixed') return updateRequest(request, { status: 'expired' });
-  const draft = createFuelDraft(request);
+  const draft = createFuelDraft(rows);
   const transaction = createFailedTransaction(payingCard, draft, 'not_confirmed', now);
   return [
     ...recordTransaction(payingCard, transaction),

@@ -10,9 +10,10 @@ import {
   paymentTokensTable,
   type PaymentTokenRow,
 } from '../../tables/payment-tokens.ts';
-import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
+import { transactionsTable } from '../../tables/transactions.ts';
 import { toPaymentRequest } from '../../wallet/sale.ts';
 import type { PaymentTokenState } from './contract.ts';
+import { toSaleReceipt } from './sale-receipt.ts';
 import { hashShortCode, isShortCode } from './short-code.ts';
 
 /** `code` is a token or its short code. */
@@ -37,11 +38,12 @@ export async function getHolderRequest(
 
 /** A fixed sale's receipt is the answer to its confirmation, so it needs no second read. */
 async function findFillReceipt(
-  { kind, status, transactionId }: PaymentRequestRow,
+  request: PaymentRequestRow,
   { loader }: Services,
 ): Promise<Transaction | undefined> {
+  const { kind, status, transactionId } = request;
   if (kind !== 'fill' || status !== 'paid' || !transactionId) return undefined;
-  return toTransaction(await loader.getRow(transactionsTable.byId, transactionId));
+  return toSaleReceipt(request, await loader.getRow(transactionsTable.byId, transactionId));
 }
 
 export async function readTokenState(

@@ -3,14 +3,16 @@ import { holderAccess } from '../../access/holder-access.ts';
 import { createPinAttempt } from '../../card/pin.ts';
 import type { Feature } from '../../feature.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
-import { amountSchema, pinSchema, waitSchema } from '../../http/schemas.ts';
+import { amountSchema, pinSchema, uuidSchema, waitSchema } from '../../http/schemas.ts';
 import { waitForChange } from '../../notices/long-poll.ts';
+import { readingSchemas } from '../../wallet/fleet/reading-schemas.ts';
 import { approveFill } from './approve-fill.ts';
 import { fuelAuditChecks } from './audit-checks.ts';
 import { closePaymentRequest } from './close-payment-request.ts';
 import { confirmPayment } from './confirm-payment.ts';
 import type { FuelApi } from './contract.ts';
 import { expireDueRequests, expireDueTokens } from './expire-due.ts';
+import { issueDriverToken } from './issue-driver-token.ts';
 import { issuePaymentToken } from './issue-payment-token.ts';
 import { getHolderRequest, readTokenState } from './read-payments.ts';
 import { terminalRoutes } from './terminal-routes.ts';
@@ -19,10 +21,16 @@ const holderRoutes: Routes<FuelApi> = {
   'POST /payment-tokens': defineRoute({
     summary: 'Issue the single-use token that the QR code shows, and invalidate the previous one',
     access: holderAccess,
-    body: { pin: pinSchema.required() },
-    handle({ caller, body }, { runner, config }) {
+    body: {
+      pin: pinSchema.required(),
+      company: Joi.object({ driverId: uuidSchema.required(), reading: Joi.object(readingSchemas) }),
+    },
+    handle({ caller, body }, services) {
+      const { runner, config } = services;
       const pinAttempt = createPinAttempt(body.pin, caller, config);
-      return runner.run(issuePaymentToken(caller.cardId, pinAttempt, config));
+      if (body.company) return issueDriverToken(caller.cardId, body.company, pinAttempt, services);
+      const cardIds = { holderCardId: caller.cardId, payingCardId: caller.cardId };
+      return runner.run(issuePaymentToken(cardIds, pinAttempt, config));
     },
   }),
 

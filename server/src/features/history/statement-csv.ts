@@ -1,6 +1,7 @@
 import { FUEL_NAMES } from '@fuel-card/domain/fuel';
 import type { Language } from '@fuel-card/domain/language';
 import { getReceiptNumber, TRANSACTION_TYPE_NAMES } from '@fuel-card/domain/transaction';
+import { createCsvTimeFormat } from '../../documents/csv-time-format.ts';
 import { writeCsv, type CsvCell } from '../../documents/csv-writer.ts';
 import type { Statement, StatementLine } from './read-statement.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
@@ -46,12 +47,7 @@ function toRecord(
 
 export function writeStatementCsv(statement: Statement): Buffer {
   const { language, timeZone, openingUv, closingUv, lines } = statement;
-  // This locale writes `2027-01-31 23:30`, which Excel reads as a date in every language.
-  const timeFormat = new Intl.DateTimeFormat('sv-SE', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'short',
-  });
+  const timeFormat = createCsvTimeFormat(timeZone);
   const texts = STATEMENT_TEXTS[language];
   const records: CsvRecord[] = [
     texts,

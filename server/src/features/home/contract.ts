@@ -24,6 +24,8 @@ export interface Home {
   areSignInsClosed?: true;
   /** Until this instant, money leaves only at a pump. */
   pumpOnlyUntil?: string;
+  hasCompanyCard?: true;
+  hasDriverInvitation?: true;
 }
 
 export interface HomeApi {

@@ -1,3 +1,4 @@
+import { getInvitationCutoff } from '@fuel-card/domain/driver-rules';
 import { countDaysLeftInMonth } from '@fuel-card/domain/month';
 import { areSignInsClosed } from '../../card/pin-limits.ts';
 import { getBudget, getCardMonth, getMonthSpendUv } from '../../card/spend.ts';
@@ -21,6 +22,8 @@ interface HomeRow {
   unreadNoticeCount: number;
   hasRecoveryCode: boolean;
   hasOpenRecoveryRequest: boolean;
+  hasCompanyCard: boolean;
+  lastInvitedAt: Date | null;
 }
 
 // One statement, so that the balance and the list come from the same snapshot.
@@ -38,6 +41,11 @@ const SELECT_HOME = `
         and sequence > coalesce((select last_read_sequence from inboxes where card_id = card.id), 0)
       limit ${MAX_UNREAD_COUNT}
     ) unread) as unread_notice_count,
+    exists (
+      select from drivers where holder_card_id = card.id and status in ('active', 'frozen')
+    ) as has_company_card,
+    (select max(invited_at) from drivers join users using (phone)
+      where users.id = card."userId" and status = 'invited' and not is_declined) as last_invited_at,
     exists (select from recovery_codes where id = card.id) as has_recovery_code,
     exists (
       select from recovery_requests where card_id = card.id and closed_at is null
@@ -51,6 +59,7 @@ export async function readHome(cardId: string, { database, clock }: Services): P
   const now = clock.now();
   const month = getCardMonth(card, now);
   const isLockedOut = card.blockedUntil !== null && card.blockedUntil > now;
+  const isInvited = row.lastInvitedAt !== null && row.lastInvitedAt > getInvitationCutoff(now);
   return {
     profile: {
       cardId,
@@ -76,6 +85,8 @@ export async function readHome(cardId: string, { database, clock }: Services): P
     needsRecoveryCode: !row.hasRecoveryCode || undefined,
     hasOpenRecoveryRequest: row.hasOpenRecoveryRequest || undefined,
     areSignInsClosed: areSignInsClosed(card) || undefined,
+    hasCompanyCard: row.hasCompanyCard || undefined,
+    hasDriverInvitation: isInvited || undefined,
     pumpOnlyUntil:
       card.pumpOnlyUntil && card.pumpOnlyUntil > now ? card.pumpOnlyUntil.toISOString() : undefined,
   };

@@ -1,5 +1,6 @@
 import type { Database } from '../../platform/database/connection.ts';
 import type { UserRow } from '../../tables/users.ts';
+import { FLEET_ERASURE_STATEMENTS } from '../../wallet/fleet/erasure-statements.ts';
 
 /** Other holders' transactions that name this holder. Each half of the union has an index. */
 const COUNTERPARTY_TRANSACTIONS = `
@@ -32,6 +33,7 @@ const ERASURE_STATEMENTS = [
   `delete from notices where card_id = :cardId`,
   `delete from inboxes where card_id = :cardId`,
   `delete from recipient_quotas where id = :cardId`,
+  ...FLEET_ERASURE_STATEMENTS,
   `delete from vehicles where card_id = :cardId`,
   `delete from recovery_codes where id = :cardId`,
   `delete from recovery_requests where card_id = :cardId`,

@@ -10,6 +10,8 @@ export interface VehicleFields {
 
 export interface Vehicle extends VehicleFields {
   id: string;
+  /** From the holder's own odometer readings, once they span two full tanks. */
+  measuredLPer100km?: string;
 }
 
 export interface SimulatorApi {

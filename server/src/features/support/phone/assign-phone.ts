@@ -15,6 +15,7 @@ import {
   openRecoveryRequestsByCard,
 } from '../../../tables/recovery-requests.ts';
 import { userByPhone, usersTable, type UserRow } from '../../../tables/users.ts';
+import { withdrawInvitations } from '../../../wallet/fleet/withdraw-invitations.ts';
 import { sendSupportNotice } from '../notices.ts';
 
 interface PhoneAssignment {
@@ -45,6 +46,7 @@ export function assignPhone(
       return acceptOperation({}, [
         ...authorization.writes,
         updateRow(usersTable, userId, { phone }),
+        ...(user.phone ? [withdrawInvitations(user.phone)] : []),
         ...closeRecoveryRequests(openRequests, 'cancelled', now),
         writeWithQuery((database) =>
           revokeSessions(database, cardId, now).whereNull('pinVerifier'),

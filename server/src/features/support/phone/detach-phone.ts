@@ -14,6 +14,7 @@ import {
   openRecoveryRequestsByCard,
 } from '../../../tables/recovery-requests.ts';
 import { usersTable } from '../../../tables/users.ts';
+import { withdrawInvitations } from '../../../wallet/fleet/withdraw-invitations.ts';
 import { sendSupportNotice } from '../notices.ts';
 
 /** Frees the number. Devices that have proved the PIN stay signed in, with the money. */
@@ -29,6 +30,7 @@ export function detachPhone({ id: cardId, userId }: CardRow): Operation<EmptyRes
       if (!user.phone) return refuseOperation({ code: 'conflict', reason: 'phone_missing' });
       return acceptOperation({}, [
         updateRow(usersTable, userId, { phone: null }),
+        withdrawInvitations(user.phone),
         ...closeRecoveryRequests(openRequests, 'cancelled', now),
         writeWithQuery((database) =>
           revokeSessions(database, cardId, now).whereNull('pinVerifier'),
