@@ -3,6 +3,7 @@ import { countBy, omit } from 'es-toolkit';
 import { describeChanges, insertStaffLog } from '../../access/staff-log.ts';
 import type { ImportRequest } from '../../documents/import/contract.ts';
 import { requireValidRows, type ImportedRow } from '../../documents/import/read-import.ts';
+import { iterateWithYields } from '../../platform/iterate-with-yields.ts';
 import type { Services } from '../../services.ts';
 import type {
   ImportCounts,
@@ -36,19 +37,25 @@ interface PlannedRow {
 }
 
 /** An empty cell keeps the station's current value. */
-function planImport(rows: ImportedRow<StationFileRow>[], stations: StationRecord[]): PlannedRow[] {
-  const matches = matchStations(rows, stations);
-  return rows.map((row) => {
-    const { rowNumber, ...fields } = row;
-    const match = matches.get(row);
-    if (!match) {
-      const station = { ...NEW_STATION_DEFAULTS, ...fields, id: randomUUID() };
-      return { rowNumber, outcome: 'created', station };
-    }
-    const changes = describeChanges(match, fields);
-    const outcome = Object.keys(changes).length > 0 ? 'updated' : 'unchanged';
-    return { rowNumber, outcome, station: { ...match, ...fields }, changes };
-  });
+function planRow(
+  { rowNumber, ...fields }: ImportedRow<StationFileRow>,
+  match?: StationRecord,
+): PlannedRow {
+  if (!match) {
+    const station = { ...NEW_STATION_DEFAULTS, ...fields, id: randomUUID() };
+    return { rowNumber, outcome: 'created', station };
+  }
+  const changes = describeChanges(match, fields);
+  const outcome = Object.keys(changes).length > 0 ? 'updated' : 'unchanged';
+  return { rowNumber, outcome, station: { ...match, ...fields }, changes };
+}
+
+async function planImport(
+  rows: ImportedRow<StationFileRow>[],
+  stations: StationRecord[],
+): Promise<PlannedRow[]> {
+  const matches = await matchStations(rows, stations);
+  return Array.fromAsync(iterateWithYields(rows), (row) => planRow(row, matches.get(row)));
 }
 
 function countOutcomes(plan: PlannedRow[]): ImportCounts {
@@ -61,7 +68,7 @@ export async function previewStationImport(
   { database }: Services,
 ): Promise<StationImportPreview> {
   const { preview, rows } = await readStationFile(request);
-  const plan = planImport(rows, await selectStations(database));
+  const plan = await planImport(rows, await selectStations(database));
   const sampleRows = SAMPLE_ORDER.flatMap((outcome) =>
     plan.filter((row) => row.outcome === outcome),
   )
@@ -80,7 +87,7 @@ export async function importStations(
   return database.transaction(async (transaction) => {
     // Two concurrent imports of one file would otherwise each create its stations.
     await transaction.raw(`select pg_advisory_xact_lock(hashtext('station-import'))`);
-    const plan = planImport(rows, await lockStations(transaction));
+    const plan = await planImport(rows, await lockStations(transaction));
     const changedRows = plan.filter(({ outcome }) => outcome !== 'unchanged');
     await upsertStations(
       transaction,

@@ -17,20 +17,20 @@ test.each([
   ['its name in other case and accents', { name: 'ETOILE' }],
   ['its name and position, in another city', { city: 'Akpakpa' }],
   ['its position rounded to three decimals', { lat: 6.37, lng: 2.45 }],
-])('a row matches a station by %s', (_, fields) => {
+])('a row matches a station by %s', async (_, fields) => {
   const row = { ...ROW, ...fields };
-  expect(matchStations([row], [STATION]).get(row)).toBe(STATION);
+  expect((await matchStations([row], [STATION])).get(row)).toBe(STATION);
 });
 
 test.each([
   ['another code', { code: 'COT-2' }],
   ['another name', { name: 'Marina' }],
   ['a position a kilometre away', { lat: 6.38 }],
-])('a row with %s is a new station', (_, fields) => {
-  expect(matchStations([{ ...ROW, ...fields }], [STATION]).size).toBe(0);
+])('a row with %s is a new station', async (_, fields) => {
+  expect((await matchStations([{ ...ROW, ...fields }], [STATION])).size).toBe(0);
 });
 
-test("a new station across the road does not take its neighbour's match", () => {
+test("a new station across the road does not take its neighbour's match", async () => {
   const neighbour = { ...ROW, lat: 6.3706 };
-  expect([...matchStations([neighbour, ROW], [STATION]).keys()]).toEqual([ROW]);
+  expect([...(await matchStations([neighbour, ROW], [STATION])).keys()]).toEqual([ROW]);
 });

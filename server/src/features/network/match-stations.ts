@@ -1,4 +1,5 @@
 import { normalizeKeyword } from '../../documents/import/cells.ts';
+import { iterateWithYields } from '../../platform/iterate-with-yields.ts';
 import type { StationRecord } from './contract.ts';
 
 /** About 100 metres, which covers coordinates that a spreadsheet has rounded to three decimals. */
@@ -34,21 +35,35 @@ function isSameStation(row: StationIdentity, station: StationRecord): boolean {
   return Math.hypot(row.lat - station.lat, row.lng - station.lng) <= POSITION_TOLERANCE_DEGREES;
 }
 
+async function groupStations(
+  stations: Iterable<StationRecord>,
+  getKey: (station: StationIdentity) => string | undefined,
+): Promise<Map<string | undefined, StationRecord[]>> {
+  const groups = new Map<string | undefined, StationRecord[]>();
+  for await (const station of iterateWithYields(stations)) {
+    const key = getKey(station);
+    if (key === undefined) continue;
+    const group = groups.get(key) ?? [];
+    group.push(station);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
 /**
  * Pairs rows with existing stations, each at most once: by code, then by name and exact position,
  * then by name, city and a nearby position. A name and a city alone do not identify a station,
  * since a network often has several of one name in a city.
  */
-export function matchStations<Row extends StationIdentity>(
+export async function matchStations<Row extends StationIdentity>(
   rows: Row[],
   stations: StationRecord[],
-): Map<Row, StationRecord> {
+): Promise<Map<Row, StationRecord>> {
   const matches = new Map<Row, StationRecord>();
   const unmatchedStations = new Set(stations);
   for (const getKey of [getCodeKey, getPositionKey, getCityKey]) {
-    const candidatesByKey = Map.groupBy(unmatchedStations, getKey);
-    candidatesByKey.delete(undefined);
-    for (const row of rows.filter((row) => !matches.has(row))) {
+    const candidatesByKey = await groupStations(unmatchedStations, getKey);
+    for await (const row of iterateWithYields(rows.filter((row) => !matches.has(row)))) {
       const station = candidatesByKey
         .get(getKey(row))
         ?.find((candidate) => unmatchedStations.has(candidate) && isSameStation(row, candidate));
