@@ -80,8 +80,10 @@ interface CreatePageProps extends RecordPageProps {
 export function CreatePage({ title, listTitle, ...form }: CreatePageProps): ReactElement {
   const backLink = { path: useListPath(), label: listTitle };
   const { isSaved, onSuccess } = useSaveConfirmation();
+  // Saving again after a lost reply sends the same id, so the server creates one record.
+  const [id] = useState(() => crypto.randomUUID());
   return (
-    <CreateBase mutationOptions={{ onSuccess }}>
+    <CreateBase mutationOptions={{ onSuccess }} transform={(fields: object) => ({ ...fields, id })}>
       <Box sx={{ maxWidth: FORM_MAX_WIDTH }}>
         <Page title={title} backLink={backLink}>
           <RecordForm {...form} isSaved={isSaved} />

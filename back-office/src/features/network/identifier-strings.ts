@@ -3,6 +3,7 @@ import { defineStrings } from '../../platform/strings.ts';
 export const networkIdentifierStrings = defineStrings({
   fr: {
     refusals: {
+      already_created: 'Le premier envoi a bien été enregistré. Modifiez-le depuis la liste.',
       not_a_picture: 'Choisissez une image PNG, JPEG ou WebP.',
       name_taken: 'Quelqu’un porte déjà ce nom dans cette station.',
       too_many_attendants: 'Cette station a atteint son effectif maximal.',
@@ -68,6 +69,7 @@ export const networkIdentifierStrings = defineStrings({
   },
   en: {
     refusals: {
+      already_created: 'Your first attempt was saved. Open it from the list to change it.',
       not_a_picture: 'Choose a PNG, JPEG or WebP picture.',
       name_taken: 'Someone at this station already has this name.',
       too_many_attendants: 'This station has as many attendants as it can hold.',

@@ -127,10 +127,15 @@ export interface Ceilings {
 
 type StationQuery = PageQuery & { stationId?: string };
 
+interface NewRecordId {
+  /** A random UUID from the caller, which makes the creation safe to repeat. */
+  id?: string;
+}
+
 export interface StationAdminApi {
   'GET /staff/stations': { query: PageQuery & { active?: boolean }; response: Page<Station> };
   'GET /staff/stations/:id': { params: IdParams; response: Station };
-  'POST /staff/stations': { body: StationFields; response: Station };
+  'POST /staff/stations': { body: StationFields & NewRecordId; response: Station };
   'PATCH /staff/stations/:id': {
     params: IdParams;
     body: Partial<StationFields>;
@@ -168,7 +173,7 @@ export interface ForecourtAdminApi {
 export interface ShopAdminApi extends ApprovalApi<'order-cancellation'> {
   'GET /staff/shop-items': { query: PageQuery; response: Page<ShopItem> };
   'GET /staff/shop-items/:id': { params: IdParams; response: ShopItem };
-  'POST /staff/shop-items': { body: Omit<ShopItem, 'id'>; response: ShopItem };
+  'POST /staff/shop-items': { body: Omit<ShopItem, 'id'> & NewRecordId; response: ShopItem };
   'PATCH /staff/shop-items/:id': {
     params: IdParams;
     body: Partial<ShopItemFields>;
@@ -188,7 +193,7 @@ export interface ShopAdminApi extends ApprovalApi<'order-cancellation'> {
 export interface RateAdminApi {
   'GET /staff/operators': { query: PageQuery; response: Page<Operator> };
   'GET /staff/operators/:id': { params: IdParams; response: Operator };
-  'POST /staff/operators': { body: OperatorFields; response: Operator };
+  'POST /staff/operators': { body: OperatorFields & NewRecordId; response: Operator };
   'PATCH /staff/operators/:id': {
     params: IdParams;
     body: Partial<OperatorFields>;

@@ -1,6 +1,7 @@
 import { adminAccess, staffAccess } from '../../access/staff-access.ts';
 import { createPageQuerySchema, readPage } from '../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
+import { uuidSchema } from '../../http/schemas.ts';
 import { CEILINGS_ID, type CeilingsRow } from '../../tables/ceilings.ts';
 import { POINTS_RULE_ID, type PointsRuleRow } from '../../tables/points-rule.ts';
 import type { Operator, RateAdminApi } from './contract.ts';
@@ -51,9 +52,9 @@ export const rateRoutes: Routes<RateAdminApi> = {
   'POST /staff/operators': defineRoute({
     summary: 'Create an operator',
     access: adminAccess,
-    body: requireFields(operatorSchemas),
-    handle: ({ caller, body }, services) =>
-      createRecord(operatorType, { staffId: caller.id, fields: body }, services),
+    body: { ...requireFields(operatorSchemas), id: uuidSchema },
+    handle: ({ caller, body: { id, ...fields } }, services) =>
+      createRecord(operatorType, { staffId: caller.id, id, fields }, services),
   }),
 
   'PATCH /staff/operators/:id': defineRoute({

@@ -23,6 +23,12 @@ export interface RecordType<Item extends EditableRecord> {
   toColumns?: (fields: Omit<Item, 'id'>) => object;
 }
 
+interface RecordCreation<Item> {
+  staffId: string;
+  id?: string;
+  fields: Omit<Item, 'id'>;
+}
+
 /** The rules across fields or rows are the database's, so that they also bind an edit in SQL. */
 const FIELD_PROBLEMS_BY_CONSTRAINT: Record<string, [field: string, problem: string]> = {
   station_codes_are_unique: ['code', 'already_used'],
@@ -54,15 +60,27 @@ export function readRecord<Item extends EditableRecord>(
   return readItem<Item>(database, type.select(database), id);
 }
 
+/** Answers a repeated creation with its record, and refuses one whose `fields` differ. */
+function replayCreation<Item extends EditableRecord>(record: Item, fields: object): Item {
+  const hasChanges = Object.keys(describeChanges<object>(record, fields)).length > 0;
+  if (hasChanges) throw new RefusalError({ code: 'conflict', reason: 'already_created' });
+  return record;
+}
+
+/** A caller that chooses `id` can repeat the request after a lost reply. */
 export function createRecord<Item extends EditableRecord>(
   type: RecordType<Item>,
-  { staffId, fields }: { staffId: string; fields: Omit<Item, 'id'> },
+  { staffId, id = randomUUID(), fields }: RecordCreation<Item>,
   { database, clock }: Services,
 ): Promise<Item> {
   async function insertAndLog(transaction: Database): Promise<Item> {
-    const id = randomUUID();
-    await transaction(type.tableName).insert({ ...(type.toColumns?.(fields) ?? fields), id });
+    const insertedRows = await transaction(type.tableName)
+      .insert({ ...(type.toColumns?.(fields) ?? fields), id }, ['id'])
+      .onConflict('id')
+      .ignore();
     const record = await readRecord(type, id, transaction);
+    if (insertedRows.length === 0) return replayCreation(record, fields);
+
     const action = describeAction(staffId, `${type.logPrefix}_created`, record, fields);
     await insertStaffLog(transaction, action, clock.now());
     return record;

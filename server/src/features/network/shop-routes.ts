@@ -3,6 +3,7 @@ import Joi from 'joi';
 import { adminAccess, supportAccess } from '../../access/staff-access.ts';
 import { createPageQuerySchema, readPage } from '../../http/read-page.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
+import { uuidSchema } from '../../http/schemas.ts';
 import { createApprovalRoutes } from '../../wallet/approvals/approval-routes.ts';
 import { changeStock, MAX_STOCK } from './change-stock.ts';
 import type { ShopAdminApi, ShopItem } from './contract.ts';
@@ -42,9 +43,9 @@ export const shopRoutes: Routes<ShopAdminApi> = {
   'POST /staff/shop-items': defineRoute({
     summary: 'Create a shop item',
     access: adminAccess,
-    body: requireFields({ ...shopItemSchemas, stock: stockSchema }),
-    handle: ({ caller, body }, services) =>
-      createRecord(shopItemType, { staffId: caller.id, fields: body }, services),
+    body: { ...requireFields({ ...shopItemSchemas, stock: stockSchema }), id: uuidSchema },
+    handle: ({ caller, body: { id, ...fields } }, services) =>
+      createRecord(shopItemType, { staffId: caller.id, id, fields }, services),
   }),
 
   'PATCH /staff/shop-items/:id': defineRoute({

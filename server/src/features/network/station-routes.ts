@@ -50,9 +50,9 @@ export const stationRoutes: Routes<StationAdminApi> = {
   'POST /staff/stations': defineRoute({
     summary: 'Create a station',
     access: adminAccess,
-    body: requireFields(stationSchemas),
-    handle: async ({ caller, body }, services) =>
-      toStation(await createRecord(stationType, { staffId: caller.id, fields: body }, services)),
+    body: { ...requireFields(stationSchemas), id: uuidSchema },
+    handle: async ({ caller, body: { id, ...fields } }, services) =>
+      toStation(await createRecord(stationType, { staffId: caller.id, id, fields }, services)),
   }),
 
   'PATCH /staff/stations/:id': defineRoute({
