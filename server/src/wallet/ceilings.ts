@@ -18,45 +18,51 @@ function getPeriodStart(period: 'day' | 'month', { clock, config }: CeilingServi
     .toJSDate();
 }
 
-async function readAllowance(
-  database: Database,
-  limitColumn: string,
-  usageSql: string,
-  bindings: { cardId: string; periodStart?: Date },
-): Promise<Allowance | undefined> {
-  const [allowance] = await queryRows<Allowance>(
-    database,
-    `select ${limitColumn} as limit_uv,
-       greatest(0, ${limitColumn} - coalesce((${usageSql}), 0))::bigint as remaining_uv
-     from ceilings where ${limitColumn} is not null`,
-    bindings,
-  );
-  return allowance;
+/** Selects no row, and skips `usageSql`, while the ceiling is not set. */
+function buildAllowanceSql(limitColumn: string, usageSql: string): string {
+  return `select ${limitColumn} as "limitUv",
+      greatest(0, ${limitColumn} - coalesce((${usageSql}), 0))::bigint as "remainingUv"
+    from ceilings where ${limitColumn} is not null`;
 }
 
 /** Pending top-ups count, because no ceiling can refuse them once they are collected. */
-export function readBalanceAllowance(
+const BALANCE_ALLOWANCE_SQL = buildAllowanceSql(
+  'max_balance_uv',
+  `select balance_uv + (
+     select coalesce(sum(amount - fee_uv), 0) from top_ups where card_id = :cardId and status = 'pending'
+   ) from cards where id = :cardId`,
+);
+
+const MONTHLY_TOP_UP_ALLOWANCE_SQL = buildAllowanceSql(
+  'max_monthly_top_up_uv',
+  `select sum(amount - fee_uv) from top_ups where card_id = :cardId
+     and (status = 'pending' or (status = 'succeeded' and settled_at >= :periodStart))`,
+);
+
+export async function readBalanceAllowance(
   database: Database,
   cardId: string,
 ): Promise<Allowance | undefined> {
-  const usageSql = `select balance_uv + (
-      select coalesce(sum(amount - fee_uv), 0) from top_ups where card_id = :cardId and status = 'pending'
-    ) from cards where id = :cardId`;
-  return readAllowance(database, 'max_balance_uv', usageSql, { cardId });
+  const [allowance] = await queryRows<Allowance>(database, BALANCE_ALLOWANCE_SQL, { cardId });
+  return allowance;
 }
 
-export function readTopUpAllowance(
+/** Reads both ceilings of a top-up in one statement, since the card is locked meanwhile. */
+export async function readTopUpAllowances(
   database: Database,
   cardId: string,
   services: CeilingServices,
-): Promise<Allowance | undefined> {
-  const usageSql = `select sum(amount - fee_uv) from top_ups where card_id = :cardId
-    and (status = 'pending' or (status = 'succeeded' and settled_at >= :periodStart))`;
-  const periodStart = getPeriodStart('month', services);
-  return readAllowance(database, 'max_monthly_top_up_uv', usageSql, { cardId, periodStart });
+): Promise<{ balance?: Allowance; monthly?: Allowance }> {
+  const [row] = await queryRows<Record<'balance' | 'monthly', Allowance | null>>(
+    database,
+    `select (select to_json(allowance) from (${BALANCE_ALLOWANCE_SQL}) allowance) as balance,
+       (select to_json(allowance) from (${MONTHLY_TOP_UP_ALLOWANCE_SQL}) allowance) as monthly`,
+    { cardId, periodStart: getPeriodStart('month', services) },
+  );
+  return { balance: row?.balance ?? undefined, monthly: row?.monthly ?? undefined };
 }
 
-export function readTransferAllowance(
+export async function readTransferAllowance(
   database: Database,
   cardId: string,
   services: CeilingServices,
@@ -66,7 +72,9 @@ export function readTransferAllowance(
     and month >= to_char((:periodStart at time zone 'UTC') - interval '1 day', 'YYYY-MM')
     and type = 'transfer_out' and status = 'succeeded' and created_at >= :periodStart`;
   const periodStart = getPeriodStart('day', services);
-  return readAllowance(database, 'max_daily_transfer_uv', usageSql, { cardId, periodStart });
+  const sql = buildAllowanceSql('max_daily_transfer_uv', usageSql);
+  const [allowance] = await queryRows<Allowance>(database, sql, { cardId, periodStart });
+  return allowance;
 }
 
 /** Reaching a ceiling exactly is allowed. */

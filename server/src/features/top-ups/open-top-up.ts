@@ -20,8 +20,7 @@ import { pendingTopUpsByCard, topUpsTable } from '../../tables/top-ups.ts';
 import { toTransaction } from '../../tables/transactions.ts';
 import {
   findCeilingRefusal,
-  readBalanceAllowance,
-  readTopUpAllowance,
+  readTopUpAllowances,
   type CeilingServices,
 } from '../../wallet/ceilings.ts';
 import type { TopUpRequest } from './contract.ts';
@@ -51,11 +50,10 @@ async function readCeilingRefusal(
   netUv: number,
   services: CeilingServices,
 ): Promise<Refusal | undefined> {
-  const balanceAllowance = await readBalanceAllowance(database, cardId);
-  const monthlyAllowance = await readTopUpAllowance(database, cardId, services);
+  const allowances = await readTopUpAllowances(database, cardId, services);
   return (
-    findCeilingRefusal(balanceAllowance, netUv, 'balance_ceiling') ??
-    findCeilingRefusal(monthlyAllowance, netUv, 'monthly_top_up_ceiling')
+    findCeilingRefusal(allowances.balance, netUv, 'balance_ceiling') ??
+    findCeilingRefusal(allowances.monthly, netUv, 'monthly_top_up_ceiling')
   );
 }
 
