@@ -45,7 +45,10 @@ async function startEverything(cleanup: AsyncDisposableStack): Promise<void> {
     const apiUrl = getLocalUrl(LOOPBACK_ADDRESS, apiPort);
     const publicUrl = getLocalUrl(config.host, port);
     cleanup.use(startApiProcess({ port: apiPort, publicUrl }));
-    cleanup.use(await startFrontServer({ host: config.host, port, apiUrl, phonePort }));
+    const stadiaApiKey = process.env.EXPO_PUBLIC_STADIA_API_KEY;
+    cleanup.use(
+      await startFrontServer({ host: config.host, port, apiUrl, phonePort, stadiaApiKey }),
+    );
     await waitForResponse(`${apiUrl}/health`);
     reportProgress('The server, the terminal and the back office are running');
   }

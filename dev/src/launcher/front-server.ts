@@ -18,6 +18,8 @@ interface FrontServerOptions {
   port: number;
   apiUrl: string;
   phonePort: number;
+  /** With a key, the phone in the console uses Stadia Maps instead of its stand-in. */
+  stadiaApiKey?: string;
 }
 
 function startVite(directory: string, server: Server): Promise<ViteDevServer> {
@@ -27,6 +29,12 @@ function startVite(directory: string, server: Server): Promise<ViteDevServer> {
     clearScreen: false,
     server: { middlewareMode: true, ws: { server } },
   });
+}
+
+function getConsolePath({ phonePort, stadiaApiKey }: FrontServerOptions): string {
+  const query = new URLSearchParams({ phonePort: String(phonePort) });
+  if (stadiaApiKey) query.set('stadiaApiKey', stadiaApiKey);
+  return `/dev/console/?${query.toString()}`;
 }
 
 /** Holds the request while the API restarts after an edit. */
@@ -49,7 +57,7 @@ export async function startFrontServer(options: FrontServerOptions): Promise<Asy
 
   // The API sees only this proxy's address, so the caller's is checked here.
   app.use('/dev/*', requireLoopback);
-  app.get('/', (context) => context.redirect(`/dev/console/?phonePort=${options.phonePort}`));
+  app.get('/', requireLoopback, (context) => context.redirect(getConsolePath(options)));
   for (const { config, middlewares } of viteServers) {
     app.get(config.base.slice(0, -1), (context) => context.redirect(config.base));
     // The API has routes under /terminal/ too, which unlike Vite's paths are plain words.

@@ -9,13 +9,16 @@ const POSITION_IN_COTONOU = '6.372,2.41';
 // By default the decoder fetches its wasm from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
-const phonePort = Number(
-  new URLSearchParams(location.search).get('phonePort') ?? Number(location.port) + 1,
-);
+const pageQuery = new URLSearchParams(location.search);
+const phonePort = Number(pageQuery.get('phonePort') ?? Number(location.port) + 1);
 const phoneOrigin = `http://${location.hostname}:${phonePort}`;
 
 export function getPhoneUrl(): string {
-  const settings = { apiUrl: location.origin, position: POSITION_IN_COTONOU };
+  const settings = {
+    apiUrl: location.origin,
+    position: POSITION_IN_COTONOU,
+    stadiaApiKey: pageQuery.get('stadiaApiKey') ?? '',
+  };
   return `${phoneOrigin}/?${new URLSearchParams(settings).toString()}`;
 }
 
