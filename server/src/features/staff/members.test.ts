@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
+import { createHolder } from '../../../testing/fixtures.ts';
 import { countOutcomes, requireSuccess } from '../../../testing/http-client.ts';
 import { createStaff, signInStaff, STAFF_PASSWORD } from '../../../testing/staff-fixtures.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
+import { insertStaffLog } from '../../access/staff-log.ts';
 import { generateTotpCode } from '../../access/staff-totp.ts';
 import { inviteAdmin } from './invite-admin.ts';
 
@@ -130,6 +132,17 @@ describe('the log', () => {
         details: { role: { from: 'support', to: 'finance' } },
       },
     ]);
+  });
+
+  test("a search finds the subject's and the holder's name, whatever the accents", async () => {
+    const admin = await createStaff(server, 'admin');
+    const { cardId } = await createHolder(server, { fullName: 'Sènan Houngbédji' });
+    const entry = { staffId: admin.id, action: 'card_frozen', subjectName: 'Étoile', cardId };
+    await insertStaffLog(server.database, entry, server.clock.now());
+
+    const { body } = await admin.get('/staff/log?q=HOUNGBEDJI etoile');
+
+    expect(body.items).toMatchObject([entry]);
   });
 
   test.each([`update staff_log set action = 'x'`, 'delete from staff_log', 'truncate staff_log'])(
