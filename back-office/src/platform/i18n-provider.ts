@@ -16,6 +16,8 @@ export interface IdentifierStrings {
   logActions?: Record<string, string>;
   /** By a key of a staff log entry's `details`. */
   logFields?: Record<string, string>;
+  /** By a key of a staff log entry's `details`, then by its value. */
+  logValues?: Record<string, Record<string, string>>;
 }
 
 const LIBRARY_MESSAGES: Localized<TranslationMessages> = {

@@ -57,14 +57,15 @@ function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement
   const language = useLanguage();
   const translate = useTranslate();
 
-  function formatValue(value: unknown): string {
+  function formatValue(field: string, value: unknown): string {
     if (value === null || value === undefined || value === '') return NO_VALUE;
-    if (typeof value === 'string') return value;
+    if (typeof value === 'string')
+      return translate(`logValues.${field}.${value}`, { _: '%{value}', value });
     if (typeof value === 'number') return formatNumber(value, language);
     if (typeof value === 'boolean') return value ? strings.yes : strings.no;
     const isChange = isPlainObject(value) && 'to' in value;
     return isChange
-      ? `${formatValue(value.from)} → ${formatValue(value.to)}`
+      ? `${formatValue(field, value.from)} → ${formatValue(field, value.to)}`
       : JSON.stringify(value);
   }
 
@@ -84,7 +85,7 @@ function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement
           <Typography variant="caption" color="textSecondary">
             {translate(`logFields.${field}`, { _: field })}
           </Typography>{' '}
-          {formatValue(value)}
+          {formatValue(field, value)}
         </span>
       ))}
     </Box>

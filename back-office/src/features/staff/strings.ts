@@ -1,4 +1,6 @@
 import { defineStrings } from '../../platform/strings.ts';
+import { approvalRequestStrings } from '../../ui/approval/strings.ts';
+import { uiStrings } from '../../ui/strings.ts';
 
 export const staffStrings = defineStrings({
   fr: {
@@ -113,6 +115,7 @@ export const staffIdentifierStrings = defineStrings({
       member_reset: 'Accès réinitialisé',
     },
     logFields: { email: 'E-mail', fullName: 'Nom', role: 'Rôle' },
+    logValues: { role: uiStrings.fr.roles, kind: approvalRequestStrings.fr.kinds },
   },
   en: {
     refusals: {
@@ -130,5 +133,6 @@ export const staffIdentifierStrings = defineStrings({
       member_reset: 'Access reset',
     },
     logFields: { email: 'Email', fullName: 'Name', role: 'Role' },
+    logValues: { role: uiStrings.en.roles, kind: approvalRequestStrings.en.kinds },
   },
 });
