@@ -23,6 +23,8 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
   return {
     MuiCssBaseline: {
       styleOverrides: {
+        // Turns off hinting, which on Linux joins the dot of Barlow's "i" to its stem.
+        '*': { textRendering: 'geometricPrecision' },
         body: { fontVariantNumeric: 'tabular-nums' },
         '.lucide': { flexShrink: 0 },
       },

@@ -1,6 +1,8 @@
 * {
   box-sizing: border-box;
   margin: 0;
+  /* Turns off hinting, which on Linux joins the dot of Barlow's "i" to its stem. */
+  text-rendering: geometricPrecision;
   /* Important, because each use of the font shorthand resets it. */
   font-variant-numeric: tabular-nums !important;
 }
