@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -13,7 +14,17 @@ const COMMON_SOURCES = ['package-lock.json', 'domain/src/**', 'client/src/**'];
 const IGNORED_SOURCES = /^(?:node_modules|dist|vendor|testing)$|\.test\.tsx?$|\.tsbuildinfo$/;
 
 const VITE_BUILD = ['run', 'build', '--', '--emptyOutDir', '--outDir'];
-const EXPO_EXPORT = ['exec', '--', 'expo', 'export', '--platform', 'web', '--output-dir'];
+// By default Metro leaves one core free, although the tests can only wait for it.
+const METRO_WORKERS = `--max-workers=${Math.min(4, availableParallelism())}`;
+const EXPO_EXPORT = [
+  'exec',
+  '--',
+  'expo',
+  'export',
+  '--platform=web',
+  METRO_WORKERS,
+  '--output-dir',
+];
 
 /** The output directory is appended to `npmArguments`. */
 const APPS = {

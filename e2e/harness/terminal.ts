@@ -75,11 +75,12 @@ export function createTerminalDriver(page: Page) {
 
 /** Opens the terminal app in `page`, already paired with `credential`. */
 export async function openTerminal(page: Page, terminalUrl: string, { credential }) {
-  await page.goto(terminalUrl);
+  // Any page of the origin can write its storage, and this one loads no script.
+  await page.goto(new URL('/health', terminalUrl).href);
   await page.evaluate(
     (value) => localStorage.setItem('fuel-card.terminal.credential', value),
     credential,
   );
-  await page.reload();
+  await page.goto(terminalUrl);
   return createTerminalDriver(page);
 }
