@@ -7,7 +7,7 @@ import type { IdentifierStrings } from './platform/i18n-provider.ts';
 
 export const MENU_GROUPS = ['overview', 'support', 'books', 'network', 'shop', 'settings'] as const;
 
-export type MenuGroup = (typeof MENU_GROUPS)[number];
+type MenuGroup = (typeof MENU_GROUPS)[number];
 
 /** Roles only hide pages here. The server enforces them. */
 interface ForRoles {

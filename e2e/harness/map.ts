@@ -5,7 +5,7 @@ function getMapElement(page: Page) {
 }
 
 /** The features that the visible map draws in `layerId`. A point also has its pixel `position`. */
-export function listDrawnFeatures(page: Page, layerId: string) {
+function listDrawnFeatures(page: Page, layerId: string) {
   return getMapElement(page).evaluate(({ map }, id) => {
     const features = map?.getLayer(id) ? map.queryRenderedFeatures({ layers: [id] }) : [];
     return features.map(({ properties, geometry }) => ({

@@ -44,7 +44,7 @@ export function createScratchDirectory({ cleanup, signal }: Scope): string {
   return cleanup.use(mkdtempDisposableSync(join(tmpdir(), 'fuel-card-'))).path;
 }
 
-export function hasExited(child: ChildProcess): boolean {
+function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 

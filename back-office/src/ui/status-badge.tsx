@@ -10,7 +10,7 @@ const TONES = {
   neutral: { icon: CircleMinus, color: 'textMuted', background: 'surfaceMuted' },
 } as const;
 
-export type StatusTone = keyof typeof TONES;
+type StatusTone = keyof typeof TONES;
 
 interface StatusBadgeProps {
   tone: StatusTone;

@@ -20,7 +20,7 @@ const CALLBACK_FAULT_PROBABILITY = 0.6;
 const MAX_PAYER_DELAY_MS = 50;
 
 /** A line of the gateway's own books. */
-export interface Collection {
+interface Collection {
   reference: string;
   amount: number;
   currency: string;

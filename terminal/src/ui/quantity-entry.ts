@@ -17,7 +17,7 @@ export interface QuantityEntry {
 
 export const EMPTY_QUANTITY_ENTRY: QuantityEntry = { field: 'amount', text: '' };
 
-export type QuantityProblem = AmountProblem | DecimalProblem | 'too_small';
+type QuantityProblem = AmountProblem | DecimalProblem | 'too_small';
 
 type QuantityResult = ParseResult<FuelQuantity, QuantityProblem>;
 
