@@ -6,15 +6,28 @@ const PRESETS = { android: androidPreset, ios: iosPreset };
 /** Published as ES modules only, and missing from the preset's list of packages to transform. */
 const ES_MODULE_PACKAGES = ['@noble', '@shopify', 'burnt', 'lucide-react-native'];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** iOS repeats only what can differ by platform: components, native adapters and the maps link. */
+const TEST_PATTERNS = {
+  android: ['**/*.test.{ts,tsx}'],
+  ios: ['**/*.test.tsx', '**/native/*.test.ts', '**/directions.test.ts'],
+};
+
 export function createPhoneProject(platform) {
   const { transform, transformIgnorePatterns } = PRESETS[platform];
+  const [babelJestPath, babelOptions] = transform[SCRIPT_PATTERN];
+  // As in the phone's bundle. Without an engine, Babel also rewrites syntax that Hermes supports.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const babelTransform = [babelJestPath, { ...babelOptions, caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: 'mobile',
     roots: ['<rootDir>/src'],
+    testMatch: TEST_PATTERNS[platform],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ),

@@ -10,3 +10,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   getCalendars: () => [{ timeZone: 'Africa/Porto-Novo' }],
 }));
+
+// expo-router's testing library loads this mock, which loads all of Reanimated. Only the charts use
+// Reanimated, and they are tested in the browser.
+jest.mock('react-native-reanimated/mock', () => ({
+  default: { createAnimatedComponent: (component) => component },
+}));
