@@ -26,6 +26,8 @@ interface DebitSequenceProps<Result> extends DebitReviewProps {
   /** Called after the receipt, or at once if `result` is no transaction. Defaults to going Home. */
   onDone?: (result: Result) => void;
   describeRefusal?: DescribeRefusal;
+  /** Replaces the screen that shows a refusal, unless it returns undefined. */
+  renderRefusal?: (refusal: Refusal, onClose: () => void) => ReactElement | undefined;
   /** Adds a button under Confirm that calls `onClose`. */
   declineLabel?: string;
   /** Why the debit can no longer be made. It never replaces the outcome of one already sent. */
@@ -42,6 +44,7 @@ export function DebitSequence<Result>({
   onClose,
   onDone = goHome,
   describeRefusal,
+  renderRefusal,
   declineLabel,
   interruption,
   ...review
@@ -77,14 +80,18 @@ export function DebitSequence<Result>({
   }
 
   if (outcome) {
+    const refusalScreen =
+      outcome.outcome === 'refused' ? renderRefusal?.(outcome.refusal, closeSequence) : undefined;
     return (
       <Overlay title={title} onClose={closeSequence}>
-        <OutcomeScreen
-          outcome={outcome}
-          describeRefusal={describeRefusal}
-          onClose={closeSequence}
-          onRetry={outcome.outcome === 'cancelled' ? returnToReview : undefined}
-        />
+        {refusalScreen ?? (
+          <OutcomeScreen
+            outcome={outcome}
+            describeRefusal={describeRefusal}
+            onClose={closeSequence}
+            onRetry={outcome.outcome === 'cancelled' ? returnToReview : undefined}
+          />
+        )}
       </Overlay>
     );
   }

@@ -22,9 +22,10 @@ export function useHome(): UseQueryResult<Home> {
   });
 }
 
-/** Applying the same transaction twice changes nothing. */
+/** Applying the same transaction twice changes nothing, nor does a sale that a company paid. */
 export function applyTransaction(home: Home, transaction: Transaction): Home {
   const { id, status, type, amountUv, pointsEarned, pointsConverted = 0 } = transaction;
+  if (transaction.isPaidByCompany) return home;
   if (home.recent.some((known) => known.id === id && known.status === status)) return home;
 
   const recent = [transaction, ...home.recent.filter((known) => known.id !== id)]

@@ -23,6 +23,8 @@ export function useReceiptDetails(transaction: Transaction): Detail[] {
 
   const subjectDetails: Detail[] = [
     { label: t(TYPE_APPEARANCES[type].counterpartyLabel), value: transaction.counterpartyName },
+    { label: t('driver'), value: transaction.driverName },
+    { label: t('paidBy'), value: transaction.isPaidByCompany && t('companyCard') },
     { label: t('fuel'), value: fuelType && FUEL_NAMES[language][fuelType] },
     { label: t('quantity'), value: litres && formatLitres(litres) },
     { label: t('unitPrice'), value: formatIfPositive(transaction.unitPriceUv, formatUv) },

@@ -22,7 +22,7 @@ function openTransaction({ id, type, status }: Transaction): void {
 export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
   const t = useTransactionStrings();
   const { formatUv, formatDate } = useFormatters();
-  const { type, status, amountUv, counterpartyName, createdAt } = transaction;
+  const { type, status, amountUv, counterpartyName, driverName, createdAt } = transaction;
   const typeName = TRANSACTION_TYPE_NAMES[useLanguage()][type];
   const statusAppearance = STATUS_APPEARANCES[status];
   const hasSucceeded = status === 'succeeded';
@@ -48,7 +48,9 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
         </Row>
         <Row gap="sm" justify="space-between">
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {[formatDate(createdAt, 'dayAndTime'), counterpartyName].filter(Boolean).join(' · ')}
+            {[formatDate(createdAt, 'dayAndTime'), driverName, counterpartyName]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
           {!hasSucceeded && (
             <Text

@@ -15,12 +15,22 @@ import { AmountField } from '../../ui/number-fields.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useCommonStrings, useInputProblemStrings } from '../../ui/strings.ts';
 import { Text } from '../../ui/text.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { useFillStrings } from './fill-strings.ts';
 import { useStrings } from './strings.ts';
 
 // None of them comes from the balance, because the attendant sees the ceiling.
 const COMMON_CEILINGS_UV = [5000, 10_000, 20_000, 40_000];
+
+/** A driver's maximum comes first, since it is the ceiling that best fills the tank. */
+function listSuggestedCeilings(maxCeilingUv: number | undefined): number[] {
+  if (!maxCeilingUv) return COMMON_CEILINGS_UV;
+  return [
+    maxCeilingUv,
+    ...COMMON_CEILINGS_UV.filter((ceilingUv) => ceilingUv < maxCeilingUv).reverse(),
+  ];
+}
 
 interface CeilingFormProps {
   request: PaymentRequest;
@@ -39,7 +49,10 @@ export function CeilingForm({
   const tFuel = useStrings();
   const tCommon = useCommonStrings();
   const tProblem = useInputProblemStrings();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatUv } = useFormatters();
+  const maxCeilingUv = useCompanyPayment()?.findMaxCeilingUv(request.unitPriceUv);
+  const hint =
+    maxCeilingUv === undefined ? undefined : t('maxCeiling', { amount: formatUv(maxCeilingUv) });
   const secondsLeft = useCountdown(request.expiresInSeconds);
 
   function findCeilingError(text: string): string | undefined {
@@ -72,9 +85,9 @@ export function CeilingForm({
       <form.Field name="ceiling" validators={{ onDynamic: ({ value }) => findCeilingError(value) }}>
         {(field) => (
           <Column gap="sm">
-            <AmountField label={t('ceiling')} {...bindField(field)} />
+            <AmountField label={t('ceiling')} hint={hint} {...bindField(field)} />
             <ChipRow>
-              {COMMON_CEILINGS_UV.map((ceilingUv) => (
+              {listSuggestedCeilings(maxCeilingUv).map((ceilingUv) => (
                 <Chip
                   key={ceilingUv}
                   label={formatNumber(ceilingUv)}

@@ -7,6 +7,7 @@ import { goHome } from '../../platform/navigation.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import type { Detail } from '../../ui/detail-rows.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { DebitSequence } from '../../wallet/debit-sequence.tsx';
 import { CeilingForm } from './ceiling-form.tsx';
 import { useFillStrings } from './fill-strings.ts';
@@ -30,6 +31,7 @@ export function FillScreen({
   const t = useFillStrings();
   const { formatLitres } = useFormatters();
   const { operations, queryClient } = useHolder();
+  const company = useCompanyPayment();
   const [chosenCeilingUv, setChosenCeilingUv] = useState<number>();
   // The answer to the approval can arrive before the long poll's.
   const [approvedRequest, setApprovedRequest] = useState<PaymentRequest>();
@@ -93,6 +95,10 @@ export function FillScreen({
           }
           interruption={interruption}
           describeRefusal={describeRefusal}
+          effect={company ? 'none' : 'spend'}
+          renderRefusal={(refusal, onClose) =>
+            company?.renderRefusal(refusal, { onClose, onRetry: onClose })
+          }
           onClose={() => setChosenCeilingUv(undefined)}
           onDone={(result) => {
             setApprovedRequest(result);

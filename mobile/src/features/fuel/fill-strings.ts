@@ -13,6 +13,8 @@ export const useFillStrings = defineStrings('fill', {
     heldAdvice:
       'Vous pouvez ranger votre téléphone. Ce qui n’est pas servi sera libéré, au plus tard dans {{minutes}}\u00A0minutes.',
     held: 'réservés sur votre carte',
+    heldOnCompanyCard: 'réservés sur la carte entreprise',
+    maxCeiling: 'Vos règles permettent jusqu’à {{amount}}.',
     released: '{{amount}} non utilisés sont de nouveau disponibles.',
     voided: 'La station a annulé ce plein',
     lapsed: 'La réservation a expiré',
@@ -32,6 +34,8 @@ export const useFillStrings = defineStrings('fill', {
     heldAdvice:
       'You can put your phone away. Whatever is not poured is released, within {{minutes}} minutes at most.',
     held: 'held on your card',
+    heldOnCompanyCard: 'held on the company card',
+    maxCeiling: 'Your rules allow up to {{amount}}.',
     released: 'The unused {{amount}} is available again.',
     voided: 'The station voided this fill',
     lapsed: 'The hold has lapsed',

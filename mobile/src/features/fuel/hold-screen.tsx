@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { MessageState } from '../../ui/states.tsx';
 import { useCommonStrings } from '../../ui/strings.ts';
 import { Text } from '../../ui/text.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { OutcomeScreen } from '../../wallet/outcome-screen.tsx';
 import { useFillStrings } from './fill-strings.ts';
 
@@ -36,6 +37,7 @@ export function HoldScreen({
   const t = useFillStrings();
   const tCommon = useCommonStrings();
   const { formatUv } = useFormatters();
+  const company = useCompanyPayment();
 
   if (transaction) {
     const releasedUv = ceilingUv + transaction.amountUv;
@@ -68,7 +70,7 @@ export function HoldScreen({
       <Panel gap="lg">
         <Column align="center">
           <Amount value={ceilingUv} />
-          <Text color="textMuted">{t('held')}</Text>
+          <Text color="textMuted">{t(company ? 'heldOnCompanyCard' : 'held')}</Text>
         </Column>
         <DashedRule />
         <DetailRows details={details} />

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { QrCode } from '../../ui/qr-code.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
 
@@ -25,6 +26,7 @@ interface PaymentCodeProps {
 export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElement {
   const t = useStrings();
   const network = useNetwork().data;
+  const company = useCompanyPayment();
   const { width, height } = useWindowDimensions();
   const codeSize = Math.min(
     MAX_CODE_SIZE,
@@ -35,7 +37,7 @@ export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElem
   return (
     <Column gap="md" justify="center" style={styles.content}>
       <BrandSurface stripeSize={56} style={styles.card}>
-        <Wordmark name={network?.name} />
+        <Wordmark name={company?.companyName ?? network?.name} />
         <QrCode value={token.token} label={t('qrCode')} size={codeSize} />
         <Row gap="md" justify="space-between">
           <Column accessible>

@@ -6,6 +6,7 @@ import { useHolder } from '../../platform/holder.ts';
 import { goHome } from '../../platform/navigation.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { Banner } from '../../ui/banner.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { DebitSequence } from '../../wallet/debit-sequence.tsx';
 import { useStrings } from './strings.ts';
 import { useRequestAnswer } from './use-request-answer.ts';
@@ -19,6 +20,7 @@ export function PaymentConfirmation({ request, onRenew }: PaymentConfirmationPro
   const t = useStrings();
   const { formatUv, formatLitres } = useFormatters();
   const { operations } = useHolder();
+  const company = useCompanyPayment();
   const { id, amountUv, litres, unitPriceUv } = request;
   const { listDetails, interruption, describeRefusal, declineRequest } = useRequestAnswer(request);
 
@@ -43,6 +45,10 @@ export function PaymentConfirmation({ request, onRenew }: PaymentConfirmationPro
       declineLabel={t('decline')}
       interruption={interruption}
       describeRefusal={describeRefusal}
+      effect={company ? 'none' : 'spend'}
+      renderRefusal={(refusal, onClose) =>
+        company?.renderRefusal(refusal, { onClose, onRetry: onRenew })
+      }
       onClose={closeRequest}
     >
       {request.hasPriceMismatch && (

@@ -4,6 +4,7 @@ export const useStrings = defineStrings('fuel', {
   fr: {
     title: 'Payer',
     pinAdvice: 'Pour afficher votre code de paiement.',
+    companyPinAdvice: 'Pour payer avec la carte de {{company}}.',
     showCode: 'Montrez ce code au pompiste',
     confirmNext: 'Vous confirmerez le montant ensuite.',
     qrCode: 'Code QR de paiement',
@@ -25,6 +26,7 @@ export const useStrings = defineStrings('fuel', {
   en: {
     title: 'Pay',
     pinAdvice: 'To show your payment code.',
+    companyPinAdvice: 'To pay with the card of {{company}}.',
     showCode: 'Show this code to the attendant',
     confirmNext: 'You will confirm the amount next.',
     qrCode: 'Payment QR code',

@@ -5,6 +5,7 @@ import { useHolder } from '../../platform/holder.ts';
 import { useLanguage } from '../../platform/i18n.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import type { Detail } from '../../ui/detail-rows.tsx';
+import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import type { DescribeRefusal } from '../../wallet/error-messages.ts';
 import { useTransactionStrings } from '../../wallet/transaction-strings.ts';
 import { useStrings } from './strings.ts';
@@ -28,6 +29,7 @@ export function useRequestAnswer(request: PaymentRequest): RequestAnswer {
   const language = useLanguage();
   const { formatUv } = useFormatters();
   const { api } = useHolder();
+  const company = useCompanyPayment();
   const unpaidStatus = UNPAID_STATUSES.find((status) => status === request.status);
 
   // Not awaited: if the decline never arrives, the request expires unpaid.
@@ -43,6 +45,7 @@ export function useRequestAnswer(request: PaymentRequest): RequestAnswer {
       { label: tTransaction('fuel'), value: FUEL_NAMES[language][request.fuelType] },
       { label: tTransaction('quantity'), value: quantity },
       { label: tTransaction('unitPrice'), value: formatUv(request.unitPriceUv) },
+      { label: tTransaction('paidBy'), value: company?.companyName },
     ],
     interruption: unpaidStatus && {
       title: t(`request_${unpaidStatus}`),

@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { useHome } from '../../wallet/home-query.ts';
 import { ConsumptionTab } from './consumption-tab.tsx';
 import { FilterChips } from './filter-chips.tsx';
-import { StatementSheet } from './statement-sheet.tsx';
+import { StatementSheet } from '../../wallet/reports/statement-sheet.tsx';
 import { useStrings } from './strings.ts';
 import { TransactionList } from './transaction-list.tsx';
 import type { HistoryFilter } from './transaction-queries.ts';
@@ -57,6 +57,9 @@ export function HistoryScreen(): ReactElement {
       </Screen>
       {isStatementOpen && currentMonth && (
         <StatementSheet
+          route="GET /statement"
+          title={t('statement')}
+          advice={t('statementAdvice')}
           initialMonth={filter.month ?? currentMonth}
           onClose={() => setIsStatementOpen(false)}
         />

@@ -10,7 +10,7 @@ import { MessageState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
 import { TransactionRow } from '../../wallet/transaction-row.tsx';
-import { useFormatMonthTitle } from './month-list.tsx';
+import { useFormatMonthTitle } from '../../wallet/reports/month-list.tsx';
 import { useStrings } from './strings.ts';
 import { isFiltered, useTransactions, type HistoryFilter } from './transaction-queries.ts';
 

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { Chip, ChipRow } from '../../ui/chips.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { DecimalField } from '../../ui/number-fields.tsx';
+import { MeasuredConsumption } from './vehicles/measured-consumption.tsx';
 import { RemoveVehicleSheet } from './vehicles/remove-vehicle-sheet.tsx';
 import { SaveVehicleSheet } from './vehicles/save-vehicle-sheet.tsx';
 import { useStrings } from './strings.ts';
@@ -77,6 +78,13 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
         error={getFieldError(consumption)}
       />
       {savedVehicles.length > 0 && <ChipRow>{savedVehicles.map(renderVehicleChip)}</ChipRow>}
+      {savedVehicle && (
+        <MeasuredConsumption
+          vehicleId={savedVehicle.id}
+          currentLPer100km={consumption.isValid ? consumption.value : undefined}
+          onUse={(lPer100km) => onChange({ consumptionText: toFieldText(lPer100km) })}
+        />
+      )}
       <Button
         variant="secondary"
         icon={CarFront}

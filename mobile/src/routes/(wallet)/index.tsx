@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FleetHomeSection } from '../../features/fleet/home-section.tsx';
 import { HomeScreen } from '../../features/home/home-screen.tsx';
 import { OfflinePassBanner, PassShortcut } from '../../features/passes/home-entries.tsx';
 import { RecoveryCodeOffer, SecurityBanners } from '../../features/support/home-banners.tsx';
@@ -14,6 +15,7 @@ export default function HomeRoute(): ReactElement {
       )}
       renderSections={(home) => (
         <>
+          <FleetHomeSection home={home} />
           <PassShortcut home={home} />
           {home.needsRecoveryCode && <RecoveryCodeOffer />}
         </>

@@ -10,21 +10,31 @@ import { Button } from '../../ui/button.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ConnectionGate } from '../../wallet/connection-gate.tsx';
-import { useErrorMessages } from '../../wallet/error-messages.ts';
+import { ConnectionGate } from '../connection-gate.tsx';
+import { useErrorMessages } from '../error-messages.ts';
 import { MonthList } from './month-list.tsx';
-import { useStrings } from './strings.ts';
+import { useReportStrings } from './strings.ts';
 
 /** A file takes longer than other answers on a slow connection. */
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 interface StatementSheetProps {
+  route: 'GET /statement' | 'GET /fleet/statement';
+  title: string;
+  /** What the statement holds. */
+  advice: string;
   initialMonth: Month;
   onClose: () => void;
 }
 
-export function StatementSheet({ initialMonth, onClose }: StatementSheetProps): ReactElement {
-  const t = useStrings();
+export function StatementSheet({
+  route,
+  title,
+  advice,
+  initialMonth,
+  onClose,
+}: StatementSheetProps): ReactElement {
+  const t = useReportStrings();
   const device = useDevice();
   const { api } = useHolder();
   const [month, setMonth] = useState(initialMonth);
@@ -32,7 +42,7 @@ export function StatementSheet({ initialMonth, onClose }: StatementSheetProps): 
 
   const sharing = useMutation({
     async mutationFn(query: { month: Month; format: StatementFormat }) {
-      const file = await api.request('GET /statement', { query, timeoutMs: DOWNLOAD_TIMEOUT_MS });
+      const file = await api.request(route, { query, timeoutMs: DOWNLOAD_TIMEOUT_MS });
       await device.shareFile(file);
     },
   });
@@ -52,8 +62,8 @@ export function StatementSheet({ initialMonth, onClose }: StatementSheetProps): 
     </ConnectionGate>
   );
   return (
-    <Sheet title={t('statement')} onClose={onClose} footer={footer}>
-      <Text color="textMuted">{t('statementAdvice')}</Text>
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text color="textMuted">{advice}</Text>
       <SegmentedControl
         label={t('format')}
         options={STATEMENT_FORMATS.map((value) => ({ value, label: t(value) }))}

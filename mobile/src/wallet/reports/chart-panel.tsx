@@ -6,7 +6,7 @@ import { Column, Panel } from '../../ui/layout.tsx';
 import { LoadingState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { MonthlyBarChartProps } from './monthly-bar-chart.tsx';
-import { useStrings } from './strings.ts';
+import { useReportStrings } from './strings.ts';
 
 // Skia and Reanimated are large, so they are evaluated with the first chart instead of at launch.
 const MonthlyBarChart = lazy(() => import('./monthly-bar-chart.tsx'));
@@ -17,7 +17,7 @@ interface ChartPanelProps extends MonthlyBarChartProps {
 }
 
 export function ChartPanel({ title, total, bars }: ChartPanelProps): ReactElement {
-  const t = useStrings();
+  const t = useReportStrings();
   const device = useDevice();
   const preparation = useQuery({
     queryKey: ['chart-preparation'],

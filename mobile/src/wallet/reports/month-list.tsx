@@ -3,8 +3,8 @@ import type { Home } from '@fuel-card/server/features/home/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { List, RadioRow } from '../../ui/list-row.tsx';
-import { useHome } from '../../wallet/home-query.ts';
-import { useStrings } from './strings.ts';
+import { useHome } from '../home-query.ts';
+import { useReportStrings } from './strings.ts';
 
 /** From the current month back to the one in which the account was opened. */
 function listAccountMonths({ month: currentMonth, profile }: Home): Month[] {
@@ -30,7 +30,7 @@ interface MonthListProps {
 }
 
 export function MonthList({ selectedMonth, onSelect, children }: MonthListProps): ReactElement {
-  const t = useStrings();
+  const t = useReportStrings();
   const formatMonthTitle = useFormatMonthTitle();
   const home = useHome().data;
   const months = home ? listAccountMonths(home) : [];

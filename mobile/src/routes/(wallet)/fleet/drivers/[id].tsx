@@ -1,0 +1,1 @@
+export { DriverScreen as default } from '../../../../features/fleet/drivers/driver-screen.tsx';

@@ -1,0 +1,1 @@
+export { DriversScreen as default } from '../../../../features/fleet/overview/spend-list-screens.tsx';

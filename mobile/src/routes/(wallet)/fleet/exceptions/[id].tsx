@@ -1,0 +1,1 @@
+export { ExceptionScreen as default } from '../../../../features/fleet/exceptions/exception-screen.tsx';

@@ -1,0 +1,1 @@
+export { RulesScreen as default } from '../../../../features/fleet/rules/rules-screen.tsx';

@@ -1,0 +1,1 @@
+export { VehiclesScreen as default } from '../../../features/fleet/overview/spend-list-screens.tsx';

@@ -1,0 +1,1 @@
+export { WarningsScreen as default } from '../../../features/fleet/refuels/refuel-lists.tsx';

@@ -1,0 +1,1 @@
+export { RefuelScreen as default } from '../../../features/fleet/refuels/refuel-screen.tsx';

@@ -1,0 +1,1 @@
+export { AllRefuelsScreen as default } from '../../../features/fleet/refuels/refuel-lists.tsx';

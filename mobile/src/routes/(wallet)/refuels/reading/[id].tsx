@@ -1,0 +1,1 @@
+export { ReadingScreen as default } from '../../../../features/fleet/refuels/refuel-screen.tsx';
