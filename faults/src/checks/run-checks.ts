@@ -9,6 +9,7 @@ import {
   listSurplus,
   readStoredMovements,
 } from './client-history.ts';
+import { findExceededDriverLimits } from './driver-limits.ts';
 import { findGatewayViolations } from './gateway-books.ts';
 
 const MAX_RECOVERY_MS = 5_000;
@@ -54,6 +55,11 @@ export async function runChecks(rig: Rig, observations: Observations): Promise<C
       name: 'nothing-left-open',
       rule: 'No top-up or sale is open after its deadline',
       violations: await findOpenPayments(rig),
+    },
+    {
+      name: 'driver-limits',
+      rule: "No company's driver has spent more than the daily limit",
+      violations: await findExceededDriverLimits(rig),
     },
     {
       name: 'gateway-books',

@@ -5,11 +5,13 @@ import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
 import { openStaffSession } from '@fuel-card/server/access/staff-access';
 import { createStaffMember } from '@fuel-card/server/access/staff-accounts';
 import type { BackOfficeApi, HolderApi, TerminalApi } from '@fuel-card/server/contract';
+import type { CompanyCardChoice } from '@fuel-card/server/features/fuel/contract';
 import type { Database } from '@fuel-card/server/platform/database/connection';
 import type { Services } from '@fuel-card/server/services';
 import { range } from 'es-toolkit';
 import { UNSIGNED_OPERATOR_CODE } from '../gateway/adapter.ts';
 import { createCaller, type Caller, type CallerOptions } from './caller.ts';
+import { createCompanyDrivers, type CompanyDriver } from './companies.ts';
 
 const HOT_CARD_COUNT = 8;
 const COLD_CARD_COUNT = 1_000;
@@ -21,12 +23,13 @@ export const DIESEL_PRICE_UV = 750;
 export const OPERATOR_RATE_PERCENT = '2';
 export const POINTS_RULE = { pointsPerUvSpent: '0.01', uvPerPoint: '5', minConvert: 5 };
 
-export type Holder = SignedInHolder & Caller<HolderApi>;
+export type Holder = SignedInHolder & Caller<HolderApi> & { company?: CompanyCardChoice };
 export type Terminal = ReadyTerminal & Caller<TerminalApi>;
 
 export interface Population {
   hotHolders: Holder[];
   coldHolders: Holder[];
+  companyDrivers: CompanyDriver[];
   terminals: Terminal[];
   requester: Caller<BackOfficeApi>;
   approver: Caller<BackOfficeApi>;
@@ -88,9 +91,12 @@ export async function createPopulation(
   const holders = (await createSignedInHolders(dependencies, HOT_CARD_COUNT + COLD_CARD_COUNT)).map(
     (holder) => ({ ...holder, ...createCaller<HolderApi>(holder.token, callerOptions) }),
   );
+  const hotHolders = holders.slice(0, HOT_CARD_COUNT);
+  const coldHolders = holders.slice(HOT_CARD_COUNT);
   return {
-    hotHolders: holders.slice(0, HOT_CARD_COUNT),
-    coldHolders: holders.slice(HOT_CARD_COUNT),
+    hotHolders,
+    coldHolders,
+    companyDrivers: await createCompanyDrivers(database, hotHolders, coldHolders),
     terminals: (await createTerminals(dependencies)).map((terminal) => ({
       ...terminal,
       ...createCaller<TerminalApi>(terminal.credential, callerOptions),
