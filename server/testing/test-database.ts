@@ -36,6 +36,17 @@ async function createTemplate(client, templateName) {
   await client.query(`alter database ${draftName} rename to ${templateName}`);
 }
 
+/**
+ * Resolves once the statement is sent, because a drop waits about a second for a checkpoint.
+ * PostgreSQL completes it even if this process exits first.
+ */
+async function dropInBackground(databaseName) {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  await client.connect();
+  client.unref();
+  void client.query(`drop database ${databaseName} with (force)`).finally(() => client.end());
+}
+
 /** A migrated, empty database on the server at `DATABASE_URL`, cloned from a template. */
 export async function createTestDatabase() {
   const name = `fuel_card_test_${randomBytes(6).toString('hex')}`;
@@ -52,6 +63,6 @@ export async function createTestDatabase() {
   });
   return {
     url: getDatabaseUrl(name),
-    drop: () => withAdminClient((client) => client.query(`drop database ${name} with (force)`)),
+    drop: () => dropInBackground(name),
   };
 }
