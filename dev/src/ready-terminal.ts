@@ -13,7 +13,7 @@ type Dependencies = Pick<Services, 'database' | 'config' | 'clock'>;
 // scrypt is slow, and the demo network has the same two PINs at each of its stations.
 const pinHashes = new Map<string, Promise<string>>();
 
-function getPinHash(pin: string, config: Config): Promise<string> {
+export function getPinHash(pin: string, config: Config): Promise<string> {
   const cacheKey = `${config.pinPepper}:${pin}`;
   const pinHash = pinHashes.get(cacheKey) ?? createScryptHash(pin, config);
   pinHashes.set(cacheKey, pinHash);

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { getMonth } from '@fuel-card/domain/month';
 import { addSeconds } from '@fuel-card/domain/time';
 import { computePinVerifier, SESSION_LIFETIME_SECONDS } from '@fuel-card/server/card/pin';
-import { createScryptHash } from '@fuel-card/server/platform/scrypt-hash';
 import { createRandomToken } from '@fuel-card/server/platform/secrets';
 import { createSessionTokens } from '@fuel-card/server/platform/session-tokens';
 import type { Services } from '@fuel-card/server/services';
+import { getPinHash } from './ready-terminal.ts';
 
 export const HOLDER_PIN = '2580';
 
@@ -16,6 +16,15 @@ export interface SignedInHolder {
   token: string;
 }
 
+let phoneCount = 0;
+
+/** The numbers ascend, and none repeats within a process. */
+export function createUnusedPhone(): string {
+  const phone = `+2290197${String(phoneCount).padStart(6, '0')}`;
+  phoneCount += 1;
+  return phone;
+}
+
 /** Signed-in holders with empty cards. They share one PIN hash, as scrypt would take an hour. */
 export async function createSignedInHolders(
   { database, config }: Pick<Services, 'database' | 'config'>,
@@ -24,12 +33,12 @@ export async function createSignedInHolders(
   const createdAt = new Date();
   const { timeZone } = config.network;
   const month = getMonth(createdAt, timeZone);
-  const pinHash = await createScryptHash(HOLDER_PIN, config);
+  const pinHash = await getPinHash(HOLDER_PIN, config);
   const sessionTokens = createSessionTokens(config.sessionSecret);
 
   const records = Array.from({ length: holderCount }, (_, index) => {
     const [userId, cardId, sessionId] = [randomUUID(), randomUUID(), randomUUID()];
-    const phone = `+2290197${String(index).padStart(6, '0')}`;
+    const phone = createUnusedPhone();
     const secret = createRandomToken();
     return {
       holder: { index, cardId, phone, token: sessionTokens.sign({ sessionId, secret }) },
