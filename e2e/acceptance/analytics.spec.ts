@@ -54,18 +54,16 @@ test('PostHog receives screens and errors, and no amount, phone number, PIN or i
     `73598 UV for ${holder.phone} with PIN ${PIN}`,
   );
 
-  await expect
-    .poll(postHog.listProperties)
-    .toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({
-          $screen_name: '/top-up/[id]',
-          $geoip_disable: true,
-          $process_person_profile: false,
-        }),
-        expect.objectContaining({ error_code: 'uncaught', error_class: 'RangeError' }),
-      ]),
-    );
+  await expect.poll(postHog.listProperties).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        $screen_name: '/top-up/[id]',
+        $geoip_disable: true,
+        $process_person_profile: false,
+      }),
+      expect.objectContaining({ error_code: 'uncaught', error_class: 'RangeError' }),
+    ]),
+  );
   const sentText = JSON.stringify(postHog.requests);
   expect(sentText).not.toContain((await readHome(holder)).recent[0].id);
   // The SDK's own random ids could contain any digits.
