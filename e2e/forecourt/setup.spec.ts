@@ -1,3 +1,4 @@
+import { findChromium } from '@fuel-card/dev/prerequisites/chromium';
 import { DEMO_SUPERVISOR } from '@fuel-card/dev/ready-terminal';
 import { createPairingCode } from '@fuel-card/server/access/pairing-codes';
 import { WRONG_PIN } from '@fuel-card/server/testing/fixtures';
@@ -73,10 +74,14 @@ test.describe('with its service worker', () => {
     await terminal.expectHeading('Scan the QR code');
   });
 
-  test('Chromium finds the terminal installable', async ({ page, context, terminalUrl }) => {
+  test('Chromium finds the terminal installable', async ({ playwright, terminalUrl }) => {
+    // The headless shell reports no installability error for any page.
+    const browser = await playwright.chromium.launch({ executablePath: findChromium(process.env) });
+    const page = await browser.newPage();
     await page.goto(terminalUrl);
-    const session = await context.newCDPSession(page);
+    const session = await page.context().newCDPSession(page);
     const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+    await browser.close();
     // Playwright's contexts are incognito, where nothing can be installed.
     expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
   });

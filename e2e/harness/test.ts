@@ -1,4 +1,4 @@
-import { findChromium } from '@fuel-card/dev/prerequisites/chromium';
+import { findHeadlessChromium } from '@fuel-card/dev/prerequisites/chromium';
 import { test as baseTest } from '@playwright/test';
 import { buildApp } from './app-builds.ts';
 import { CHROMIUM_ARGUMENTS } from './chromium-arguments.ts';
@@ -30,7 +30,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [
     ({ launchOptions }, use) =>
       use({
-        executablePath: findChromium(process.env),
+        executablePath: findHeadlessChromium(process.env),
         args: CHROMIUM_ARGUMENTS,
         ...launchOptions,
       }),

@@ -2,8 +2,6 @@ import { ConfigError, type Environment } from '@fuel-card/server/platform/config
 import which from 'which';
 
 const DEFAULT_COMMANDS = [
-  // Preferred because it starts no browser UI, which the full build renders for each context.
-  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -21,4 +19,13 @@ export function findChromium({ CHROMIUM_PATH, PATH }: Environment): string {
   throw new ConfigError([
     `The browser tests found no Chromium ${location}: install it (Debian: sudo apt install chromium), or set CHROMIUM_PATH to its executable.`,
   ]);
+}
+
+/** As `findChromium`, but prefers Debian's headless shell on `PATH`, which uses less CPU. */
+export function findHeadlessChromium(environment: Environment): string {
+  const shellPath = which.sync('chromium-headless-shell', {
+    path: environment.PATH,
+    nothrow: true,
+  });
+  return shellPath && !environment.CHROMIUM_PATH ? shellPath : findChromium(environment);
 }
