@@ -83,6 +83,16 @@ test('signing out wipes the keychain and the storage, even with no server', asyn
   expect([...device.secrets.entries, ...device.storage.entries]).toEqual([]);
 });
 
+test('a sign-out with no connection reaches the server when the connection returns', async () => {
+  await session.signOut();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  const requests = stubApi({ 'POST /auth/sign-out': () => ({}) });
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(requests).toMatchObject([{ route: 'POST /auth/sign-out' }]);
+});
+
 test('a write that arrives after the sign-out is dropped', async () => {
   await session.signOut();
 

@@ -1,3 +1,4 @@
+import { retryUntilAnswered } from '@fuel-card/client/retry';
 import type { SignInStep } from '@fuel-card/server/features/sign-in/contract';
 import type { Analytics } from './analytics.ts';
 import type { Api, Connection } from './connection.ts';
@@ -121,9 +122,13 @@ export function createSession(
       if ('holder' in state) setState({ status: 'unlocked', holder: state.holder });
     },
     async signOut() {
-      getCurrentApi()
-        ?.request('POST /auth/sign-out')
-        .catch((error: unknown) => analytics.trackError('sign_out_failed', error));
+      const api = getCurrentApi();
+      if (api) {
+        // The token stays only in memory, so the retries end when the app is killed.
+        retryUntilAnswered(() => api.request('POST /auth/sign-out')).catch((error: unknown) =>
+          analytics.trackError('sign_out_failed', error),
+        );
+      }
       await endSession({ wasEndedByServer: false });
     },
   };
