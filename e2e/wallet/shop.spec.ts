@@ -2,7 +2,7 @@ import { requireSuccess } from '@fuel-card/server/testing/http-client';
 import { listItems, placeOrder, readBalance } from '@fuel-card/server/testing/wallet-fixtures';
 import { createHolder, createTerminal } from '../harness/api-fixtures.ts';
 import { confirmDebit } from '../harness/phone-payment.ts';
-import { openLink } from '../harness/phone-wallet.ts';
+import { dropNextReply, openLink } from '../harness/phone-wallet.ts';
 import { expect, test } from '../harness/phone.ts';
 
 let holder;
@@ -37,6 +37,32 @@ test('a cart survives a restart, and checks out into an order with a pickup code
 
   await expect(phone.getByTestId('pickup-code')).toHaveText(/^\d{3} \d{3}$/);
   expect(await readBalance(holder)).toBe(3800);
+});
+
+test('an order that was paid while the app was killed empties the cart', async ({
+  phone,
+  page,
+}) => {
+  await phone.pressButton('Shop');
+  await phone.pressButton(/^Add: Huile moto 4/);
+  await phone.pressButton(/^Cart/);
+  await phone.pressButton('Choose the pickup station');
+  await expect(phone.getButton(/Cotonou Centre/)).toBeVisible();
+  await phone.auditScreen('station-picker');
+  await phone.pressButton(/Cotonou Centre/);
+  await phone.waitForCachedText('"qty":1');
+  await page.route('**/resolve', (route) => route.abort());
+  await dropNextReply(phone, '/orders');
+  await phone.pressButton('Check out');
+  await confirmDebit(phone);
+  await expect(phone.getText('Checking…')).toBeVisible();
+
+  await phone.openApp('/shop/cart');
+  await page.unroute('**/resolve');
+  await phone.typePin();
+  await phone.pressButton('Done');
+
+  await expect(phone.getText('Your cart is empty')).toBeVisible();
 });
 
 test('cancelling an order returns its money', async ({ phone, server }) => {

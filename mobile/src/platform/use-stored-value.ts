@@ -1,5 +1,9 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+
+export function setStoredValue(queryClient: QueryClient, name: string, value: unknown): void {
+  queryClient.setQueryData(['stored-value', name], value);
+}
 
 /**
  * Like `useState`, for a JSON value that is shared by `name`, survives a restart in the holder's
@@ -16,9 +20,7 @@ export function useStoredValue<Value>(
     meta: { isPersisted: true },
   });
   const setValue = useCallback(
-    (value: Value) => {
-      queryClient.setQueryData(['stored-value', name], value);
-    },
+    (value: Value) => setStoredValue(queryClient, name, value),
     [queryClient, name],
   );
   return [data ?? defaultValue, setValue];

@@ -16,6 +16,7 @@ import { useServices, useSessionState } from '../platform/services.tsx';
 import { Banner } from '../ui/banner.tsx';
 import { Overlay } from '../ui/sheet.tsx';
 import { OutcomeScreen } from './outcome-screen.tsx';
+import { clearPaidCart } from './stored-cart.ts';
 import { useWalletStrings } from './strings.ts';
 
 type Outcome = OperationOutcome<unknown>;
@@ -64,11 +65,16 @@ export function OperationRecovery({ children }: { children: ReactNode }): ReactE
   useEffect(() => {
     if (!isUnlocked || hasStartedRef.current) return;
     hasStartedRef.current = true;
+    async function recoverOperations(): Promise<Outcome[]> {
+      const recovered = await operations.recover();
+      clearPaidCart(queryClient, recovered);
+      return recovered;
+    }
     pendingOperations
       .list()
-      .then((stored) => (stored.length > 0 ? followOutcomes(operations.recover()) : undefined))
+      .then((stored) => (stored.length > 0 ? followOutcomes(recoverOperations()) : undefined))
       .catch((error: unknown) => analytics.trackError('storage_failed', error));
-  }, [isUnlocked, analytics, followOutcomes, operations, pendingOperations]);
+  }, [isUnlocked, analytics, followOutcomes, operations, pendingOperations, queryClient]);
 
   const isChecking = checkingCount > 0;
   const recovery = useMemo(() => ({ isChecking, followOutcomes }), [isChecking, followOutcomes]);

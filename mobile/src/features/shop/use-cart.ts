@@ -3,6 +3,7 @@ import type { ShopItem } from '@fuel-card/server/features/shop/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useHolder } from '../../platform/holder.ts';
 import { useStoredValue } from '../../platform/use-stored-value.ts';
+import { STORED_CART_NAME } from '../../wallet/stored-cart.ts';
 
 export interface CartItem extends ShopItem {
   qty: number;
@@ -30,7 +31,7 @@ export function useShopItems(): UseQueryResult<ShopItem[]> {
 
 /** Only ids and quantities are stored. Prices and stock always come from `catalogue`. */
 export function useCart(catalogue: ShopItem[] = []): Cart {
-  const [lines, setLines] = useStoredValue<CartLine[]>('cart', []);
+  const [lines, setLines] = useStoredValue<CartLine[]>(STORED_CART_NAME, []);
   const items = lines.flatMap(({ itemId, qty }) => {
     const item = catalogue.find(({ id }) => id === itemId);
     return item ? { ...item, qty } : [];
