@@ -1,0 +1,4 @@
+* {
+  /* Turns off hinting, which on Linux joins the dot of Barlow's "i" to its stem. */
+  text-rendering: geometricPrecision;
+}
