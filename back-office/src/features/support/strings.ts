@@ -63,6 +63,7 @@ export const identifierStrings = defineStrings({
       gateway_queried: 'Passerelle interrogée',
       report_closed: 'Signalement clos',
     },
+    logValues: { identityMethod: supportStrings.fr.identityMethods },
     logFields: {
       reason: 'Motif',
       identityMethod: 'Vérification',
@@ -100,6 +101,7 @@ export const identifierStrings = defineStrings({
       gateway_queried: 'Gateway queried',
       report_closed: 'Report closed',
     },
+    logValues: { identityMethod: supportStrings.en.identityMethods },
     logFields: {
       reason: 'Reason',
       identityMethod: 'Check',
