@@ -8,7 +8,7 @@ export function selectOption(phone: Phone, name: string | RegExp) {
 }
 
 /** From Home, chooses the company's card. Ends on the reading of its only vehicle. */
-export async function chooseCompanyCard(phone: Phone) {
+async function chooseCompanyCard(phone: Phone) {
   await phone.pressButton(/^(Pay|Payer)$/);
   await phone.getButton(/^(Personal card|Carte personnelle)/).waitFor();
   await phone.pressButton(/^Transports Dossou/);

@@ -8,12 +8,14 @@ export const HISTORY_DAYS = 365;
 const FIRST_HOUR_UTC = 7;
 const ACTIVE_HOUR_COUNT = 10;
 
-const ACTIVITY_KINDS = ['fuel', 'transfers', 'purchases', 'conversions'] as const;
+const ACTIVITY_KINDS = ['fuel', 'transfers', 'purchases', 'conversions', 'driving'] as const;
 
 export interface Activity {
   kind: (typeof ACTIVITY_KINDS)[number];
   holder: DemoHolder;
   time: Date;
+  /** Whether it is the holder's last activity of its kind. */
+  isLatest: boolean;
   /** Seeds the activity's pseudo-random choices, so that every database gets the same history. */
   randomSeed: string;
 }
@@ -38,7 +40,7 @@ function planHabit(holder: DemoHolder, kind: Activity['kind'], endTime: Date): A
     const daysAgo = Math.ceil((index + getRandomFraction(`${randomSeed} day`) / 2) * intervalDays);
     const hour = FIRST_HOUR_UTC + getRandomFraction(`${randomSeed} hour`) * ACTIVE_HOUR_COUNT;
     const time = addSeconds(lastMidnight, hour * HOUR_SECONDS - daysAgo * DAY_SECONDS);
-    return { kind, holder, time, randomSeed };
+    return { kind, holder, time, isLatest: index === 0, randomSeed };
   });
 }
 

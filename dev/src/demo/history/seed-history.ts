@@ -64,7 +64,12 @@ export async function seedHistory(database: Database, config: Config): Promise<v
   const clients = await Promise.all(DEMO_HOLDERS.map((holder) => getClient(holder)));
   for (const activity of planHistory(DEMO_HOLDERS, now)) {
     if (activity.time <= startTime) continue;
-    await replayActivity({ ...activity, client: await getClient(activity.holder), server });
+    await replayActivity({
+      ...activity,
+      client: await getClient(activity.holder),
+      getClient,
+      server,
+    });
   }
   for (const client of clients) await endSession(client);
 }

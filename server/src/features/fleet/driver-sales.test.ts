@@ -23,6 +23,7 @@ import {
 import { countOutcomes, requireSuccess } from '../../../testing/http-client.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
 import { sendTransfer, setBudget } from '../../../testing/wallet-fixtures.ts';
+import { lockSaleRows } from '../../wallet/sale.ts';
 import { settleLateCharge } from '../books/review/settle-late-charge.ts';
 
 const server = useTestServer();
@@ -39,6 +40,12 @@ test("a driver's sale spends the owner's balance, and earns the owner the points
 
   expect(await readHome(owner)).toMatchObject({ balanceUv: 7_000, pointsBalance: 30 });
   expect(await readHome(driver)).toMatchObject({ pointsBalance: 0, monthSpendUv: 0, recent: [] });
+});
+
+test("a personal sale reads no driver's rows", () => {
+  const ids = { id: 'request', holderCardId: 'card', payingCardId: 'card' };
+
+  expect(lockSaleRows(ids)).not.toHaveProperty('driverSale');
 });
 
 test('a fill sends the owner one alert, which names the driver', async () => {

@@ -6,7 +6,7 @@ export const useCardStrings = defineStrings('fleet-driver-cards', {
     invited: 'Vous invite comme conducteur',
     frozen: 'Carte entreprise gelée',
     frozenAdvice: 'Appelez votre responsable. Votre carte personnelle n’est pas concernée.',
-    allowanceRow: 'Carte entreprise · jusqu’à {{amount}}',
+    allowanceRow: 'Carte entreprise · jusqu’à\u00A0{{amount}}',
     allowance: 'Vos règles permettent encore',
     noLimit: 'Sans plafond',
     invitationAdvice:

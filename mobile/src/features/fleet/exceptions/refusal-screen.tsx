@@ -71,7 +71,6 @@ export function RefusalScreen({ refusal, ...actions }: RefusalScreenProps): Reac
 
   const isAmountRule = refusal.reason?.startsWith('per_') && typeof allowanceUv === 'number';
   const sentences = [
-    describeRefusal(refusal),
     ...(isAmountRule && allowanceUv > 0 ? [t('allowance', { amount: formatUv(allowanceUv) })] : []),
     t('nothingCharged'),
   ];
@@ -95,8 +94,8 @@ export function RefusalScreen({ refusal, ...actions }: RefusalScreenProps): Reac
     </>
   );
   return (
-    <Screen footer={footer}>
-      <MessageState tone="danger" title={t('refusedTitle')} message={sentences.join('\n')} />
+    <Screen title={t('refusedTitle')} onBack={null} footer={footer}>
+      <MessageState tone="danger" title={describeRefusal(refusal)} message={sentences.join('\n')} />
     </Screen>
   );
 }

@@ -53,6 +53,13 @@ export function MonthReport({ overview }: { overview: FleetOverview }): ReactEle
   const total = months.at(-1);
   return (
     <>
+      {overview.warningCount > 0 && (
+        <ListRow
+          leading={<IconBadge icon={TONE_ICONS.warning} tone="warning" />}
+          title={t('warningCount', { count: overview.warningCount })}
+          onPress={() => router.navigate(`/fleet/warnings?month=${overview.month}`)}
+        />
+      )}
       {total && months.some(({ amountUv }) => amountUv > 0) && (
         <ChartPanel
           title={t('spend', { litres: formatLitres(total.litres) })}
@@ -61,13 +68,6 @@ export function MonthReport({ overview }: { overview: FleetOverview }): ReactEle
             label: formatMonth(month, 'shortMonth'),
             value: amountUv,
           }))}
-        />
-      )}
-      {overview.warningCount > 0 && (
-        <ListRow
-          leading={<IconBadge icon={TONE_ICONS.warning} tone="warning" />}
-          title={t('warningCount', { count: overview.warningCount })}
-          onPress={() => router.navigate(`/fleet/warnings?month=${overview.month}`)}
         />
       )}
     </>

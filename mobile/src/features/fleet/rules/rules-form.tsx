@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useLanguage } from '../../../platform/i18n.ts';
 import { bindField } from '../../../ui/bind-field.ts';
 import { Button } from '../../../ui/button.tsx';
-import { Column, Row, Section } from '../../../ui/layout.tsx';
+import { Column, Row } from '../../../ui/layout.tsx';
 import { AmountField, DecimalField } from '../../../ui/number-fields.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
-import { FieldError } from '../../../ui/text-field.tsx';
+import { FieldError, FieldLabel } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { DaysField } from './days-field.tsx';
@@ -86,7 +86,8 @@ export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElem
           />
         )}
       </form.Field>
-      <Section title={t('fuel')}>
+      <Column gap="xs">
+        <FieldLabel label={t('fuel')} />
         <form.Field name="fuelType">
           {(field) => (
             <SegmentedControl
@@ -100,8 +101,9 @@ export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElem
             />
           )}
         </form.Field>
-      </Section>
-      <Section title={t('schedule')}>
+      </Column>
+      <Column gap="xs">
+        <FieldLabel label={t('days')} />
         <Column gap="md">
           <form.Field name="dayIndexes">
             {(field) => <DaysField dayIndexes={field.state.value} onChange={field.handleChange} />}
@@ -121,14 +123,15 @@ export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElem
             {t('hoursHint')}
           </Text>
         </Column>
-      </Section>
-      <Section title={t('stations')}>
+      </Column>
+      <Column gap="xs">
+        <FieldLabel label={t('stations')} />
         <form.Field name="stationIds">
           {(field) => (
             <StationsField stationIds={field.state.value} onChange={field.handleChange} />
           )}
         </form.Field>
-      </Section>
+      </Column>
     </Screen>
   );
 }
