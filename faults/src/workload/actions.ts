@@ -1,4 +1,5 @@
 import type { ActionContext } from './action-context.ts';
+import { buyFuelAsDriver } from './fleet-actions.ts';
 import { abandonFill, buyFuel, correctSale, fillTank, voidFill } from './fuel-actions.ts';
 import {
   cancelPassDuringClaim,
@@ -32,6 +33,7 @@ export const ACTIONS: Action[] = [
   { weight: 4, run: voidFill },
   { weight: 2, run: abandonFill },
   { weight: 6, run: correctSale },
+  { weight: 30, run: buyFuelAsDriver },
   { weight: 15, run: spendPass },
   { weight: 4, run: spendRestoredPass },
   { weight: 4, run: cancelPassDuringClaim },

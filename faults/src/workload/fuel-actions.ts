@@ -12,7 +12,9 @@ function getQuantity(amountUv: number): FuelQuantity {
 
 export async function buyFuel(context: ActionContext): Promise<IdParams> {
   const { holder, terminal, amountUv, expectTransaction } = context;
-  const { token } = await holder.send('POST /payment-tokens', { body: { pin } });
+  const { token } = await holder.send('POST /payment-tokens', {
+    body: { pin, company: holder.company },
+  });
   const { id } = await terminal.submit('POST /terminal/payment-requests', {
     body: { token, fuelType: 'diesel', ...getQuantity(amountUv) },
   });
@@ -41,7 +43,9 @@ export async function correctSale(context: ActionContext): Promise<void> {
 }
 
 async function authorizeFill({ holder, terminal, amountUv }: ActionContext): Promise<IdParams> {
-  const { token } = await holder.send('POST /payment-tokens', { body: { pin } });
+  const { token } = await holder.send('POST /payment-tokens', {
+    body: { pin, company: holder.company },
+  });
   const { id } = await terminal.submit('POST /terminal/fills', {
     body: { token, fuelType: 'diesel' },
   });
