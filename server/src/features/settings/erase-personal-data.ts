@@ -17,10 +17,16 @@ function matchOperationsOf(cardIdSql: string): string {
 
 /** Every table that holds personal data has a statement here. They run in this order. */
 const ERASURE_STATEMENTS = [
+  // Notices are indexed only by card, so grouping reads each card's once, not once per transaction.
   `update notices
-    set texts = replace(texts::text, substring(to_json(' · ' || counterparty_name)::text from '^"(.*)"$'), '')::json
-    from (${COUNTERPARTY_TRANSACTIONS}) named
-    where notices.card_id = named.card_id and transaction_id = named.id and counterparty_name is not null`,
+    set texts = replace(
+      texts::text, substring(to_json(' · ' || (names ->> transaction_id::text))::text from '^"(.*)"$'), ''
+    )::json
+    from (
+      select card_id, jsonb_object_agg(id, counterparty_name) as names
+      from (${COUNTERPARTY_TRANSACTIONS}) named group by card_id
+    ) counterparties
+    where notices.card_id = counterparties.card_id and names ->> transaction_id::text is not null`,
   `update operations
     set answer = (answer::jsonb - 'counterpartyName' - 'note')
       #- '{transaction,counterpartyName}' #- '{transaction,note}'
