@@ -1,4 +1,4 @@
-import type { Knex } from 'knex';
+import { toArrayLiteral, type ColumnValue } from './array-literal.ts';
 import { queryRows, toColumnName, type Database, type Query } from './connection.ts';
 import { getStatement } from './statement-cache.ts';
 import type { Table } from './table.ts';
@@ -26,15 +26,12 @@ function buildChangeSql(change: TableChange): string {
     from ${source} as source(${columns.join()}) where target.id = source.id`;
 }
 
-function listColumnValues(change: TableChange): Knex.RawBinding[] {
-  const rows = change.rows as Record<string, unknown>[];
+function listColumnValues(change: TableChange): string[] {
+  const rows = change.rows as Record<string, ColumnValue>[];
   return listFields(change).map((field) => {
-    // pg would take a JSON array for another dimension of the SQL array.
-    const isJson = change.table.columns[field]?.startsWith('json');
-    return rows.map(({ [field]: value = null }) =>
-      isJson && value !== null ? JSON.stringify(value) : value,
-    );
-  }) as Knex.RawBinding[];
+    const values = rows.map((row) => row[field]);
+    return toArrayLiteral(values, change.table.columns[field] ?? 'text');
+  });
 }
 
 function describeShape({ kind, table }: TableChange): string {
