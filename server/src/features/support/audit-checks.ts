@@ -1,5 +1,6 @@
 import { RECOVERY_WAIT_HOURS } from '@fuel-card/domain/support';
 import type { AuditCheck } from '../../ledger/audit.ts';
+import { OPPOSITE_SIDE_SQL } from '../../wallet/opposite-side-sql.ts';
 
 export const supportAuditChecks: AuditCheck[] = [
   {
@@ -7,8 +8,8 @@ export const supportAuditChecks: AuditCheck[] = [
     violation: 'A returned amount did not go to the other side of the transfer that it reverses',
     sql: `select side.id as transaction_id from transactions side
       left join transactions original on original.id = side.reverses_transaction_id
-      left join transactions opposite on opposite.id::text = side.external_ref
-        and opposite.type in ('transfer_return_out', 'transfer_return_in') and opposite.status = 'succeeded'
+      left join ${OPPOSITE_SIDE_SQL} opposite
+        on opposite.type in ('transfer_return_out', 'transfer_return_in') and opposite.status = 'succeeded'
       where side.type in ('transfer_return_out', 'transfer_return_in') and side.status = 'succeeded'
         and (opposite.reverses_transaction_id::text, opposite.card_id, opposite.amount_uv)
           is distinct from (original.external_ref, original.counterparty_card_id, -side.amount_uv)`,
