@@ -15,25 +15,33 @@ function matchOperationsOf(cardIdSql: string): string {
   return `operations.id between ${cardIdSql} || ':' and ${cardIdSql} || ';'`;
 }
 
-/** Every table that holds personal data has a statement here. They run in this order. */
-const ERASURE_STATEMENTS = [
-  // Notices are indexed only by card, so grouping reads each card's once, not once per transaction.
-  `update notices
+/** One statement, so that `named`, which reads each counterparty's whole history, is computed once. */
+const ERASE_NAME_FROM_COUNTERPARTIES = `
+  with named as (${COUNTERPARTY_TRANSACTIONS}),
+  -- Notices are indexed only by card, so grouping reads each inbox once, not once per transaction.
+  counterparties as (
+    select card_id, jsonb_object_agg(id, counterparty_name) as names from named group by card_id
+  ),
+  updated_notices as (
+    update notices
     set texts = replace(
       texts::text, substring(to_json(' · ' || (names ->> transaction_id::text))::text from '^"(.*)"$'), ''
     )::json
-    from (
-      select card_id, jsonb_object_agg(id, counterparty_name) as names
-      from (${COUNTERPARTY_TRANSACTIONS}) named group by card_id
-    ) counterparties
-    where notices.card_id = counterparties.card_id and names ->> transaction_id::text is not null`,
-  `update operations
+    from counterparties
+    where notices.card_id = counterparties.card_id and names ->> transaction_id::text is not null
+  ),
+  updated_answers as (
+    update operations
     set answer = (answer::jsonb - 'counterpartyName' - 'note')
       #- '{transaction,counterpartyName}' #- '{transaction,note}'
-    from (select distinct card_id from (${COUNTERPARTY_TRANSACTIONS}) named) counterparties
-    where ${matchOperationsOf('card_id')} and strpos(answer::text, :cardId) > 0`,
-  `update transactions set counterparty_name = null, note = null
-    where id in (select id from (${COUNTERPARTY_TRANSACTIONS}) named)`,
+    from counterparties
+    where ${matchOperationsOf('card_id')} and strpos(answer::text, :cardId) > 0
+  )
+  update transactions set counterparty_name = null, note = null where id in (select id from named)`;
+
+/** Every table that holds personal data has a statement here. They run in this order. */
+const ERASURE_STATEMENTS = [
+  ERASE_NAME_FROM_COUNTERPARTIES,
   `update transactions set note = null where card_id = :cardId and note is not null`,
   `delete from operations where ${matchOperationsOf(':cardId')}`,
   `delete from notices where card_id = :cardId`,
@@ -49,7 +57,7 @@ const ERASURE_STATEMENTS = [
     where card_id = :cardId and status <> 'timed_out'`,
   // An operator's own wording may quote the payer.
   `update gateway_events set reason = null
-    where top_up_id in (select id from top_ups where card_id = :cardId)`,
+    where reason is not null and top_up_id in (select id from top_ups where card_id = :cardId)`,
   `update review_items set details = details - 'reason' where card_id = :cardId`,
   `update refunds set payee_phone = null where card_id = :cardId and status in ('paid', 'cancelled')`,
   `update passes set bearer_phone = null
