@@ -9,8 +9,10 @@ import {
 } from '../../../operations/operation.ts';
 import { lockRow } from '../../../operations/row-requests.ts';
 import { updateRow } from '../../../platform/database/row-writes.ts';
+import { cardsTable } from '../../../tables/cards.ts';
 import { refundsTable } from '../../../tables/refunds.ts';
 import type { ApprovalKind } from '../../../wallet/approvals/approval-kind.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 
 /**
  * Staff send the money only after this commits, which is when they first see the payee. The holder
@@ -21,14 +23,18 @@ export const refundKind: ApprovalKind<'refund'> = {
   summary: 'pay a refund',
   requesterAccess: financeAccess,
   detailSchemas: { refundId: uuidSchema.required() },
-  createOperation: ({ refundId }, approval) =>
-    defineOperation({
+  async createOperation({ refundId }, approval, { loader }) {
+    const { cardId } = await getRequestedRow(loader, refundsTable, refundId);
+    return defineOperation({
       name: 'pay-refund',
-      rows: { refund: lockRow(refundsTable, refundId) },
-      decide({ refund: { status, cardId, amountUv, payeePhone } }) {
+      rows: { card: lockRow(cardsTable, cardId), refund: lockRow(refundsTable, refundId) },
+      decide({ card, refund: { status, amountUv, payeePhone } }) {
         if (status !== 'pending') {
           return refuseOperation({ code: 'conflict', reason: `refund_${status}` });
         }
+        // A thief may hold the payee's SIM, or may have changed the card's number.
+        if (card.status === 'frozen')
+          return refuseOperation({ code: 'conflict', reason: 'card_frozen' });
         // Support has detached the number. The refund waits for the next one.
         if (!payeePhone) return refuseOperation({ code: 'conflict', reason: 'payee_missing' });
         return acceptOperation({ subjectId: refundId, cardId, amountUv }, [
@@ -41,5 +47,6 @@ export const refundKind: ApprovalKind<'refund'> = {
           updateRow(refundsTable, refundId, { status: 'approved' }),
         ]);
       },
-    }),
+    });
+  },
 };

@@ -44,6 +44,12 @@ test('a refund that the holder cancelled meanwhile cannot be approved', async ()
   expect(await books.readBalance()).toBe(4_900);
 });
 
+test("a frozen card's refund cannot be approved", async () => {
+  const approval = await requestPayment();
+  await requireSuccess(books.holder.post('/card/freeze'));
+  expect((await books.grantApproval('refund', approval)).body.reason).toBe('card_frozen');
+});
+
 test('an approved refund cannot be cancelled', async () => {
   await books.moveMoney('refund', { refundId });
   expect((await cancelRefund()).body.code).toBe('conflict');

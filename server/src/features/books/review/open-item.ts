@@ -2,12 +2,12 @@ import { RefusalError, type Refusal } from '@fuel-card/domain/refusal';
 import { isEqual } from 'es-toolkit';
 import type { Services } from '../../../services.ts';
 import { reviewItemsTable, type ReviewItemRow } from '../../../tables/review-items.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 
 const ALREADY_SETTLED: Refusal = { code: 'conflict', reason: 'already_settled' };
 
 export async function getOpenItem(id: string, { loader }: Services): Promise<ReviewItemRow> {
-  const item = await loader.findRow(reviewItemsTable.byId, id);
-  if (!item) throw new RefusalError({ code: 'not_found' });
+  const item = await getRequestedRow(loader, reviewItemsTable, id);
   if (item.settledAt) throw new RefusalError(ALREADY_SETTLED);
   return item;
 }

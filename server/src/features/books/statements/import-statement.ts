@@ -1,26 +1,20 @@
 import { randomUUIDv7 } from 'node:crypto';
-import { RefusalError } from '@fuel-card/domain/refusal';
 import { insertStaffLog } from '../../../access/staff-log.ts';
 import { requireValidRows } from '../../../documents/import/read-import.ts';
 import type { Services } from '../../../services.ts';
-import { operatorsTable, type OperatorRow } from '../../../tables/operators.ts';
+import { operatorsTable } from '../../../tables/operators.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 import type { StatementPreview, StatementRequest } from '../contract.ts';
 import { matchLines } from './match-lines.ts';
 import { readStatementFile } from './read-statement-file.ts';
 import { saveLines } from './save-lines.ts';
-
-async function requireOperator(operatorId: string, { loader }: Services): Promise<OperatorRow> {
-  const operator = await loader.findRow(operatorsTable.byId, operatorId);
-  if (!operator) throw new RefusalError({ code: 'not_found' });
-  return operator;
-}
 
 /** Reconciles a file, and stores nothing. */
 export async function previewStatement(
   request: StatementRequest,
   services: Services,
 ): Promise<StatementPreview> {
-  await requireOperator(request.operatorId, services);
+  await getRequestedRow(services.loader, operatorsTable, request.operatorId);
   const { preview, lineBatches } = await readStatementFile(request, services);
   if (preview.missingFields.length > 0 || preview.errorCount > 0) return preview;
   const result = await services.database.transaction((transaction) =>
@@ -36,7 +30,7 @@ export async function importStatement(
   services: Services,
 ): Promise<string> {
   const { operatorId, firstDay, lastDay, file } = request;
-  const operator = await requireOperator(operatorId, services);
+  const operator = await getRequestedRow(services.loader, operatorsTable, operatorId);
   const { preview, lineBatches } = await readStatementFile(request, services);
   requireValidRows(preview);
 

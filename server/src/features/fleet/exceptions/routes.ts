@@ -6,6 +6,7 @@ import { pinSchema, waitSchema } from '../../../http/schemas.ts';
 import { waitForChange } from '../../../notices/long-poll.ts';
 import type { Services } from '../../../services.ts';
 import { driverExceptionsTable } from '../../../tables/driver-exceptions.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 import type { ExceptionsApi } from '../contract.ts';
 import { getDriverOfHolder, getOwnedDriver } from '../look-ups.ts';
 import { allowException, denyException } from './answer-exception.ts';
@@ -17,8 +18,7 @@ async function getExceptionOfHolder(
   cardId: string,
   services: Services,
 ): Promise<ExceptionWithDriver> {
-  const exception = await services.loader.findRow(driverExceptionsTable.byId, exceptionId);
-  if (!exception) throw new RefusalError({ code: 'not_found' });
+  const exception = await getRequestedRow(services.loader, driverExceptionsTable, exceptionId);
   return { exception, driver: await getDriverOfHolder(exception.driverId, cardId, services) };
 }
 

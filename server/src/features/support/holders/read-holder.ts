@@ -5,8 +5,8 @@ import type { Services } from '../../../services.ts';
 import { cardsTable, getAvailableUv } from '../../../tables/cards.ts';
 import type { SessionRow } from '../../../tables/sessions.ts';
 import { usersTable } from '../../../tables/users.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 import type { HolderRecord, HolderSession } from '../contract.ts';
-import { getRequestedRow } from '../requested-row.ts';
 
 const MAX_LISTED_SESSIONS = 20;
 

@@ -6,10 +6,10 @@ import { defineRoute } from '../../../http/route.ts';
 import { uuidSchema } from '../../../http/schemas.ts';
 import { recoveryRequestsTable } from '../../../tables/recovery-requests.ts';
 import { reasonSchema } from '../../../wallet/approvals/approval-routes.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 import type { QueuedRecoveryRequest } from '../contract.ts';
 import { logOperation } from '../log-operation.ts';
 import { digitGroupsSchema, identityMethodSchema, type SupportRoutes } from '../schemas.ts';
-import { getRequestedRow } from '../requested-row.ts';
 import { approveRecoveryRequest, rejectRecoveryRequest } from './decide-request.ts';
 
 export const staffRecoveryRoutes: SupportRoutes<

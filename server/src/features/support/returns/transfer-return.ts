@@ -12,8 +12,8 @@ import type { RowLoader } from '../../../platform/database/row-loader.ts';
 import { updateRow } from '../../../platform/database/row-writes.ts';
 import { cardsTable, getAvailableUv, type CardRow } from '../../../tables/cards.ts';
 import { transactionsTable, type TransactionRow } from '../../../tables/transactions.ts';
+import { getRequestedRow } from '../../../wallet/requested-row.ts';
 import { settleTransfer } from '../../../wallet/settle-transfer.ts';
-import { getRequestedRow } from '../requested-row.ts';
 
 /** The two sides of a succeeded transfer. */
 export interface Transfer {

@@ -1,6 +1,6 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
-import type { RowLoader } from '../../platform/database/row-loader.ts';
-import type { AnyRow, Table } from '../../platform/database/table.ts';
+import type { RowLoader } from '../platform/database/row-loader.ts';
+import type { AnyRow, Table } from '../platform/database/table.ts';
 
 /** The row whose `id` the caller sent. Rejects with `not_found`. */
 export async function getRequestedRow<Row extends AnyRow>(
