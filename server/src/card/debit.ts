@@ -49,18 +49,22 @@ export function refuseDebit(
   );
 }
 
-/** After a PIN reset, the only debit allowed is fuel that a station's terminal asked for. */
-function findPumpOnlyRefusal({ payingCard, draft }: Debit, now: Date): DebitRefusal | undefined {
-  const { pumpOnlyUntil } = payingCard;
-  if (!pumpOnlyUntil || pumpOnlyUntil <= now || draft.amountUv >= 0) return undefined;
-  if (draft.type === 'fuel' && draft.stationId) return undefined;
+/** The refusal that applies while `card` is in the pump-only period that follows a PIN reset. */
+export function findPumpOnlyRefusal(card: CardRow, now: Date): DebitRefusal | undefined {
+  const { pumpOnlyUntil } = card;
+  if (!pumpOnlyUntil || pumpOnlyUntil <= now) return undefined;
   const retryAfterSeconds = countSecondsUntil(pumpOnlyUntil, now);
   return { code: 'limit_reached', reason: 'pump_only', retryAfterSeconds };
 }
 
+/** A points conversion, or fuel that a station's terminal asked for. */
+function isAllowedWhilePumpOnly({ amountUv, type, stationId }: TransactionDraft): boolean {
+  return amountUv >= 0 || (type === 'fuel' && Boolean(stationId));
+}
+
 export function checkFunds(debit: Debit, now: Date): Decision<TransactionRow> {
   const { payingCard: card, draft } = debit;
-  const pumpOnlyRefusal = findPumpOnlyRefusal(debit, now);
+  const pumpOnlyRefusal = !isAllowedWhilePumpOnly(draft) && findPumpOnlyRefusal(card, now);
   if (pumpOnlyRefusal) return refuseDebit(debit, pumpOnlyRefusal, now);
   if (-draft.amountUv > getAvailableUv(card)) {
     return refuseDebit(debit, { code: 'insufficient_balance' }, now);

@@ -2,6 +2,7 @@ import { randomUUIDv7 } from 'node:crypto';
 import { MAX_DRIVERS } from '@fuel-card/domain/driver-rules';
 import type { Refusal } from '@fuel-card/domain/refusal';
 import { addSeconds, countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
+import { findPumpOnlyRefusal } from '../../../card/debit.ts';
 import { checkPin, type PinAttempt } from '../../../card/pin.ts';
 import {
   acceptOperation,
@@ -54,10 +55,8 @@ function findInvitationRefusal(
   now: Date,
 ): Refusal | undefined {
   // Whoever took over an account by a PIN reset must not leave a driver behind in it.
-  if (card.pumpOnlyUntil && card.pumpOnlyUntil > now) {
-    const retryAfterSeconds = countSecondsUntil(card.pumpOnlyUntil, now);
-    return { code: 'limit_reached', reason: 'pump_only', retryAfterSeconds };
-  }
+  const pumpOnlyRefusal = findPumpOnlyRefusal(card, now);
+  if (pumpOnlyRefusal) return pumpOnlyRefusal;
   const currentDrivers = drivers.filter(
     (driver) => !['removed', 'expired'].includes(getDriverStatus(driver, now)),
   );
