@@ -102,9 +102,9 @@ test.each([
   ['a damaged workbook', createMutatedText(WORKSHEET).map(createWorkbook)],
   ['a file of random bytes', fc.uint8Array({ size: 'large' }).map((bytes) => Buffer.from(bytes))],
 ])('%s is refused, or gives only text that PostgreSQL can store', async (_, file) => {
-  // The parser process turns every rejection into a refusal.
+  // The parser process turns every exception into a refusal.
   const outcomes = await Promise.allSettled(
-    (await drawSamples(file, 150)).map((bytes) =>
+    (await drawSamples(file, 150)).map(async (bytes) =>
       extractTable({ bytes, knownHeaders: KNOWN_HEADERS }),
     ),
   );
