@@ -36,6 +36,7 @@ export const identifierStrings = defineStrings({
       phone_missing: 'Cette carte n’a déjà plus de numéro.',
       phone_attached: 'Cette carte a déjà un numéro.',
       payee_missing: 'Cette carte n’a plus de numéro. Le remboursement attend le prochain.',
+      card_frozen: 'Cette carte est gelée. Le remboursement attend son dégel.',
       phone_taken: 'Ce numéro appartient à une autre carte. Détachez-le d’abord de celle-ci.',
       pin_missing:
         'L’inscription n’a jamais été terminée. La personne peut simplement se réinscrire.',
@@ -76,6 +77,7 @@ export const identifierStrings = defineStrings({
       phone_missing: 'This card already has no number.',
       phone_attached: 'This card already has a number.',
       payee_missing: 'This card has no number. The refund waits for its next one.',
+      card_frozen: 'This card is frozen. The refund waits until it is unfrozen.',
       phone_taken: 'This number belongs to another card. Detach it from that card first.',
       pin_missing: 'This sign-up was never finished. The person can simply sign up again.',
       request_closed: 'This request has already been decided or cancelled.',
