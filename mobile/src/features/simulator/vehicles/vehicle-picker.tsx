@@ -2,21 +2,45 @@ import type { VehicleRecord } from '@fuel-card/domain/vehicle';
 import { useQuery } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { ScrollBody } from '../../../ui/screen.tsx';
 import { SearchScreen } from '../../../ui/search-screen.tsx';
 import { Overlay } from '../../../ui/sheet.tsx';
 import { ErrorState, LoadingState, MessageState } from '../../../ui/states.tsx';
 import { VehicleCredits } from './vehicle-credits.tsx';
-import { MakeResults, ModelResults, RecordResults } from './vehicle-results.tsx';
+import { VehicleResults, type VehicleOption } from './vehicle-results.tsx';
 import { createVehicleIndex, type VehicleIndex, type VehicleModel } from './vehicle-search.ts';
 import { useVehicleStrings } from './vehicle-strings.ts';
+
+/** Listed before the alphabetical makes, since most holders ride or drive one of these. */
+const FIRST_MAKES = ['motorbike', 'scooter', 'toyota'];
 
 /** The list is large, so it is evaluated when the picker first opens, not when the app starts. */
 async function loadVehicleIndex(): Promise<VehicleIndex> {
   const { default: records } = await import('./vehicles.generated.json');
   return createVehicleIndex(records);
+}
+
+interface PickerState {
+  searchText: string;
+  make: string | undefined;
+  model: VehicleModel | undefined;
+}
+
+/** A single model is replaced by its records, which saves a tap. */
+function expandSingleModel(models: VehicleModel[]): VehicleOption[] {
+  return models.length === 1 ? models.flatMap(({ records }) => records) : models;
+}
+
+function listOptions(
+  { models, search }: VehicleIndex,
+  { searchText, make, model }: PickerState,
+): VehicleOption[] {
+  if (model) return model.records;
+  if (searchText !== '') return expandSingleModel(search(searchText));
+  if (make) return expandSingleModel(models.filter((candidate) => candidate.make === make));
+  return [...new Set([...FIRST_MAKES, ...models.map((candidate) => candidate.make)])];
 }
 
 interface VehiclePickerProps {
@@ -36,6 +60,22 @@ export function VehiclePicker({ onSelect, onClose }: VehiclePickerProps): ReactE
   const [make, setMake] = useState<string>();
   const [model, setModel] = useState<VehicleModel>();
   const [areCreditsOpen, setAreCreditsOpen] = useState(false);
+  // The field shows a key at once, and a fast typist's next key interrupts the results' render.
+  const deferredText = useDeferredValue(searchText.trim());
+  const vehicleIndex = indexQuery.data;
+  const options = useMemo(
+    () => vehicleIndex && listOptions(vehicleIndex, { searchText: deferredText, make, model }),
+    [vehicleIndex, deferredText, make, model],
+  );
+
+  const selectOption = useCallback(
+    (option: VehicleOption) => {
+      if (typeof option === 'string') setMake(option);
+      else if ('records' in option) setModel(option);
+      else onSelect(option);
+    },
+    [onSelect],
+  );
 
   function changeSearchText(text: string): void {
     setSearchText(text);
@@ -49,9 +89,10 @@ export function VehiclePicker({ onSelect, onClose }: VehiclePickerProps): ReactE
     else onClose();
   }
 
-  function renderModels(models: VehicleModel[]): ReactElement {
-    if (models.length > 1) return <ModelResults models={models} onSelect={setModel} />;
-    if (models[0]) return <RecordResults records={models[0].records} onSelect={onSelect} />;
+  function renderResults(): ReactElement {
+    if (indexQuery.isError) return <ErrorState onRetry={() => void indexQuery.refetch()} />;
+    if (!options) return <LoadingState />;
+    if (options.length > 0) return <VehicleResults options={options} onSelect={selectOption} />;
     return (
       <ScrollBody>
         <MessageState
@@ -62,16 +103,6 @@ export function VehiclePicker({ onSelect, onClose }: VehiclePickerProps): ReactE
         />
       </ScrollBody>
     );
-  }
-
-  function renderResults(): ReactElement {
-    if (indexQuery.isError) return <ErrorState onRetry={() => void indexQuery.refetch()} />;
-    if (indexQuery.isPending) return <LoadingState />;
-    const { models, search } = indexQuery.data;
-    if (model) return renderModels([model]);
-    if (searchText.trim() !== '') return renderModels(search(searchText));
-    if (make) return renderModels(models.filter((candidate) => candidate.make === make));
-    return <MakeResults models={models} onSelect={setMake} />;
   }
 
   return (

@@ -1,7 +1,8 @@
+import { formatNumber } from '@fuel-card/domain/format';
+import type { Language } from '@fuel-card/domain/language';
 import type { VehicleRecord } from '@fuel-card/domain/vehicle';
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLanguage } from '../../../platform/i18n.ts';
-import { useFormatters } from '../../../platform/use-formatters.ts';
 import { Column } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
 import { ResultList } from '../../../ui/result-list.tsx';
@@ -9,29 +10,12 @@ import { Text } from '../../../ui/text.tsx';
 import { formatEngine, formatMake, formatModel, formatVehicle } from './vehicle-names.ts';
 import type { VehicleModel } from './vehicle-search.ts';
 
-/** Listed before the alphabetical makes, since most holders ride or drive one of these. */
-const FIRST_MAKES = ['motorbike', 'scooter', 'toyota'];
+/** A make, one of its models, or one of a model's records. */
+export type VehicleOption = string | VehicleModel | VehicleRecord;
 
-interface ResultsProps<Selection> {
-  models: VehicleModel[];
-  onSelect: (selection: Selection) => void;
-}
-
-export function MakeResults({ models, onSelect }: ResultsProps<string>): ReactElement {
-  const language = useLanguage();
-  const makes = useMemo(
-    () => [...new Set([...FIRST_MAKES, ...models.map(({ make }) => make)])],
-    [models],
-  );
-  return (
-    <ResultList
-      items={makes}
-      getKey={String}
-      renderItem={(make) => (
-        <ListRow title={formatMake(make, language)} onPress={() => onSelect(make)} />
-      )}
-    />
-  );
+function getOptionKey(option: VehicleOption): string {
+  if (typeof option === 'string') return option;
+  return 'records' in option ? `${option.make} ${option.model}` : Object.values(option).join();
 }
 
 function formatYearRange({ records }: VehicleModel): string {
@@ -39,50 +23,63 @@ function formatYearRange({ records }: VehicleModel): string {
   return [...years].join(' – ');
 }
 
-export function ModelResults({ models, onSelect }: ResultsProps<VehicleModel>): ReactElement {
+interface OptionRowProps {
+  option: VehicleOption;
+  language: Language;
+  onSelect: (option: VehicleOption) => void;
+}
+
+/** Memoized, since most keystrokes leave most rows as they are. */
+const OptionRow = memo(function OptionRow({
+  option,
+  language,
+  onSelect,
+}: OptionRowProps): ReactElement {
+  const selectOption = (): void => onSelect(option);
+  if (typeof option === 'string') {
+    return <ListRow title={formatMake(option, language)} onPress={selectOption} />;
+  }
+  if ('records' in option) {
+    return (
+      <ListRow
+        title={formatModel(option, language)}
+        subtitle={formatYearRange(option)}
+        onPress={selectOption}
+      />
+    );
+  }
+  return (
+    <ListRow
+      title={formatVehicle(option, language)}
+      subtitle={formatEngine(option, language)}
+      onPress={selectOption}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="heading">{formatNumber(option.lPer100km, language)}</Text>
+          <Text variant="caption" color="textMuted">
+            L/100 km
+          </Text>
+        </Column>
+      }
+    />
+  );
+});
+
+interface VehicleResultsProps extends Pick<OptionRowProps, 'onSelect'> {
+  options: VehicleOption[];
+}
+
+/** One list for makes, models and records, so that a keystroke recycles rows and mounts few. */
+export const VehicleResults = memo(function VehicleResults({
+  options,
+  onSelect,
+}: VehicleResultsProps): ReactElement {
   const language = useLanguage();
   return (
     <ResultList
-      items={models}
-      getKey={({ make, model }) => `${make} ${model}`}
-      renderItem={(model) => (
-        <ListRow
-          title={formatModel(model, language)}
-          subtitle={formatYearRange(model)}
-          onPress={() => onSelect(model)}
-        />
-      )}
+      items={options}
+      getKey={getOptionKey}
+      renderItem={(option) => <OptionRow option={option} language={language} onSelect={onSelect} />}
     />
   );
-}
-
-interface RecordResultsProps {
-  records: VehicleRecord[];
-  onSelect: (record: VehicleRecord) => void;
-}
-
-export function RecordResults({ records, onSelect }: RecordResultsProps): ReactElement {
-  const language = useLanguage();
-  const { formatNumber } = useFormatters();
-  return (
-    <ResultList
-      items={records}
-      getKey={(record) => Object.values(record).join()}
-      renderItem={(record) => (
-        <ListRow
-          title={formatVehicle(record, language)}
-          subtitle={formatEngine(record, language)}
-          onPress={() => onSelect(record)}
-          trailing={
-            <Column align="flex-end">
-              <Text variant="heading">{formatNumber(record.lPer100km)}</Text>
-              <Text variant="caption" color="textMuted">
-                L/100 km
-              </Text>
-            </Column>
-          }
-        />
-      )}
-    />
-  );
-}
+});

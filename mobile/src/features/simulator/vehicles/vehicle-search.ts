@@ -1,7 +1,7 @@
 import { FUEL_TYPES, type FuelType } from '@fuel-card/domain/fuel';
 import { removeAccents } from '@fuel-card/domain/search-text';
 import type { VehicleRecord } from '@fuel-card/domain/vehicle';
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchResult } from 'minisearch';
 
 export interface VehicleModel {
   make: string;
@@ -18,9 +18,17 @@ export interface VehicleIndex {
 
 type RecordFilter = (record: VehicleRecord) => boolean;
 
+interface TermMatches {
+  term: string;
+  /** The models whose name matches `term`, by their index. */
+  nameMatches: Map<number, SearchResult>;
+  detailFilter: RecordFilter | undefined;
+}
+
 interface ModelMatch {
   model: VehicleModel;
   exactTermCount: number;
+  score: number;
 }
 
 /** Other names that people type for a make. */
@@ -90,7 +98,8 @@ function createDetailFilter(term: string): RecordFilter | undefined {
 function compareMatches(first: ModelMatch, second: ModelMatch): number {
   return (
     second.exactTermCount - first.exactTermCount ||
-    second.model.records.length - first.model.records.length
+    second.model.records.length - first.model.records.length ||
+    second.score - first.score
   );
 }
 
@@ -100,33 +109,54 @@ function countAllowedEdits(term: string, maxEditDistance: number): number {
   return Math.min(maxEditDistance, Math.floor(term.length / LETTERS_PER_EDIT));
 }
 
+/** Each term must match either the model's name or a detail of the record. */
+function matchModel(
+  model: VehicleModel,
+  modelIndex: number,
+  allTermMatches: TermMatches[],
+): ModelMatch | undefined {
+  const match = { model, exactTermCount: 0, score: 0 };
+  for (const { term, nameMatches, detailFilter } of allTermMatches) {
+    const nameMatch = nameMatches.get(modelIndex);
+    if (nameMatch) {
+      match.score += nameMatch.score;
+      if (nameMatch.terms.includes(term)) match.exactTermCount += 1;
+      continue;
+    }
+    const records = detailFilter ? match.model.records.filter(detailFilter) : [];
+    if (records.length === 0) return undefined;
+    match.model = { ...model, records };
+  }
+  return match;
+}
+
 /** `sortedRecords` are by make, model and year. Only the models' names are indexed. */
 export function createVehicleIndex(sortedRecords: VehicleRecord[]): VehicleIndex {
   const models = groupByModel(sortedRecords);
   const nameIndex = new MiniSearch({ fields: ['name'], tokenize });
   nameIndex.addAll(models.map((model, id) => ({ id, name: buildSearchableName(model) })));
 
-  /** Each term must match either the model's name or a detail of the record. */
+  function matchTerm(term: string, maxEditDistance: number): TermMatches {
+    const fuzzy = countAllowedEdits(term, maxEditDistance);
+    const results = nameIndex.search(term, { prefix: true, fuzzy });
+    const nameMatches = new Map(results.map((result) => [result.id as number, result]));
+    return { term, nameMatches, detailFilter: createDetailFilter(term) };
+  }
+
   function findModels(terms: string[], maxEditDistance: number): VehicleModel[] {
-    const nameMatches = nameIndex.search(terms.join(' '), {
-      prefix: true,
-      fuzzy: (term) => countAllowedEdits(term, maxEditDistance),
-    });
-    const detailFilters = new Map(terms.map((term) => [term, createDetailFilter(term)]));
-    const matches: ModelMatch[] = [];
-    for (const { id, queryTerms: nameTerms, terms: indexedTerms } of nameMatches) {
-      const filters = terms
-        .filter((term) => !nameTerms.includes(term))
-        .map((term) => detailFilters.get(term));
-      if (!filters.every((filter) => filter !== undefined)) continue;
-      const model = models[id as number] as VehicleModel;
-      const records = filters.reduce(
-        (remaining, filter) => remaining.filter(filter),
-        model.records,
-      );
-      const exactTermCount = terms.filter((term) => indexedTerms.includes(term)).length;
-      if (records.length > 0) matches.push({ model: { ...model, records }, exactTermCount });
+    const allTermMatches: TermMatches[] = [];
+    for (const term of terms) {
+      const termMatches = matchTerm(term, maxEditDistance);
+      // Skips the later terms, of which a half-typed one can match hundreds of names.
+      if (termMatches.nameMatches.size === 0 && !termMatches.detailFilter) return [];
+      allTermMatches.push(termMatches);
     }
+    const modelIndexes = new Set(
+      allTermMatches.flatMap(({ nameMatches }) => [...nameMatches.keys()]),
+    );
+    const matches = [...modelIndexes].flatMap(
+      (index) => matchModel(models[index] as VehicleModel, index, allTermMatches) ?? [],
+    );
     return matches.sort(compareMatches).map(({ model }) => model);
   }
 
