@@ -2,9 +2,9 @@ import { createTranslate, isLanguage, type Translate } from '@fuel-card/client/t
 import { LANGUAGES, type Language } from '@fuel-card/domain/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import type { KeyValueStore } from './device.ts';
+import type { KeyValueStore, Unsubscribe } from './device.ts';
 
 const STORAGE_KEY = 'language';
 
@@ -33,8 +33,18 @@ export async function changeLanguage(language: Language, storage: KeyValueStore)
   await storage.setItem(STORAGE_KEY, language);
 }
 
+function subscribeToLanguage(listener: () => void): Unsubscribe {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function getLanguage(): Language {
+  return i18n.language as Language;
+}
+
+/** Every list row calls it, so it avoids the namespace checks that `useTranslation` repeats. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }
 
 /**

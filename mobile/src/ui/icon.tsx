@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, usePalette, type ColorName, type Tone } from './theme.ts';
 
@@ -23,14 +23,21 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the text or the label beside it carries the meaning. */
-export function Icon({ icon: Svg, color = 'text', size = 24 }: IconProps): ReactElement {
+/**
+ * Decorative: the text or the label beside it carries the meaning. Memoized, so that a recycled
+ * list row does not render the same SVG again.
+ */
+export const Icon = memo(function Icon({
+  icon: Svg,
+  color = 'text',
+  size = 24,
+}: IconProps): ReactElement {
   return (
     <View aria-hidden>
       <Svg color={usePalette()[color]} size={size} />
     </View>
   );
-}
+});
 
 interface IconBadgeProps {
   icon: Glyph;

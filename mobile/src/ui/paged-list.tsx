@@ -1,7 +1,7 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../platform/connection.ts';
 import type { PagedQuery } from '../platform/use-paged-query.ts';
@@ -11,6 +11,9 @@ import { usePagedListStrings } from './paged-list-strings.ts';
 import { ScrollBody } from './screen.tsx';
 import { QueryState } from './states.tsx';
 import { Text } from './text.tsx';
+
+/** In list heights. The next page usually arrives before any of its rows is needed. */
+const PREFETCH_DISTANCE = 1.5;
 
 function getItemId({ id }: { id: string }): string {
   return id;
@@ -38,8 +41,15 @@ function ListFooter({ query }: Pick<PagedQuery<unknown>, 'query'>): ReactElement
   );
 }
 
+export interface SeparatorProps<Item> {
+  leadingItem: Item;
+  trailingItem: Item;
+}
+
 interface PagedListProps<Item> extends PagedQuery<Item> {
+  /** If its identity is stable, a new page does not render the visible rows again. */
   renderItem: ListRenderItem<Item>;
+  Separator?: ComponentType<SeparatorProps<Item>>;
   emptyState: ReactElement;
   /** Shown above the first row, or above `emptyState`. */
   banner: ReactElement;
@@ -50,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   refreshFirstPage,
   renderItem,
+  Separator = Divider,
   emptyState,
   banner,
 }: PagedListProps<Item>): ReactElement {
@@ -76,11 +87,11 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={getItemId}
       renderItem={renderItem}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={Separator}
       ListHeaderComponent={banner}
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={fetchNextPage}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={PREFETCH_DISTANCE}
       refreshing={refresh.isPending}
       onRefresh={() => refresh.mutate()}
       // By default a new first row would be inserted above the viewport, out of sight.

@@ -3,9 +3,10 @@ import type { Transaction } from '@fuel-card/domain/transaction';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PagedList } from '../../ui/paged-list.tsx';
+import { Divider } from '../../ui/layout.tsx';
+import { PagedList, type SeparatorProps } from '../../ui/paged-list.tsx';
 import { MessageState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
@@ -23,23 +24,22 @@ function MonthHeading({ month }: Pick<Transaction, 'month'>): ReactElement {
   );
 }
 
-interface HistoryRowProps {
-  transaction: Transaction;
-  startsMonth: boolean;
+function RowSeparator({ leadingItem, trailingItem }: SeparatorProps<Transaction>): ReactElement {
+  return (
+    <>
+      <Divider />
+      {trailingItem.month !== leadingItem.month && <MonthHeading month={trailingItem.month} />}
+    </>
+  );
 }
 
-/** Memoized, so that a new page does not render the visible rows again. */
-const HistoryRow = memo(function HistoryRow({
-  transaction,
-  startsMonth,
-}: HistoryRowProps): ReactElement {
+function renderRow({ item }: { item: Transaction }): ReactElement {
   return (
     <View testID="history-row">
-      {startsMonth && <MonthHeading month={transaction.month} />}
-      <TransactionRow transaction={transaction} />
+      <TransactionRow transaction={item} />
     </View>
   );
-});
+}
 
 interface TransactionListProps {
   filter: HistoryFilter;
@@ -49,7 +49,7 @@ interface TransactionListProps {
 export function TransactionList({ filter, onClearFilter }: TransactionListProps): ReactElement {
   const t = useStrings();
   const transactions = useTransactions(filter);
-  const items = transactions.query.data;
+  const firstMonth = transactions.query.data?.[0]?.month;
 
   const emptyState = isFiltered(filter) ? (
     <MessageState
@@ -68,11 +68,15 @@ export function TransactionList({ filter, onClearFilter }: TransactionListProps)
   return (
     <PagedList
       {...transactions}
-      banner={<StaleDataBanner query={transactions.query} />}
+      banner={
+        <>
+          <StaleDataBanner query={transactions.query} />
+          {firstMonth !== undefined && <MonthHeading month={firstMonth} />}
+        </>
+      }
       emptyState={emptyState}
-      renderItem={({ item, index }) => (
-        <HistoryRow transaction={item} startsMonth={item.month !== items?.[index - 1]?.month} />
-      )}
+      renderItem={renderRow}
+      Separator={RowSeparator}
     />
   );
 }
