@@ -33,7 +33,7 @@ export const useRuleStrings = defineStrings('fleet-rules', {
     end: 'Heure de fin',
     hoursHint:
       'Laissez vide pour toute heure. De 22 à 6 couvre la nuit qui suit chaque jour choisi.',
-    invalidTime: 'Saisissez une heure, comme 6 ou 18:30.',
+    invalidTime: 'Saisissez une heure, comme 6 ou 18,30.',
     sameTime: 'La fin doit différer du début.',
     timeZone: 'Fuseau horaire',
     stations: 'Stations',
@@ -78,7 +78,7 @@ export const useRuleStrings = defineStrings('fleet-rules', {
     start: 'Start time',
     end: 'End time',
     hoursHint: 'Leave empty for any time. From 22 to 6 covers the night after each chosen day.',
-    invalidTime: 'Enter a time, such as 6 or 18:30.',
+    invalidTime: 'Enter a time, such as 6 or 18.30.',
     sameTime: 'The end must differ from the start.',
     timeZone: 'Time zone',
     stations: 'Stations',
