@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { AppState, Keyboard } from 'react-native';
+import { AppState } from 'react-native';
 import type { Unsubscribe } from './device.ts';
 import type { Session } from './session.ts';
 
@@ -19,10 +19,7 @@ export function watchForeground(session: Pick<Session, 'lock'>): Unsubscribe {
     focusManager.setFocused(appState !== 'background');
     if (appState === 'background') getBackgroundMs ??= startStopwatch();
     if (appState !== 'active' || !getBackgroundMs) return;
-    if (getBackgroundMs() >= LOCK_AFTER_MS) {
-      Keyboard.dismiss();
-      session.lock();
-    }
+    if (getBackgroundMs() >= LOCK_AFTER_MS) session.lock();
     getBackgroundMs = undefined;
   });
   return () => subscription.remove();

@@ -1,9 +1,12 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../platform/navigation.ts';
+import { useSessionState } from '../platform/services.tsx';
+import { useBackButton } from '../platform/use-back-button.ts';
 import { IconButton } from './icon-button.tsx';
 import { Column, Row } from './layout.tsx';
 import { useCommonStrings } from './strings.ts';
@@ -13,7 +16,7 @@ import { usePalette } from './theme.ts';
 interface HeaderProps {
   /** Without a title, the screen has no header. */
   title?: string;
-  /** Defaults to the previous screen. `null` hides the button. */
+  /** Android's back button calls it too. Defaults to the previous screen. `null` hides the arrow. */
   onBack?: (() => void) | null;
   /** Icon buttons, at the end of the header. */
   actions?: ReactNode;
@@ -30,6 +33,14 @@ interface ScreenProps extends HeaderProps, ScrollBodyProps {
   footer?: ReactNode;
   /** Pass false when the child scrolls by itself, as a list or a map does. It gets no padding. */
   isScrollable?: boolean;
+}
+
+/** Screens lower in the stack or behind the lock stay mounted, and must not take the button. */
+function BackButtonHandler({ onBack }: { onBack: () => void }): null {
+  const isFocused = useIsFocused();
+  const isLocked = useSessionState().status === 'locked';
+  useBackButton(isFocused && !isLocked ? onBack : undefined);
+  return null;
 }
 
 function Header({ title, onBack = goBack, actions }: HeaderProps): ReactElement {
@@ -91,6 +102,7 @@ export function Screen({
   const backgroundColor = usePalette().background;
   return (
     <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
+      {header.onBack && <BackButtonHandler onBack={header.onBack} />}
       {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         {header.title !== undefined && <Header {...header} />}

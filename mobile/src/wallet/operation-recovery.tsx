@@ -14,7 +14,7 @@ import {
 import { useHolder } from '../platform/holder.ts';
 import { useServices, useSessionState } from '../platform/services.tsx';
 import { Banner } from '../ui/banner.tsx';
-import { Overlay } from '../ui/sheet.tsx';
+import { ScreenCover } from '../ui/screen-cover.tsx';
 import { OutcomeScreen } from './outcome-screen.tsx';
 import { clearPaidCart } from './stored-cart.ts';
 import { useWalletStrings } from './strings.ts';
@@ -80,17 +80,17 @@ export function OperationRecovery({ children }: { children: ReactNode }): ReactE
   const recovery = useMemo(() => ({ isChecking, followOutcomes }), [isChecking, followOutcomes]);
   const [outcome] = outcomes;
   const dismissOutcome = (): void => setOutcomes((previous) => previous.slice(1));
+  const outcomeScreen = outcome && (
+    <OutcomeScreen outcome={outcome} onClose={dismissOutcome}>
+      <Banner message={t('earlierOperation')} />
+    </OutcomeScreen>
+  );
 
   return (
     <RecoveryContext value={recovery}>
-      {children}
-      {outcome && (
-        <Overlay title={t('earlierOperation')} onClose={dismissOutcome}>
-          <OutcomeScreen outcome={outcome} onClose={dismissOutcome}>
-            <Banner message={t('earlierOperation')} />
-          </OutcomeScreen>
-        </Overlay>
-      )}
+      <ScreenCover cover={isUnlocked ? outcomeScreen : undefined} onBack={dismissOutcome}>
+        {children}
+      </ScreenCover>
     </RecoveryContext>
   );
 }

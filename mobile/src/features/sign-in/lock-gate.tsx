@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler } from 'react-native';
 import { HolderContext } from '../../platform/holder.ts';
 import { useServices, useSessionState } from '../../platform/services.tsx';
 import { PinHeading } from '../../ui/pin-pad.tsx';
+import { ScreenCover } from '../../ui/screen-cover.tsx';
 import { PinPrompt } from '../../wallet/pin-prompt.tsx';
 import { useWalletStrings } from '../../wallet/strings.ts';
 import { unlockSession } from '../../wallet/unlock-session.ts';
@@ -25,29 +26,23 @@ export function LockGate({ HelpSheet, children }: LockGateProps): ReactElement |
   if (!('holder' in state)) return null;
 
   const { holder, lockError } = state;
-  const isLocked = state.status === 'locked';
+  const lockScreen = (
+    <PinLayout HelpSheet={HelpSheet}>
+      <PinPrompt initialError={lockError} onSubmit={(pin) => unlockSession(pin, holder, session)}>
+        <PinHeading title={t('enterPin')} />
+      </PinPrompt>
+    </PinLayout>
+  );
   return (
     <HolderContext value={holder}>
       <QueryClientProvider client={holder.queryClient}>
-        <View collapsable={false} style={isLocked ? styles.hidden : styles.visible}>
+        <ScreenCover
+          cover={state.status === 'locked' ? lockScreen : undefined}
+          onBack={() => BackHandler.exitApp()}
+        >
           {children}
-        </View>
-        {isLocked && (
-          <PinLayout HelpSheet={HelpSheet}>
-            <PinPrompt
-              initialError={lockError}
-              onSubmit={(pin) => unlockSession(pin, holder, session)}
-            >
-              <PinHeading title={t('enterPin')} />
-            </PinPrompt>
-          </PinLayout>
-        )}
+        </ScreenCover>
       </QueryClientProvider>
     </HolderContext>
   );
 }
-
-const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: 'none' },
-});
