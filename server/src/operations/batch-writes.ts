@@ -21,6 +21,7 @@ export interface BatchWrites {
 interface TableState {
   lockedRows: Map<string, AnyRow>;
   updatedRows: Map<string, AnyRow>;
+  updatedFields: Set<string>;
   insertedRows: object[];
 }
 
@@ -33,7 +34,12 @@ export function createBatchWrites(now: Date): BatchWrites {
   function getState(table: Table<object>): TableState {
     let state = states.get(table);
     if (!state) {
-      state = { lockedRows: new Map(), updatedRows: new Map(), insertedRows: [] };
+      state = {
+        lockedRows: new Map(),
+        updatedRows: new Map(),
+        updatedFields: new Set(),
+        insertedRows: [],
+      };
       states.set(table, state);
     }
     return state;
@@ -51,7 +57,10 @@ export function createBatchWrites(now: Date): BatchWrites {
       getState(write.table).insertedRows.push(write.row);
     } else if (write.kind === 'update') {
       const row = getLockedRow(write.table, write.id);
-      getState(write.table).updatedRows.set(write.id, { ...row, ...write.getChanges(row) });
+      const changes = write.getChanges(row);
+      const { updatedRows, updatedFields } = getState(write.table);
+      updatedRows.set(write.id, { ...row, ...changes });
+      for (const field of Object.keys(changes)) updatedFields.add(field);
     } else {
       queries.push(write.run);
     }
@@ -63,12 +72,14 @@ export function createBatchWrites(now: Date): BatchWrites {
     // Two batches may insert the same keys. In sorted order, one waits instead of deadlocking.
     const keyRows = getState(operationsTable).insertedRows as AnyRow[];
     keyRows.sort((first, second) => (first.id < second.id ? -1 : 1));
-    return [...states]
-      .flatMap(([table, { insertedRows, updatedRows }]): TableChange[] => [
-        { kind: 'insert', table, rows: insertedRows },
-        { kind: 'update', table, rows: [...updatedRows.values()] },
-      ])
-      .filter(({ rows }) => rows.length > 0);
+    const changes: TableChange[] = [];
+    for (const [table, { insertedRows, updatedRows, updatedFields }] of states) {
+      if (insertedRows.length > 0) changes.push({ kind: 'insert', table, rows: insertedRows });
+      const fields = table.mutableFields.filter((field) => updatedFields.has(field));
+      const rows = [...updatedRows.values()];
+      if (fields.length > 0) changes.push({ kind: 'update', table, rows, fields });
+    }
+    return changes;
   }
 
   return {

@@ -3,14 +3,12 @@ import { queryRows, toColumnName, type Database, type Query } from './connection
 import { getStatement } from './statement-cache.ts';
 import type { Table } from './table.ts';
 
-export interface TableChange {
-  kind: 'insert' | 'update';
-  table: Table<object>;
-  rows: object[];
-}
+export type TableChange =
+  | { kind: 'insert'; table: Table<object>; rows: object[] }
+  | { kind: 'update'; table: Table<object>; rows: object[]; fields: string[] };
 
-function listFields({ kind, table }: TableChange): string[] {
-  return kind === 'insert' ? Object.keys(table.columns) : ['id', ...table.mutableFields];
+function listFields(change: TableChange): string[] {
+  return change.kind === 'insert' ? Object.keys(change.table.columns) : ['id', ...change.fields];
 }
 
 /** Each column travels as one array, and `unnest` turns the arrays back into rows. */
@@ -34,8 +32,8 @@ function listColumnValues(change: TableChange): string[] {
   });
 }
 
-function describeShape({ kind, table }: TableChange): string {
-  return `${kind} ${table.name}`;
+function describeShape(change: TableChange): string {
+  return `${change.kind} ${change.table.name} ${change.kind === 'update' ? change.fields.join() : ''}`;
 }
 
 /** Runs all `changes` and `finalSelect` as one statement. Foreign keys are checked at its end. */
