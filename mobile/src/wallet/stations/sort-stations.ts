@@ -11,9 +11,16 @@ export interface StationEntry {
 
 export function sortStationsByDistance(stations: Station[], position: Position): StationEntry[] {
   const origin = [position.lng, position.lat];
-  return stations
-    .map((station) => ({ station, distanceKm: distance(origin, [station.lng, station.lat]) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
+  const stationCount = stations.length;
+  const distancesKm = stations.map(({ lng, lat }) => distance(origin, [lng, lat]));
+  // A typed array sorts natively, with no comparator to call. A key packs metres and an index.
+  const sortKeys = new Float64Array(
+    distancesKm.map((distanceKm, index) => Math.round(distanceKm * 1000) * stationCount + index),
+  ).sort();
+  return Array.from(sortKeys, (sortKey) => {
+    const index = sortKey % stationCount;
+    return { station: stations[index] as Station, distanceKm: distancesKm[index] };
+  });
 }
 
 /** The other stations keep their order. */
