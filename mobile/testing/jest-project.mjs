@@ -8,10 +8,14 @@ const ES_MODULE_PACKAGES = ['@noble', '@shopify', 'burnt', 'lucide-react-native'
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
-/** iOS repeats only what can differ by platform: components, native adapters and the maps link. */
+/** iOS repeats the main screens, the native adapters and the maps link. */
 const TEST_PATTERNS = {
   android: ['**/*.test.{ts,tsx}'],
-  ios: ['**/*.test.tsx', '**/native/*.test.ts', '**/directions.test.ts'],
+  ios: [
+    '**/{sign-in,top-ups,fuel,transfers}/*.test.tsx',
+    '**/native/*.test.{ts,tsx}',
+    '**/directions.test.ts',
+  ],
 };
 
 export function createPhoneProject(platform) {

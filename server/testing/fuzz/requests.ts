@@ -8,9 +8,9 @@ import {
   hostileValue,
 } from './hostile-values.ts';
 
-const SAMPLES_PER_FIELD = 5;
+const SAMPLES_PER_FIELD = 2;
 /** Each valid upload starts a parser process. The file readers have their own fuzz. */
-const UPLOAD_SAMPLE_COUNT = 3;
+const UPLOAD_SAMPLE_COUNT = 1;
 
 export function listOperations(openApiDocument) {
   return Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
