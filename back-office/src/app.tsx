@@ -12,14 +12,15 @@ import { AccessDeniedPage, HomeRedirect, NotFoundPage, RoleGuard } from './shell
 import { Layout } from './shell/layout.tsx';
 import { SignInPage } from './shell/sign-in-page.tsx';
 import { LoadingState } from './ui/query-state.tsx';
+import { applyMotionPreference } from './ui/reduced-motion.ts';
 import { createThemeOptions } from './ui/theme.ts';
 
 const resources = features.flatMap((feature) => feature.resources ?? []);
 const routes = features.flatMap((feature) => feature.routes ?? []);
 const authProvider = createAuthProvider(resources);
 const i18nProvider = createI18nProvider(features.flatMap((feature) => feature.strings ?? []));
-const lightTheme = createThemeOptions('light');
-const darkTheme = createThemeOptions('dark');
+const lightTheme = applyMotionPreference(createThemeOptions('light'));
+const darkTheme = applyMotionPreference(createThemeOptions('dark'));
 
 export function App(): ReactElement {
   return (
