@@ -1,3 +1,4 @@
+import { PIN_LENGTH } from '@fuel-card/domain/pin';
 import { PIN, readSmsCode } from '@fuel-card/server/testing/fixtures';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './accessibility.ts';
@@ -44,8 +45,12 @@ export function createPhoneDriver(page: Page, { server, phoneUrl }) {
       await page.goto(url.href);
     },
 
-    async typePin(pin = PIN) {
-      for (const digit of pin) await phone.pressButton(digit);
+    /** The click on the first digit of each PIN waits for the pad. The keyboard types the rest. */
+    async typePin(digits = PIN) {
+      for (let index = 0; index < digits.length; index += PIN_LENGTH) {
+        await phone.pressButton(digits[index]);
+        await page.keyboard.type(digits.slice(index + 1, index + PIN_LENGTH));
+      }
     },
 
     /** From Welcome, proves `phoneNumber` with its SMS code. */
@@ -92,6 +97,8 @@ export function createPhoneDriver(page: Page, { server, phoneUrl }) {
       await page.evaluate(() => {
         const isFinite = (animation) => animation.effect.getTiming().iterations !== Infinity;
         for (const animation of document.getAnimations().filter(isFinite)) animation.finish();
+        // A modal gets its role on `animationend`, which is dispatched with the next frame.
+        return new Promise(requestAnimationFrame);
       });
       await saveScreenshot(page, name);
       await expectAccessible(page);
