@@ -17,8 +17,6 @@ export default defineConfig({
     timezoneId: 'Africa/Porto-Novo',
     // Otherwise each click waits for the transition of a dialog or a menu.
     reducedMotion: 'reduce',
-    // A new context compiles each bundle again. Playwright clears the storage between tests.
-    reuseContext: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -36,13 +36,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       }),
     { scope: 'worker' },
   ],
-  // `reuseContext` resets neither the permissions nor the offline state of the previous test.
-  async context({ context, permissions }, use) {
-    await context.setOffline(false);
-    await context.clearPermissions();
-    if (permissions) await context.grantPermissions(permissions);
-    await use(context);
-  },
   isDatabaseEmpty: [false, { scope: 'worker', option: true }],
   server: [
     async ({ isDatabaseEmpty }, use) => {
