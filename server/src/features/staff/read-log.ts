@@ -3,11 +3,13 @@ import { readPage } from '../../http/read-page.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { StaffLogEntry, StaffLogQuery } from './contract.ts';
 
-/** `search_text` starts with the holder's folded name, which `searchFields` would fold for every entry. */
-const WORD_MATCH_SQL = `strpos(
-  concat_ws(' ', fold_search_text(subject_name), left(search_text, length(users.full_name))),
-  fold_search_text(:word)
-) > 0`;
+// Holders are matched once each, not once for each entry. `search_text` starts with the folded name.
+const WORD_MATCH_SQL = `entry.sequence in (
+  select sequence from staff_log where strpos(fold_search_text(subject_name), fold_search_text(:word)) > 0
+  union
+  select sequence from users join cards on user_id = users.id join staff_log on card_id = cards.id
+  where strpos(left(search_text, length(full_name)), fold_search_text(:word)) > 0
+)`;
 
 export function readLog(
   database: Database,
