@@ -8,7 +8,7 @@ import { createFileRefusal } from './file-refusal.ts';
 import type { ParserMessage } from './parser-process.ts';
 
 const PARSER_PATH = fileURLToPath(new URL('parser-process.ts', import.meta.url));
-const PARSER_HEAP_FLAGS = ['--max-old-space-size=512', '--max-semi-space-size=16'];
+const PARSER_HEAP_FLAGS = ['--max-old-space-size=512', '--max-semi-space-size=4'];
 const PARSER_TIMEOUT_MS = 120_000;
 
 /** One file at a time bounds the memory that imports take. */
