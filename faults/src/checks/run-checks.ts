@@ -47,6 +47,11 @@ export async function runChecks(rig: Rig, observations: Observations): Promise<C
       violations: listSurplus(storedMovements, journal.movementCounts),
     },
     {
+      name: 'answers-agree',
+      rule: 'No two answers to one action contradict each other',
+      violations: journal.failedAssertions,
+    },
+    {
       name: 'keys-resolve',
       rule: 'Every unknown outcome was resolved, and every key is stored as it was answered',
       violations: keyViolations,

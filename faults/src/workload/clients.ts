@@ -1,3 +1,4 @@
+import { AssertionError } from 'node:assert';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { range } from 'es-toolkit';
 import type { Random } from '../random.ts';
@@ -22,7 +23,9 @@ async function runAction(run: Action['run'], context: ActionContext): Promise<vo
     await run(context);
     context.journal.completedActionCounts.increment(run.name);
   } catch (error) {
-    if (!(error instanceof RefusalError)) throw error;
+    if (error instanceof RefusalError) return;
+    if (!(error instanceof AssertionError)) throw error;
+    context.journal.failedAssertions.push(error.message);
   }
 }
 

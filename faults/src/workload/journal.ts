@@ -27,6 +27,8 @@ export interface Journal {
   completedActionCounts: Counter;
   /** What each request for approval will move if it is approved, by its reference. */
   movementsAwaitingApproval: Map<string, Movement[]>;
+  /** The answers that an action found to contradict each other. */
+  failedAssertions: string[];
 }
 
 export function createJournal(): Journal {
@@ -40,6 +42,7 @@ export function createJournal(): Journal {
     movementCounts: createCounter(),
     completedActionCounts: createCounter(),
     movementsAwaitingApproval: new Map(),
+    failedAssertions: [],
   };
 }
 

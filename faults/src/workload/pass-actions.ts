@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { HOLDER_PIN as pin } from '@fuel-card/dev/signed-in-holders';
 import { isRefusal } from '@fuel-card/domain/refusal';
 import type { PassSecret } from '@fuel-card/server/features/passes/contract';
@@ -16,7 +17,7 @@ async function createPass({ holder, amountUv }: ActionContext): Promise<KeptPass
   const { items } = await holder.read('GET /passes', {});
   const pass = items.find((item) => item.id === id);
   if (pass?.secret) return { id, secret: pass.secret };
-  throw new Error(`Pass ${id} was answered as done, and its secret is not listed`);
+  assert.fail(`Pass ${id} was answered as done, and its secret is not listed`);
 }
 
 async function claimPass({ terminal, random }: ActionContext, pass: KeptPass): Promise<IdParams> {
@@ -48,7 +49,7 @@ export async function cancelPassDuringClaim(context: ActionContext): Promise<voi
     }),
   ]);
   if (claim && cancellation.status === 'cancelled') {
-    throw new Error(`Pass ${pass.id} was both claimed and cancelled`);
+    assert.fail(`Pass ${pass.id} was both claimed and cancelled`);
   }
 }
 
