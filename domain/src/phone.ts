@@ -1,4 +1,9 @@
-import { AsYouType, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/mobile';
+import {
+  AsYouType,
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/mobile';
 import type { ParseResult } from './parse-result.ts';
 
 export { isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
@@ -12,8 +17,9 @@ export interface PhoneRegion {
 }
 
 /** Benin prefixed every number with 01 in 2024, and people still type the eight-digit form. */
-function upgradeBeninNumber(e164: string): string {
-  return e164.replace(/^\+229(?:229)?(\d{8})$/, '+22901$1');
+function upgradeBeninNumber(phone: PhoneNumber): PhoneNumber | undefined {
+  const digits = /^\+229(?:229)?(\d{8})$/.exec(phone.number)?.[1];
+  return digits ? parsePhoneNumberFromString(`+22901${digits}`) : phone;
 }
 
 /** Reads a mobile number as people type it, into E.164. */
@@ -25,7 +31,7 @@ export function parsePhone(text: string, region: PhoneRegion): ParseResult<strin
     defaultCountry: region.country,
     extract: false,
   });
-  const phone = typedNumber && parsePhoneNumberFromString(upgradeBeninNumber(typedNumber.number));
+  const phone = typedNumber && upgradeBeninNumber(typedNumber);
   if (!phone?.country || !phone.isValid())
     return { isValid: false, problem: 'not_a_mobile_number' };
   if (!region.allowedCountries.includes(phone.country)) {

@@ -24,9 +24,19 @@ export function getBudget(card: CardRow): Budget {
   return { monthlyLimitUv, perTxLimitUv, mode: budgetMode };
 }
 
+// A batch decides all its operations with one `now`, and a time zone conversion is slow.
+const monthsByInstant = new WeakMap<Date, Map<string, Month>>();
+
+function getCachedMonth(now: Date, timeZone: string): Month {
+  const monthsByTimeZone = monthsByInstant.get(now) ?? new Map<string, Month>();
+  const month = monthsByTimeZone.get(timeZone) ?? getMonth(now, timeZone);
+  monthsByInstant.set(now, monthsByTimeZone.set(timeZone, month));
+  return month;
+}
+
 /** Never earlier than the card's last stamp, so that a change of time zone reopens no budget. */
 export function getCardMonth(card: CardRow, now: Date): Month {
-  const month = getMonth(now, card.timeZone);
+  const month = getCachedMonth(now, card.timeZone);
   return month > card.month ? month : card.month;
 }
 

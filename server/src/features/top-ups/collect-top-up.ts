@@ -3,6 +3,7 @@ import type { Transaction } from '@fuel-card/domain/transaction';
 import pTimeout from 'p-timeout';
 import type { IdempotencyKey } from '../../operations/idempotency.ts';
 import type { Services } from '../../services.ts';
+import { CEILINGS_ID, ceilingsTable } from '../../tables/ceilings.ts';
 import { operatorsTable } from '../../tables/operators.ts';
 import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
 import { applyGatewayReport, saveGatewayProgress } from '../../wallet/gateway-reports.ts';
@@ -43,7 +44,9 @@ export async function collectTopUp(
 ): Promise<Transaction> {
   // Gateways require a version 4 UUID as the reference.
   const id = randomUUID();
-  const pending = await services.runner.run(openTopUp({ id, cardId }, request, services), key);
+  const ceilings = await services.loader.getRow(ceilingsTable.byId, CEILINGS_ID);
+  const operation = openTopUp({ id, cardId }, request, ceilings, services);
+  const pending = await services.runner.run(operation, key);
 
   const isReplay = pending.id !== id;
   if (!isReplay) {

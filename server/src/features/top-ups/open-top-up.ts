@@ -14,9 +14,10 @@ import type { Database } from '../../platform/database/connection.ts';
 import { insertRow } from '../../platform/database/row-writes.ts';
 import type { OperatorCapabilities } from '../../ports/mobile-money-gateway.ts';
 import type { Services } from '../../services.ts';
-import { cardsTable } from '../../tables/cards.ts';
+import { cardsTable, type CardRow } from '../../tables/cards.ts';
+import type { CeilingsRow } from '../../tables/ceilings.ts';
 import { operatorsTable, type OperatorRow } from '../../tables/operators.ts';
-import { pendingTopUpsByCard, topUpsTable } from '../../tables/top-ups.ts';
+import { pendingTopUpsByCard, topUpsTable, type TopUpRow } from '../../tables/top-ups.ts';
 import { toTransaction } from '../../tables/transactions.ts';
 import {
   findCeilingRefusal,
@@ -27,6 +28,13 @@ import type { TopUpRequest } from './contract.ts';
 import { getNextPollTime, TOP_UP_TIMEOUT_SECONDS } from './poll-schedule.ts';
 
 const MAX_PENDING_TOP_UPS = 3;
+
+interface TopUpRows {
+  card: CardRow;
+  operator: OperatorRow;
+  pendingTopUps: TopUpRow[];
+  ceilingRefusal?: Refusal;
+}
 
 function findRequestRefusal(
   request: TopUpRequest,
@@ -61,19 +69,23 @@ async function readCeilingRefusal(
 export function openTopUp(
   { id, cardId }: { id: string; cardId: string },
   request: TopUpRequest,
+  ceilings: CeilingsRow,
   services: Pick<Services, 'mobileMoney' | 'config' | 'clock'>,
 ): Operation<Transaction> {
   const { mobileMoney, config } = services;
   const { amount, feeUv, operatorId } = request;
-  return defineOperation({
+  const hasCeiling = ceilings.maxBalanceUv !== null || ceilings.maxMonthlyTopUpUv !== null;
+  return defineOperation<TopUpRows, Transaction>({
     name: 'open-top-up',
     rows: {
       card: lockRow(cardsTable, cardId),
       operator: readRow(operatorsTable, request.operatorId),
       pendingTopUps: readRows(pendingTopUpsByCard, cardId),
-      ceilingRefusal: readWithQuery((database) =>
-        readCeilingRefusal(database, cardId, amount - feeUv, services),
-      ),
+      ...(hasCeiling && {
+        ceilingRefusal: readWithQuery((database) =>
+          readCeilingRefusal(database, cardId, amount - feeUv, services),
+        ),
+      }),
     },
     decide({ card, operator, pendingTopUps, ceilingRefusal }, now) {
       if (card.status === 'closed')
