@@ -13,11 +13,8 @@ import { relayPushOutbox } from './notices/push-queue.ts';
 import { startWakeListener } from './notices/wake-channel.ts';
 import { createRunner, RUNNER_CONNECTION_COUNT } from './operations/runner.ts';
 import { ConfigError, type Config } from './platform/config.ts';
-import {
-  connectDatabase,
-  type Database,
-  type PoolOptions,
-} from './platform/database/connection.ts';
+import { createBatchPool } from './platform/database/batch-pool.ts';
+import { connectDatabase } from './platform/database/connection.ts';
 import { listPendingMigrations } from './platform/database/migrations.ts';
 import { createRowLoader } from './platform/database/row-loader.ts';
 import { startDueWork } from './platform/due-work.ts';
@@ -63,19 +60,18 @@ async function startServices(
   cleanup: AsyncDisposableStack,
 ): Promise<Services> {
   const { config, clock, logger = createLogger(config.logLevel) } = options;
-  function openPool(sizing: PoolOptions): Database {
-    const poolOptions = { ...sizing, logger, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
-    return cleanup.adopt(connectDatabase(config.databaseUrl, poolOptions), (pool) =>
-      pool.destroy(),
-    );
-  }
-
-  const database = openPool({ poolSize: config.databasePoolSize });
-  // Payments have their own pool, which no report or list can exhaust.
-  const paymentDatabase = openPool({
-    poolSize: RUNNER_CONNECTION_COUNT + LOADER_CONNECTION_COUNT,
-    isKeyedAccessOnly: true,
+  const poolOptions = { logger, statementTimeoutMs: STATEMENT_TIMEOUT_MS };
+  const database = connectDatabase(config.databaseUrl, {
+    ...poolOptions,
+    poolSize: config.databasePoolSize,
   });
+  cleanup.defer(() => database.destroy());
+  // Payments have their own pool, which no report or list can exhaust.
+  const batchPool = createBatchPool(config.databaseUrl, {
+    ...poolOptions,
+    poolSize: RUNNER_CONNECTION_COUNT + LOADER_CONNECTION_COUNT,
+  });
+  cleanup.defer(() => batchPool.end());
   if ((await listPendingMigrations(database)).length > 0) {
     throw new ConfigError([
       'The database at DATABASE_URL has pending migrations: run npm run migrate',
@@ -95,8 +91,8 @@ async function startServices(
     database,
     jobs,
     wakeListener,
-    loader: createRowLoader(paymentDatabase),
-    runner: createRunner({ database: paymentDatabase, clock, metrics }),
+    loader: createRowLoader(batchPool),
+    runner: createRunner({ pool: batchPool, clock, metrics }),
     sessionTokens: createSessionTokens(config.sessionSecret),
     rateLimits: createRateLimits(config),
     sms: guardSmsSender(options.sms, logger),

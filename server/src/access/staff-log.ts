@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import type { Database } from '../platform/database/connection.ts';
 import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
 import { defineTable } from '../platform/database/table.ts';
-import { writeRows } from '../platform/database/write-rows.ts';
+import { insertRows } from '../platform/database/write-rows.ts';
 
 /** The log cannot be erased, so an entry names a holder only by `cardId`, and holds no secret. */
 export interface StaffAction {
@@ -54,7 +54,7 @@ export function insertStaffLog(
   now: Date,
 ): Promise<void> {
   const rows = [actions].flat().map((action) => toLogRow(action, now));
-  return writeRows(transaction, [{ kind: 'insert', table: staffLogTable, rows }]);
+  return insertRows(transaction, staffLogTable, rows);
 }
 
 /** The fields of `changes` that differ from `row`, as `details` that the log page shows. */

@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
 import { chunk } from 'es-toolkit';
 import pg from 'pg';
-import { queryRows, type Database, type Query } from '../platform/database/connection.ts';
+import { queryRows, type Database } from '../platform/database/connection.ts';
 import { SOCKET_OPTIONS } from '../platform/database/socket-options.ts';
+import type { Query } from '../platform/database/write-rows.ts';
 import type { Logger } from '../platform/logger.ts';
 
 const CHANNEL = 'wake';

@@ -1,4 +1,4 @@
-import type { Database } from '../platform/database/connection.ts';
+import type pg from 'pg';
 import {
   selectRows,
   type LockMode,
@@ -10,8 +10,8 @@ import { cardsTable } from '../tables/cards.ts';
 
 /** Collects the reads of many operations, and fetches them in one statement. */
 export interface BatchReads {
-  add: (selector: Selector, value: string, lockMode: LockMode) => void;
-  fetch: (transaction: Database) => Promise<void>;
+  add: (selector: Selector, value: string) => void;
+  fetch: (client: pg.ClientBase) => Promise<void>;
   getRows: (selector: Selector, value: string | undefined) => AnyRow[];
 }
 
@@ -20,21 +20,20 @@ function getLockOrder({ selector }: Selection): string {
   return selector.table === cardsTable ? '' : `${selector.table.name} ${selector.field}`;
 }
 
-export function createBatchReads(): BatchReads {
+export function createBatchReads(lockMode: LockMode): BatchReads {
   const selections = new Map<Selector, Selection & { values: string[] }>();
   const results = new Map<Selector, RowsByValue | undefined>();
   return {
-    add(selector, value, lockMode) {
+    add(selector, value) {
       const selection = selections.get(selector) ?? { selector, values: [] as string[], lockMode };
       selection.values.push(value);
-      if (lockMode !== 'none') selection.lockMode = lockMode;
       selections.set(selector, selection);
     },
-    async fetch(transaction) {
+    async fetch(client) {
       const sortedSelections = [...selections.values()].sort((first, second) =>
         getLockOrder(first) < getLockOrder(second) ? -1 : 1,
       );
-      const rowSets = await selectRows(transaction, sortedSelections);
+      const rowSets = await selectRows(client, sortedSelections);
       sortedSelections.forEach(({ selector }, index) => results.set(selector, rowSets[index]));
     },
     getRows: (selector, value) => results.get(selector)?.get(value) ?? [],

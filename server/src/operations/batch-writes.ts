@@ -1,10 +1,12 @@
+import type pg from 'pg';
 import { applyPosting } from '../ledger/ledger.ts';
 import { addToPushOutbox } from '../notices/push-queue.ts';
 import { createWakeQuery } from '../notices/wake-channel.ts';
+import type { BatchTransaction } from '../platform/database/batch-transaction.ts';
 import type { Database } from '../platform/database/connection.ts';
 import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
 import type { AnyRow, Table } from '../platform/database/table.ts';
-import { writeRows, type TableChange } from '../platform/database/write-rows.ts';
+import { buildWriteStatement, type TableChange } from '../platform/database/write-rows.ts';
 import { cardsTable, type CardRow } from '../tables/cards.ts';
 import { noticesTable } from '../tables/notices.ts';
 import { operationsTable } from './idempotency.ts';
@@ -15,7 +17,8 @@ export interface BatchWrites {
   /** Only a registered row can be updated. */
   registerLockedRows: (table: Table, rows: AnyRow[]) => void;
   apply: (write: Write) => void;
-  flush: (transaction: Database) => Promise<void>;
+  /** Returns the rows' statement unsent if no query must follow it, for COMMIT to go with it. */
+  flush: (transaction: BatchTransaction) => Promise<pg.QueryConfig | undefined>;
 }
 
 interface TableState {
@@ -98,10 +101,13 @@ export function createBatchWrites(now: Date): BatchWrites {
         applyRowWrite(write);
       }
     },
-    async flush(transaction) {
+    async flush({ client, database }) {
       if (noticeIds.length > 0) applyRowWrite(addToPushOutbox(noticeIds, now));
-      await writeRows(transaction, listChanges(), createWakeQuery(wakeTopics));
-      for (const runQuery of queries) await runQuery(transaction);
+      const statement = buildWriteStatement(listChanges(), createWakeQuery(wakeTopics));
+      if (queries.length === 0) return statement;
+      if (statement) await client.query(statement);
+      for (const runQuery of queries) await runQuery(database);
+      return undefined;
     },
   };
 }

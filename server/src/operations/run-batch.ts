@@ -1,3 +1,5 @@
+import type pg from 'pg';
+import { runBatchTransaction } from '../platform/database/batch-transaction.ts';
 import type { Database } from '../platform/database/connection.ts';
 import type { Clock } from '../ports/clock.ts';
 import { createBatchReads, type BatchReads } from './batch-reads.ts';
@@ -19,27 +21,45 @@ export interface Submission {
 export type BatchLockMode = 'skip_locked' | 'wait';
 
 interface Batch {
-  transaction: Database;
+  database: Database;
   locks: BatchReads;
   reads: BatchReads;
+  ownedRows: BatchReads;
   writes: BatchWrites;
   now: Date;
 }
 
-async function acquireLocks(
-  transaction: Database,
-  submissions: Submission[],
-  lockMode: BatchLockMode,
-): Promise<BatchReads> {
-  const locks = createBatchReads();
+function collectLocks(submissions: Submission[], lockMode: BatchLockMode): BatchReads {
+  const locks = createBatchReads(lockMode);
   for (const { operation } of submissions) {
     for (const request of Object.values(operation.rows)) {
-      if (request.kind === 'lock' && request.id)
-        locks.add(request.table.byId, request.id, lockMode);
+      if (request.kind === 'lock' && request.id) locks.add(request.table.byId, request.id);
     }
   }
-  await locks.fetch(transaction);
   return locks;
+}
+
+function collectReads(submissions: Submission[]): BatchReads {
+  const reads = createBatchReads('none');
+  for (const { operation, key } of submissions) {
+    if (key) reads.add(operationsTable.byId, key.id);
+    for (const request of Object.values(operation.rows)) {
+      if (request.kind === 'read' && !request.isLocking) reads.add(request.selector, request.value);
+    }
+  }
+  return reads;
+}
+
+function collectOwnedRows(submissions: Submission[]): BatchReads {
+  const ownedRows = createBatchReads('wait');
+  for (const { operation } of submissions) {
+    for (const request of Object.values(operation.rows)) {
+      if (request.kind === 'read' && request.isLocking) {
+        ownedRows.add(request.selector, request.value);
+      }
+    }
+  }
+  return ownedRows;
 }
 
 function holdsAllLocks({ operation }: Submission, locks: BatchReads): boolean {
@@ -51,26 +71,9 @@ function holdsAllLocks({ operation }: Submission, locks: BatchReads): boolean {
   );
 }
 
-/** A statement of its own, so that its snapshot includes all that the locks' last holders wrote. */
-async function readAfterLocks(
-  transaction: Database,
-  submissions: Submission[],
-): Promise<BatchReads> {
-  const reads = createBatchReads();
-  for (const { operation, key } of submissions) {
-    if (key) reads.add(operationsTable.byId, key.id, 'none');
-    for (const request of Object.values(operation.rows)) {
-      if (request.kind !== 'read') continue;
-      reads.add(request.selector, request.value, request.isLocking ? 'wait' : 'none');
-    }
-  }
-  await reads.fetch(transaction);
-  return reads;
-}
-
 async function decideOperation(
   operation: Operation<unknown>,
-  { transaction, locks, reads, writes, now }: Batch,
+  { database, locks, reads, ownedRows, writes, now }: Batch,
 ): Promise<Decision<unknown>> {
   const values: Record<string, unknown> = {};
   for (const [name, request] of Object.entries(operation.rows)) {
@@ -80,12 +83,12 @@ async function decideOperation(
       writes.registerLockedRows(request.table, rows);
       values[name] = rows[0];
     } else if (request.kind === 'read') {
-      const rows = reads.getRows(request.selector, request.value);
+      const rows = (request.isLocking ? ownedRows : reads).getRows(request.selector, request.value);
       if (!request.isList && rows.length === 0) return refuseOperation({ code: 'not_found' });
       if (request.isLocking) writes.registerLockedRows(request.selector.table, rows);
       values[name] = request.isList ? rows : rows[0];
     } else {
-      values[name] = await request.run(transaction);
+      values[name] = await request.run(database);
     }
   }
   return operation.decide(values, now);
@@ -102,29 +105,34 @@ async function replayOrDecide(
 }
 
 /**
- * Locks, reads, decides and writes `submissions`, which share no row and no key. With
+ * Locks, reads, decides and commits `submissions`, which share no row and no key. With
  * `skip_locked`, a submission whose row is locked elsewhere, or missing, gets no decision.
  */
-export async function runBatch(
-  transaction: Database,
+export function runBatch(
   submissions: Submission[],
   lockMode: BatchLockMode,
-  clock: Clock,
+  { pool, clock }: { pool: pg.Pool; clock: Clock },
 ): Promise<Map<Submission, Decision<unknown>>> {
-  const locks = await acquireLocks(transaction, submissions, lockMode);
-  const lockedSubmissions = submissions.filter(
-    (submission) => lockMode === 'wait' || holdsAllLocks(submission, locks),
-  );
-  const reads = await readAfterLocks(transaction, lockedSubmissions);
-  const now = clock.now();
-  const writes = createBatchWrites(now);
+  return runBatchTransaction(pool, async (transaction) => {
+    const { client, database } = transaction;
+    const locks = collectLocks(submissions, lockMode);
+    const reads = collectReads(submissions);
+    // Two statements, so that the reads' snapshot includes all that the locks' last holders wrote.
+    await Promise.all([locks.fetch(client), reads.fetch(client)]);
+    const lockedSubmissions = submissions.filter(
+      (submission) => lockMode === 'wait' || holdsAllLocks(submission, locks),
+    );
+    const ownedRows = collectOwnedRows(lockedSubmissions);
+    await ownedRows.fetch(client);
 
-  const decisions = new Map<Submission, Decision<unknown>>();
-  for (const submission of lockedSubmissions) {
-    const decision = await replayOrDecide(submission, { transaction, locks, reads, writes, now });
-    for (const write of decision.writes) writes.apply(write);
-    decisions.set(submission, decision);
-  }
-  await writes.flush(transaction);
-  return decisions;
+    const now = clock.now();
+    const batch = { database, locks, reads, ownedRows, writes: createBatchWrites(now), now };
+    const decisions = new Map<Submission, Decision<unknown>>();
+    for (const submission of lockedSubmissions) {
+      const decision = await replayOrDecide(submission, batch);
+      for (const write of decision.writes) batch.writes.apply(write);
+      decisions.set(submission, decision);
+    }
+    return { result: decisions, finalStatement: await batch.writes.flush(transaction) };
+  });
 }

@@ -1,6 +1,6 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { Semaphore } from 'es-toolkit';
-import type { Database } from '../platform/database/connection.ts';
+import type pg from 'pg';
 import { isDeadlock, isUniqueViolation } from '../platform/database/errors.ts';
 import type { Metrics } from '../platform/metrics.ts';
 import { UnavailableError } from '../platform/unavailable-error.ts';
@@ -26,7 +26,7 @@ export interface Runner {
 
 interface RunnerDependencies {
   /** At least `RUNNER_CONNECTION_COUNT` connections, apart from those that slow reads use. */
-  database: Database;
+  pool: pg.Pool;
   clock: Clock;
   metrics: Metrics;
 }
@@ -34,8 +34,6 @@ interface RunnerDependencies {
 interface QueuedSubmission extends Submission, QueueItem {
   decision: PromiseWithResolvers<Decision<unknown>>;
 }
-
-type Decisions = Map<Submission, Decision<unknown>>;
 
 function listConflictKeys({ operation, key }: Submission): string[] {
   const conflictKeys = key ? [key.id] : [];
@@ -53,28 +51,12 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
   let unfinishedCount = 0;
   let isDispatchScheduled = false;
 
-  /** Rejects with `UnavailableError` if BEGIN or COMMIT failed. Any other error wrote nothing. */
-  async function commitBatch(batch: Submission[], lockMode: BatchLockMode): Promise<Decisions> {
-    const progress = { isInsideTransaction: false };
-    try {
-      return await dependencies.database.transaction(async (transaction) => {
-        progress.isInsideTransaction = true;
-        const decisions = await runBatch(transaction, batch, lockMode, dependencies.clock);
-        progress.isInsideTransaction = false;
-        return decisions;
-      });
-    } catch (error) {
-      if (progress.isInsideTransaction) throw error;
-      throw new UnavailableError('The transaction failed to begin or to commit', { cause: error });
-    }
-  }
-
   async function runAlone(submission: Submission): Promise<Decision<unknown>> {
     await singleLanes.acquire();
     try {
       for (let attempt = 1; ; attempt += 1) {
         try {
-          const decisions = await commitBatch([submission], 'wait');
+          const decisions = await runBatch([submission], 'wait', dependencies);
           return decisions.get(submission) as Decision<unknown>;
         } catch (error) {
           // A unique violation means that another process stored the key first: a rerun replays it.
@@ -90,7 +72,7 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
   async function runBatchLane(batch: QueuedSubmission[]): Promise<void> {
     freeBatchLaneCount -= 1;
     try {
-      const decisions = await commitBatch(batch, 'skip_locked');
+      const decisions = await runBatch(batch, 'skip_locked', dependencies);
       for (const item of batch) item.decision.resolve(decisions.get(item) ?? runAlone(item));
     } catch (error) {
       for (const item of batch) {

@@ -1,6 +1,7 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { countSecondsUntil } from '@fuel-card/domain/time';
 import type { Transaction } from '@fuel-card/domain/transaction';
+import { defineTable } from '../../platform/database/table.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
 import { paymentRequestsTable, type PaymentRequestRow } from '../../tables/payment-requests.ts';
@@ -11,10 +12,17 @@ import {
   type PaymentTokenRow,
 } from '../../tables/payment-tokens.ts';
 import { transactionsTable } from '../../tables/transactions.ts';
-import { toPaymentRequest } from '../../wallet/sale.ts';
+import { toPaymentRequest, type SaleIds } from '../../wallet/sale.ts';
 import type { PaymentTokenState } from './contract.ts';
 import { toSaleReceipt } from './sale-receipt.ts';
 import { hashShortCode, isShortCode } from './short-code.ts';
+
+/** Only the columns that name a sale's rows. Its operation rereads the request under the lock. */
+const saleIdsTable = defineTable<SaleIds>()({
+  name: paymentRequestsTable.name,
+  columns: { id: 'uuid', holderCardId: 'uuid', payingCardId: 'uuid' },
+  mutableFields: [],
+});
 
 /** `code` is a token or its short code. */
 export function findPaymentToken(
@@ -26,14 +34,15 @@ export function findPaymentToken(
     : loader.findRow(paymentTokenByHash, hashToken(code));
 }
 
-export async function getHolderRequest(
+/** Another holder's request is `not_found`. */
+export async function getHolderSaleIds(
   requestId: string,
   cardId: string,
   { loader }: Services,
-): Promise<PaymentRequestRow> {
-  const request = await loader.findRow(paymentRequestsTable.byId, requestId);
-  if (request?.holderCardId !== cardId) throw new RefusalError({ code: 'not_found' });
-  return request;
+): Promise<SaleIds> {
+  const saleIds = await loader.findRow(saleIdsTable.byId, requestId);
+  if (saleIds?.holderCardId !== cardId) throw new RefusalError({ code: 'not_found' });
+  return saleIds;
 }
 
 /** A fixed sale's receipt is the answer to its confirmation, so it needs no second read. */

@@ -14,7 +14,7 @@ import type { FuelApi } from './contract.ts';
 import { expireDueRequests, expireDueTokens } from './expire-due.ts';
 import { issueDriverToken } from './issue-driver-token.ts';
 import { issuePaymentToken } from './issue-payment-token.ts';
-import { getHolderRequest, readTokenState } from './read-payments.ts';
+import { getHolderSaleIds, readTokenState } from './read-payments.ts';
 import { terminalRoutes } from './terminal-routes.ts';
 
 const holderRoutes: Routes<FuelApi> = {
@@ -53,9 +53,9 @@ const holderRoutes: Routes<FuelApi> = {
     idempotent: true,
     body: { amountUv: amountSchema.required(), pin: pinSchema.required() },
     async handle({ caller, params, body, key }, services) {
-      const request = await getHolderRequest(params.id, caller.cardId, services);
+      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
       const pinAttempt = createPinAttempt(body.pin, caller, services.config);
-      return services.runner.run(confirmPayment(request, body.amountUv, pinAttempt), key);
+      return services.runner.run(confirmPayment(saleIds, body.amountUv, pinAttempt), key);
     },
   }),
 
@@ -65,9 +65,9 @@ const holderRoutes: Routes<FuelApi> = {
     idempotent: true,
     body: { ceilingUv: amountSchema.required(), pin: pinSchema.required() },
     async handle({ caller, params, body, key }, services) {
-      const request = await getHolderRequest(params.id, caller.cardId, services);
+      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
       const pinAttempt = createPinAttempt(body.pin, caller, services.config);
-      return services.runner.run(approveFill(request, body.ceilingUv, pinAttempt), key);
+      return services.runner.run(approveFill(saleIds, body.ceilingUv, pinAttempt), key);
     },
   }),
 
@@ -75,8 +75,8 @@ const holderRoutes: Routes<FuelApi> = {
     summary: "Decline a terminal's request",
     access: holderAccess,
     async handle({ caller, params }, services) {
-      const request = await getHolderRequest(params.id, caller.cardId, services);
-      return services.runner.run(closePaymentRequest(request, 'declined'));
+      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
+      return services.runner.run(closePaymentRequest(saleIds, 'declined'));
     },
   }),
 };

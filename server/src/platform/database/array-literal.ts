@@ -2,7 +2,8 @@
 export type ColumnValue = string | number | boolean | object | null | undefined;
 
 function quoteElement(text: string): string {
-  return `"${text.replace(/["\\]/g, '\\$&')}"`;
+  const needsEscaping = text.includes('"') || text.includes('\\');
+  return `"${needsEscaping ? text.replaceAll('\\', '\\\\').replaceAll('"', '\\"') : text}"`;
 }
 
 function formatElement(value: ColumnValue, columnType: string): string {
@@ -16,7 +17,7 @@ function formatElement(value: ColumnValue, columnType: string): string {
  * Formats one column of a batch as a PostgreSQL array. Most columns repeat a value, which is then
  * formatted once: pg's own encoder took a tenth of a payment's time.
  */
-export function toArrayLiteral(values: ColumnValue[], columnType: string): string {
+export function toArrayLiteral(values: readonly ColumnValue[], columnType: string): string {
   let element = '';
   const elements = values.map((value, index) => {
     if (index === 0 || value !== values[index - 1]) element = formatElement(value, columnType);

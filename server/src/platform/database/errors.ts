@@ -16,7 +16,7 @@ const UNAVAILABLE_STATE = /^(?:08|53|57|25006)/;
 const NETWORK_ERROR_CODE = /^E(?:CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/;
 // pg and knex give their connection errors no code.
 const CONNECTION_ERROR_MESSAGE =
-  /Connection terminated|is not queryable|timeout expired|Timeout acquiring a connection|Transaction query already complete/;
+  /Connection terminated|is not queryable|timeout (?:expired|exceeded)|Timeout acquiring a connection|Transaction query already complete/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_STATE.test(error.code ?? '');

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import { memoize } from 'es-toolkit';
-import type { Database } from './connection.ts';
+import type pg from 'pg';
 import { selectRows } from './select-rows.ts';
 import type { AnyRow, Selector } from './table.ts';
 
@@ -15,13 +15,13 @@ export interface RowLoader {
 
 /** Runs one query at a time. The look-ups that arrive meanwhile form the next one. */
 function createSelectorLoader(
-  database: Database,
+  pool: pg.Pool,
   selector: Selector,
 ): DataLoader<string, AnyRow | undefined> {
   let runningQuery: Promise<unknown> = Promise.resolve();
   return new DataLoader(
     async (values) => {
-      const query = selectRows(database, [{ selector, values, lockMode: 'none' }]);
+      const query = selectRows(pool, [{ selector, values, lockMode: 'none' }]);
       runningQuery = Promise.allSettled([query]);
       const [rows] = await query;
       return values.map((value) => rows?.get(value)?.[0]);
@@ -34,8 +34,8 @@ function createSelectorLoader(
   );
 }
 
-export function createRowLoader(database: Database): RowLoader {
-  const getLoader = memoize((selector: Selector) => createSelectorLoader(database, selector));
+export function createRowLoader(pool: pg.Pool): RowLoader {
+  const getLoader = memoize((selector: Selector) => createSelectorLoader(pool, selector));
 
   function findRow<Row extends AnyRow>(
     selector: Selector<Row>,

@@ -1,4 +1,5 @@
-import { queryRows, type Database } from './connection.ts';
+import type pg from 'pg';
+import { toArrayLiteral } from './array-literal.ts';
 import { getStatement } from './statement-cache.ts';
 import { buildSelectSql, type AnyRow, type Selector } from './table.ts';
 
@@ -25,31 +26,34 @@ function buildSql(selections: Selection[]): string {
       `(select coalesce(json_agg(selected), '[]')
         from (${buildSelectSql(selector)} ${LOCK_CLAUSES[lockMode]}) selected)`,
   );
-  return `select json_build_array(${subqueries.join(', ')}) as row_sets`;
+  return `select json_build_array(${subqueries.join(', ')}) as "rowSets"`;
 }
 
+const selectorIndexes = new Map<Selector, number>();
+
 function describeShape({ selector, lockMode }: Selection): string {
-  return `${selector.table.name} ${selector.field} ${selector.condition ?? ''} ${lockMode}`;
+  const selectorIndex = selectorIndexes.get(selector) ?? selectorIndexes.size;
+  selectorIndexes.set(selector, selectorIndex);
+  return `${selectorIndex} ${lockMode}`;
 }
 
 /** Runs all `selections` in one statement, in order, and groups each one's rows by value. */
 export async function selectRows(
-  database: Database,
+  client: pg.Pool | pg.ClientBase,
   selections: Selection[],
 ): Promise<RowsByValue[]> {
   if (selections.length === 0) return [];
-  const { sql, name } = getStatement(selections.map(describeShape).join(), () =>
+  const { text, name } = getStatement(selections.map(describeShape).join(), () =>
     buildSql(selections),
   );
-  const bindings = selections.map(({ values }) => [...values]);
-  const [result] = await queryRows<{ rowSets: Record<string, unknown>[][] }>(
-    database,
-    sql,
-    bindings,
+  const values = selections.map((selection) => toArrayLiteral(selection.values, 'text'));
+  const result = await client.query<{ rowSets: Record<string, unknown>[][] }>({
+    text,
     name,
-  );
+    values,
+  });
   return selections.map(({ selector }, index) => {
-    const rows = result?.rowSets[index]?.map(selector.table.parseRow) ?? [];
+    const rows = result.rows[0]?.rowSets[index]?.map(selector.table.parseRow) ?? [];
     return Map.groupBy(rows, (row) => row[selector.field as keyof AnyRow]);
   });
 }

@@ -7,7 +7,7 @@ const USES_BEFORE_PREPARING = 4;
 const MAX_COUNTED_SHAPES = 1_000;
 
 interface Statement {
-  sql: string;
+  text: string;
   name?: string;
 }
 
@@ -21,14 +21,19 @@ function countUse(shape: string): number {
   return useCount;
 }
 
+function numberPlaceholders(sql: string): string {
+  let placeholderCount = 0;
+  return sql.replaceAll('?', () => `$${(placeholderCount += 1)}`);
+}
+
 /** Gives the statement of a frequent `shape` a name, so that PostgreSQL plans it only once. */
 export function getStatement(shape: string, buildSql: () => string): Statement {
   const preparedStatement = statementsByShape.get(shape);
   if (preparedStatement) return preparedStatement;
-  const sql = buildSql();
+  const text = numberPlaceholders(buildSql());
   const isCacheFull = statementsByShape.size >= MAX_PREPARED_STATEMENTS;
-  if (isCacheFull || countUse(shape) < USES_BEFORE_PREPARING) return { sql };
-  const statement = { sql, name: hash('sha1', sql) };
+  if (isCacheFull || countUse(shape) < USES_BEFORE_PREPARING) return { text };
+  const statement = { text, name: hash('sha1', text) };
   statementsByShape.set(shape, statement);
   return statement;
 }

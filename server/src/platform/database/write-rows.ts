@@ -1,7 +1,14 @@
+import { sortBy } from 'es-toolkit';
+import type pg from 'pg';
 import { toArrayLiteral, type ColumnValue } from './array-literal.ts';
-import { queryRows, toColumnName, type Database, type Query } from './connection.ts';
+import { toColumnName, type Database } from './connection.ts';
 import { getStatement } from './statement-cache.ts';
 import type { Table } from './table.ts';
+
+export interface Query {
+  sql: string;
+  bindings: string[][];
+}
 
 export type TableChange =
   | { kind: 'insert'; table: Table<object>; rows: object[] }
@@ -27,7 +34,8 @@ function buildChangeSql(change: TableChange): string {
 function listColumnValues(change: TableChange): string[] {
   const rows = change.rows as Record<string, ColumnValue>[];
   return listFields(change).map((field) => {
-    const values = rows.map((row) => row[field]);
+    // `unnest` pads a shorter array with nulls, so a column without values needs no elements.
+    const values = rows.every((row) => row[field] === null) ? [] : rows.map((row) => row[field]);
     return toArrayLiteral(values, change.table.columns[field] ?? 'text');
   });
 }
@@ -36,23 +44,30 @@ function describeShape(change: TableChange): string {
   return `${change.kind} ${change.table.name} ${change.kind === 'update' ? change.fields.join() : ''}`;
 }
 
-/** Runs all `changes` and `finalSelect` as one statement. Foreign keys are checked at its end. */
-export async function writeRows(
-  transaction: Database,
-  changes: TableChange[],
-  finalSelect: Query = { sql: 'select', bindings: [] },
+/** Unlike knex's `insert`, it has no limit on the number of rows. */
+export async function insertRows<Row extends object>(
+  database: Database,
+  table: Table<Row>,
+  rows: Row[],
 ): Promise<void> {
-  if (changes.length === 0) return;
-  const sortedChanges = changes.toSorted((first, second) =>
-    describeShape(first) < describeShape(second) ? -1 : 1,
-  );
+  const change: TableChange = { kind: 'insert', table, rows };
+  await database.raw(buildChangeSql(change), listColumnValues(change));
+}
+
+/** All `changes` and `finalSelect` as one statement. Foreign keys are checked at its end. */
+export function buildWriteStatement(
+  changes: TableChange[],
+  finalSelect: Query,
+): pg.QueryConfig | undefined {
+  if (changes.length === 0) return undefined;
+  const sortedChanges = sortBy(changes, [({ table }) => table.name, 'kind']);
   const shape = sortedChanges.map(describeShape).join() + finalSelect.sql;
-  const { sql, name } = getStatement(shape, () => {
+  const { text, name } = getStatement(shape, () => {
     const clauses = sortedChanges.map(
       (change, index) => `change_${index} as (${buildChangeSql(change)})`,
     );
     return `with ${clauses.join()} ${finalSelect.sql}`;
   });
-  const bindings = [...sortedChanges.flatMap(listColumnValues), ...finalSelect.bindings];
-  await queryRows(transaction, sql, bindings, name);
+  const values = [...sortedChanges.flatMap(listColumnValues), ...finalSelect.bindings];
+  return { text, name, values };
 }
