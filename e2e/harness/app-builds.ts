@@ -1,45 +1,48 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { getDatabaseUrl } from '@fuel-card/dev/database-url';
 import { copyCanvasKit } from '@fuel-card/dev/launcher/copy-canvaskit';
 import pg from 'pg';
+import { minify } from 'vite';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 const COMMON_SOURCES = ['package-lock.json', 'domain/src/**', 'client/src/**'];
 const IGNORED_SOURCES = /^(?:node_modules|dist|vendor|testing)$|\.test\.tsx?$|\.tsbuildinfo$/;
 
-const VITE_BUILD = ['run', 'build', '--', '--emptyOutDir', '--outDir'];
-// By default Metro leaves one core free, although the tests can only wait for it.
-const METRO_WORKERS = `--max-workers=${Math.min(4, availableParallelism())}`;
-const EXPO_EXPORT = [
-  'exec',
-  '--',
-  'expo',
-  'export',
-  '--platform=web',
-  METRO_WORKERS,
-  '--output-dir',
-];
+function runNpm(workspace: string, npmArguments: string[]) {
+  return promisify(execFile)('npm', npmArguments, {
+    cwd: join(ROOT_DIRECTORY, workspace),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
 
-/** The output directory is appended to `npmArguments`. */
+async function buildWithVite(workspace: string, outputDirectory: string) {
+  await runNpm(workspace, ['run', 'build', '--', '--emptyOutDir', '--outDir', outputDirectory]);
+}
+
+async function buildWithExpo(workspace: string, outputDirectory: string) {
+  copyCanvasKit();
+  // One worker uses the least CPU, and the back office's tests run on the other cores meanwhile.
+  const options = ['--platform=web', '--max-workers=1', '--no-minify', '--output-dir'];
+  await runNpm(workspace, ['exec', '--', 'expo', 'export', ...options, outputDirectory]);
+  // Metro's own minifier would double the time of a cold export.
+  for (const fileName of globSync('**/*.js', { cwd: outputDirectory })) {
+    const path = join(outputDirectory, fileName);
+    const { code, errors } = await minify(path, readFileSync(path, 'utf8'));
+    if (errors.length > 0) throw new Error(`Cannot minify ${path}: ${errors[0].message}`);
+    writeFileSync(path, code);
+  }
+}
+
 const APPS = {
-  phone: {
-    workspace: 'dev/phone',
-    sources: ['dev/phone/**', 'mobile/**'],
-    npmArguments: EXPO_EXPORT,
-  },
-  terminal: { workspace: 'terminal', sources: ['terminal/**'], npmArguments: VITE_BUILD },
-  'back-office': {
-    workspace: 'back-office',
-    sources: ['back-office/**'],
-    npmArguments: VITE_BUILD,
-  },
-  console: { workspace: 'dev', sources: ['dev/console/**'], npmArguments: VITE_BUILD },
+  phone: { workspace: 'dev/phone', sources: ['dev/phone/**', 'mobile/**'], build: buildWithExpo },
+  terminal: { workspace: 'terminal', sources: ['terminal/**'], build: buildWithVite },
+  'back-office': { workspace: 'back-office', sources: ['back-office/**'], build: buildWithVite },
+  console: { workspace: 'dev', sources: ['dev/console/**'], build: buildWithVite },
 };
 
 type AppName = keyof typeof APPS;
@@ -75,17 +78,13 @@ async function withLock(lockName: string, run: () => Promise<void>) {
 
 /** Builds the app unless its sources are those of the last build. Returns the output directory. */
 export async function buildApp(appName: AppName) {
-  const { workspace, npmArguments } = APPS[appName];
+  const { workspace, build } = APPS[appName];
   const outputDirectory = getOutputDirectory(appName);
   await withLock(outputDirectory, async () => {
     const markerPath = join(outputDirectory, `.sources-${hashSources(appName)}`);
     if (existsSync(markerPath)) return;
     rmSync(outputDirectory, { recursive: true, force: true });
-    if (appName === 'phone') copyCanvasKit();
-    await promisify(execFile)('npm', [...npmArguments, outputDirectory], {
-      cwd: join(ROOT_DIRECTORY, workspace),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    });
+    await build(workspace, outputDirectory);
     writeFileSync(markerPath, '');
   });
   return outputDirectory;
