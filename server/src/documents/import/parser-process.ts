@@ -1,5 +1,6 @@
 // The entry point of the child process that `run-parser.ts` forks for one file.
 import { once } from 'node:events';
+import { flushCompileCache } from 'node:module';
 import { RefusalError, type Refusal } from '@fuel-card/domain/refusal';
 import {
   extractTable,
@@ -26,6 +27,9 @@ function toRefusal(error: unknown): Refusal {
   const isTooLarge = (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE';
   return createFileRefusal(isTooLarge ? 'file_too_large' : 'unreadable_file').refusal;
 }
+
+// Node writes NODE_COMPILE_CACHE on a normal exit, and this process ends by a signal.
+flushCompileCache();
 
 const [request] = (await once(process, 'message')) as [TableRequest];
 try {

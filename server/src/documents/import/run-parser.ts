@@ -24,7 +24,8 @@ export async function runParser(
   cleanup.defer(() => parserMutex.release());
   const parser = fork(PARSER_PATH, {
     execArgv: PARSER_HEAP_FLAGS,
-    env: {},
+    // The parser gets none of the server's secrets.
+    env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE },
     serialization: 'advanced',
     timeout: PARSER_TIMEOUT_MS,
   });
