@@ -73,7 +73,7 @@ afterAll(async () => {
   await Promise.all(scripts.map((script) => script.interrupt()));
   await database.destroy();
   const maintenanceDatabase = connectDatabase(getDatabaseUrl('postgres'), { poolSize: 1 });
-  await maintenanceDatabase.raw(`drop database if exists ${databaseName} with (force)`);
+  await maintenanceDatabase.raw(`drop database if exists ${databaseName}`);
   await maintenanceDatabase.destroy();
 });
 

@@ -4,13 +4,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { createDatabaseIfMissing } from '@fuel-card/dev/prerequisites/postgres';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { createHolder } from '../testing/fixtures.ts';
 import { authorizeFill, chargeFill, createTerminal, sellFuel } from '../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../testing/http-client.ts';
 import { startWithStandIns } from '../testing/start-with-stand-ins.ts';
-import { createTestDatabase } from '../testing/test-database.ts';
+import { createUnmigratedDatabase } from '../testing/test-database.ts';
 import { useTestServer } from '../testing/test-server.ts';
 import { sendTransfer } from '../testing/wallet-fixtures.ts';
 import { auditChecks } from './features.ts';
@@ -32,10 +31,7 @@ async function dumpDuringSales(dumpPath) {
 }
 
 async function restoreDump(dumpPath) {
-  const database = await createTestDatabase();
-  // A test database is already migrated, and a dump is restored into an empty one.
-  await database.drop();
-  await createDatabaseIfMissing(database.url);
+  const database = await createUnmigratedDatabase();
   const options = ['--no-owner', '--single-transaction', `--dbname=${database.url}`];
   await runProgram('pg_restore', [...options, dumpPath]);
   return database;

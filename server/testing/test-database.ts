@@ -44,25 +44,31 @@ async function dropInBackground(databaseName) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   client.unref();
-  void client.query(`drop database ${databaseName} with (force)`).finally(() => client.end());
+  // Not `with (force)`, which fails during an autovacuum unless the role is a superuser.
+  void client.query(`drop database ${databaseName}`).finally(() => client.end());
+}
+
+async function cloneDatabase(client, templateName) {
+  const name = `fuel_card_test_${randomBytes(6).toString('hex')}`;
+  await client.query(`create database ${name} template ${templateName}`);
+  // No test crashes PostgreSQL, so no commit needs to wait for the disk.
+  await client.query(`alter database ${name} set synchronous_commit = off`);
+  return { url: getDatabaseUrl(name), drop: () => dropInBackground(name) };
 }
 
 /** A migrated, empty database on the server at `DATABASE_URL`, cloned from a template. */
-export async function createTestDatabase() {
-  const name = `fuel_card_test_${randomBytes(6).toString('hex')}`;
+export function createTestDatabase() {
   const templateName = getTemplateName();
-  await withAdminClient(async (client) => {
+  return withAdminClient(async (client) => {
     await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
     const template = await client.query('select from pg_database where datname = $1', [
       templateName,
     ]);
     if (template.rowCount === 0) await createTemplate(client, templateName);
-    await client.query(`create database ${name} template ${templateName}`);
-    // No test crashes PostgreSQL, so no commit needs to wait for the disk.
-    await client.query(`alter database ${name} set synchronous_commit = off`);
+    return cloneDatabase(client, templateName);
   });
-  return {
-    url: getDatabaseUrl(name),
-    drop: () => dropInBackground(name),
-  };
+}
+
+export function createUnmigratedDatabase() {
+  return withAdminClient((client) => cloneDatabase(client, 'template0'));
 }
