@@ -6,6 +6,14 @@ const PRESETS = { android: androidPreset, ios: iosPreset };
 /** Published as ES modules only, and missing from the preset's list of packages to transform. */
 const ES_MODULE_PACKAGES = ['@noble', '@shopify', 'burnt', 'lucide-react-native'];
 
+/** On that list, but already CommonJS. Babel would only slow a run with an empty cache. */
+const COMMON_JS_PATTERNS = [
+  '/node_modules/expo-router/build/(?!testing-library/)',
+  '/node_modules/react-native-[^/]+/lib/commonjs/.+\\.js$',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/expo/virtual/streams\\.js$',
+];
+
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 /** iOS repeats the main screens, the native adapters and the maps link. */
@@ -32,8 +40,11 @@ export function createPhoneProject(platform) {
     testMatch: TEST_PATTERNS[platform],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-    ),
+    transformIgnorePatterns: [
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ),
+      ...COMMON_JS_PATTERNS,
+    ],
   };
 }

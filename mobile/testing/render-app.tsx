@@ -15,7 +15,7 @@ import { createTestDevice } from './test-device.ts';
 const ROUTES_DIRECTORY = join(__dirname, '../src/routes');
 
 // Loaded now, because with an empty transform cache it could exceed the first test's timeout.
-for (const path of globSync(join(ROUTES_DIRECTORY, '**/*.tsx'))) jest.requireActual(path);
+for (const path of globSync(join(ROUTES_DIRECTORY, '**/_layout.tsx'))) jest.requireActual(path);
 
 const DEFAULT_HANDLERS = {
   'GET /network': () => NETWORK,

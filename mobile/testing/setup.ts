@@ -1,4 +1,8 @@
 import { jest } from '@jest/globals';
+import { Platform } from 'react-native';
+
+// Babel inlines this variable, and Expo Router, which is not transformed, reads it.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 // jest-expo's stubs of these native modules return no values.
 jest.mock('expo-crypto', () => ({

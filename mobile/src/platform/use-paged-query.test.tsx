@@ -9,7 +9,8 @@ test.each([
 ])(
   'invalidating $pageCount loaded pages sends $requestCount requests',
   async ({ pageCount, requestCount }) => {
-    const queryClient = new QueryClient();
+    // The default gcTime leaves a five-minute timer, which keeps jest's worker from exiting.
+    const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
     const wrapper = (props) => <QueryClientProvider client={queryClient} {...props} />;
     const fetchPage = jest.fn(async (cursor = '') => ({
       items: [cursor],
