@@ -7,7 +7,7 @@ const SENSITIVE_TEXT = /(?=[\w-]*\d)[\w-]{20,}|\d(?:[ .-]?\d){3,}/g;
 const MAX_MESSAGE_LENGTH = 500;
 
 function serializeError(error: unknown): object {
-  if (!(error instanceof Error)) return { type: typeof error };
+  if (!Error.isError(error)) return { type: typeof error };
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
