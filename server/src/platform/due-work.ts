@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { Mutex } from 'es-toolkit';
+import { addSeconds } from '@fuel-card/domain/time';
+import { forEachAsync, Mutex } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Database } from './database/connection.ts';
 import type { Logger } from './logger.ts';
@@ -9,8 +10,23 @@ const LOOP_INTERVAL_MS = 1_000;
 /** How many rows a due task takes at a time. */
 const DUE_BATCH_SIZE = 100;
 
+const ROW_RETRY_DELAY_SECONDS = 10;
+
+/**
+ * Runs `processRow` for each row of `dueRows`, and returns their count. A row that fails is left
+ * out of the query until its retry, so that failing rows cannot fill every batch.
+ */
+export type ProcessRows = <Row extends { id: string }>(
+  dueRows: Knex.QueryBuilder<Row, Row[]>,
+  processRow: (row: Row) => Promise<unknown>,
+) => Promise<number>;
+
 /** Handles up to `DUE_BATCH_SIZE` rows whose deadline has passed, and returns their count. */
-export type DueTask<Context> = (context: Context, now: Date) => Promise<number>;
+export type DueTask<Context> = (
+  context: Context,
+  now: Date,
+  processRows: ProcessRows,
+) => Promise<number>;
 
 /** A query for the next batch of rows whose deadline has passed, less those locked elsewhere. */
 export function selectDueRows<Row extends object>(
@@ -38,6 +54,30 @@ interface DueWorkContext {
   logger: Logger;
 }
 
+/** `retryTimes` has the task's failed rows by id, and lasts from one run of the task to the next. */
+function createRowProcessor(
+  retryTimes: Map<string, Date>,
+  now: Date,
+  logFailure: (error: unknown, rowId: string) => void,
+): ProcessRows {
+  for (const [rowId, retryAt] of retryTimes) if (retryAt <= now) retryTimes.delete(rowId);
+  return async <Row extends { id: string }>(
+    dueRows: Knex.QueryBuilder<Row, Row[]>,
+    processRow: (row: Row) => Promise<unknown>,
+  ) => {
+    const rows = (await dueRows.whereRaw('id <> all(?)', [[...retryTimes.keys()]])) as Row[];
+    await forEachAsync(rows, async (row) => {
+      try {
+        await processRow(row);
+      } catch (error) {
+        retryTimes.set(row.id, addSeconds(now, ROW_RETRY_DELAY_SECONDS));
+        logFailure(error, row.id);
+      }
+    });
+    return rows.length;
+  };
+}
+
 /** Each task gets its own loop, so that one that waits on a provider delays no other. */
 export function startDueWork<Context extends DueWorkContext>(
   tasks: DueTask<Context>[],
@@ -48,23 +88,28 @@ export function startDueWork<Context extends DueWorkContext>(
 
   const drainers = tasks.map((task) => {
     const mutex = new Mutex();
+    const retryTimes = new Map<string, Date>();
+    function logFailure(error: unknown, rowId?: string): void {
+      context.logger.error({ error, taskName: task.name, rowId }, 'due task failed');
+    }
     async function drainTask(now: Date): Promise<void> {
       await mutex.acquire();
       try {
+        const processRows = createRowProcessor(retryTimes, now, logFailure);
         let rowCount = DUE_BATCH_SIZE;
-        while (rowCount >= DUE_BATCH_SIZE && !signal.aborted) rowCount = await task(context, now);
+        while (rowCount >= DUE_BATCH_SIZE && !signal.aborted) {
+          rowCount = await task(context, now, processRows);
+        }
       } finally {
         mutex.release();
       }
     }
-    return { taskName: task.name, drainTask };
+    return { drainTask, logFailure };
   });
 
-  const loops = drainers.map(async ({ taskName, drainTask }) => {
+  const loops = drainers.map(async ({ drainTask, logFailure }) => {
     while (await delay(LOOP_INTERVAL_MS, true, { signal }).catch(() => false)) {
-      await drainTask(context.clock.now()).catch((error: unknown) => {
-        context.logger.error({ error, taskName }, 'due task failed');
-      });
+      await drainTask(context.clock.now()).catch(logFailure);
     }
   });
 

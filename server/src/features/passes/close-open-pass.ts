@@ -1,5 +1,5 @@
 import { acceptOperation, defineOperation, type Operation } from '../../operations/operation.ts';
-import { selectDueRows } from '../../platform/due-work.ts';
+import { selectDueRows, type ProcessRows } from '../../platform/due-work.ts';
 import type { Services } from '../../services.ts';
 import type { PassRow } from '../../tables/passes.ts';
 import { closePass, findActivePass, lockPassRows } from '../../wallet/pass-writes.ts';
@@ -20,9 +20,13 @@ export function closeOpenPass(
   });
 }
 
-export async function expireDuePasses({ database, runner }: Services, now: Date): Promise<number> {
+export function expireDuePasses(
+  { database, runner }: Services,
+  now: Date,
+  processRows: ProcessRows,
+): Promise<number> {
   const duePasses = selectDueRows<PassRow>(database, 'passes', 'expiresAt', now);
-  const passes = await duePasses.where({ status: 'open' });
-  await Promise.all(passes.map((pass) => runner.run(closeOpenPass(pass, 'expired'))));
-  return passes.length;
+  return processRows(duePasses.where({ status: 'open' }), (pass) =>
+    runner.run(closeOpenPass(pass, 'expired')),
+  );
 }

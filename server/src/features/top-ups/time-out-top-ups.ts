@@ -3,7 +3,7 @@ import { wakeWaiters } from '../../notices/notice-writes.ts';
 import { acceptOperation, defineOperation, type Operation } from '../../operations/operation.ts';
 import { lockRow } from '../../operations/row-requests.ts';
 import { updateRow } from '../../platform/database/row-writes.ts';
-import { selectDueRows } from '../../platform/due-work.ts';
+import { selectDueRows, type ProcessRows } from '../../platform/due-work.ts';
 import type { Services } from '../../services.ts';
 import { cardsTable } from '../../tables/cards.ts';
 import { topUpsTable, type TopUpRow } from '../../tables/top-ups.ts';
@@ -28,10 +28,13 @@ function timeOutTopUp({ id, cardId }: TopUpRow): Operation<undefined> {
   });
 }
 
-export async function timeOutDueTopUps({ database, runner }: Services, now: Date): Promise<number> {
-  const topUps = await selectDueRows<TopUpRow>(database, 'topUps', 'expiresAt', now).where({
-    status: 'pending',
-  });
-  await Promise.all(topUps.map((topUp) => runner.run(timeOutTopUp(topUp))));
-  return topUps.length;
+export function timeOutDueTopUps(
+  { database, runner }: Services,
+  now: Date,
+  processRows: ProcessRows,
+): Promise<number> {
+  const dueTopUps = selectDueRows<TopUpRow>(database, 'topUps', 'expiresAt', now);
+  return processRows(dueTopUps.where({ status: 'pending' }), (topUp) =>
+    runner.run(timeOutTopUp(topUp)),
+  );
 }
