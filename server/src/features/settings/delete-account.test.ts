@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from '@jest/globals';
+import { beforeAll, describe, expect, jest, test } from '@jest/globals';
 import { useBooks } from '../../../testing/books-fixtures.ts';
 import {
   completeTopUp,
   createHolder,
   createOperator,
+  createSmsSession,
   readHome,
   requestTopUp,
   WRONG_PIN,
@@ -21,6 +22,7 @@ import {
 import { requireSuccess } from '../../../testing/http-client.ts';
 import { listTablesContaining } from '../../../testing/table-scan.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
+import { waitUntil } from '../../../testing/wait-until.ts';
 import {
   addDevice,
   createShopItem,
@@ -185,5 +187,57 @@ describe('a refund that staff approved before the deletion', () => {
     expect(await listTablesContaining(server, holder.phone)).toEqual(['refunds']);
     await requireSuccess(books.requester.post(`/staff/refunds/${id}/paid`));
     expect(await listTablesContaining(server, holder.phone)).toEqual([]);
+  });
+});
+
+describe('a request that races the deletion', () => {
+  function waitForBlockedQueries(expectedCount) {
+    return waitUntil(async () => {
+      const { rowCount } = await server.database.raw(
+        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      );
+      return rowCount >= expectedCount;
+    });
+  }
+
+  /** Sends a request while the deletion holds its row locks, and has erased nothing yet. */
+  async function sendDuringDeletion(holder, sendRequest) {
+    const responses = await server.database.transaction(async (transaction) => {
+      await transaction.raw('lock table recovery_codes');
+      const deletion = requireSuccess(deleteAccount(holder));
+      await waitForBlockedQueries(1);
+      const response = sendRequest();
+      await waitForBlockedQueries(2);
+      return { deletion, response };
+    });
+    await responses.deletion;
+    return responses.response;
+  }
+
+  test('saves no vehicle in the simulator', async () => {
+    const holder = await createHolder(server);
+    const vehicle = { label: 'Peugeot', lPer100km: '7', fuelType: 'diesel' };
+    const { body } = await sendDuringDeletion(holder, () =>
+      holder.put(`/vehicles/${randomUUID()}`, vehicle),
+    );
+    expect(body.code).toBe('unauthenticated');
+  });
+
+  test('saves no company vehicle', async () => {
+    const holder = await createHolder(server, { accountType: 'pro', companyName: 'Zinsou' });
+    const { runner } = server.services;
+    jest.spyOn(runner, 'run').mockImplementationOnce(async (operation) => {
+      await requireSuccess(deleteAccount(holder));
+      return runner.run(operation);
+    });
+    const vehicle = { plate: 'AB 1234', tankLitres: '60', fuelType: 'diesel' };
+    const { body } = await holder.put(`/fleet/vehicles/${randomUUID()}`, vehicle);
+    expect(body.code).toBe('unauthenticated');
+  });
+
+  test('leaves no session on the closed card', async () => {
+    const holder = await createHolder(server);
+    await sendDuringDeletion(holder, () => createSmsSession(server, holder.phone));
+    expect(await server.database('sessions').where({ cardId: holder.cardId })).toEqual([]);
   });
 });

@@ -16,14 +16,14 @@ const BLOCKER_QUERIES: Record<DeletionBlocker, string> = {
     where card_id = :cardId and status = 'pending' and payee_phone is null`,
 };
 
+const SELECT_BLOCKERS = Object.entries(BLOCKER_QUERIES)
+  .map(([blocker, sql]) => `select '${blocker}' as blocker where exists (${sql})`)
+  .join(' union all ');
+
 export async function listDeletionBlockers(
   database: Database,
   cardId: string,
 ): Promise<DeletionBlocker[]> {
-  const blockers: DeletionBlocker[] = [];
-  for (const [blocker, sql] of Object.entries(BLOCKER_QUERIES)) {
-    const rows = await queryRows(database, `${sql} limit 1`, { cardId });
-    if (rows.length > 0) blockers.push(blocker as DeletionBlocker);
-  }
-  return blockers;
+  const rows = await queryRows<{ blocker: DeletionBlocker }>(database, SELECT_BLOCKERS, { cardId });
+  return rows.map(({ blocker }) => blocker);
 }

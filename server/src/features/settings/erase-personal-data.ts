@@ -1,48 +1,51 @@
 import type { Database } from '../../platform/database/connection.ts';
 import type { UserRow } from '../../tables/users.ts';
 import { FLEET_ERASURE_STATEMENTS } from '../../wallet/fleet/erasure-statements.ts';
+import { OPPOSITE_SIDE_SQL } from '../../wallet/opposite-side-sql.ts';
 
-/** Other holders' transactions that name this holder. Each half of the union has an index. */
-const COUNTERPARTY_TRANSACTIONS = `
-  select id, card_id, counterparty_name from transactions where counterparty_card_id = :cardId
-    and card_id = any(array(select distinct counterparty_card_id from transactions where card_id = :cardId))
-  union
-  select id, card_id, counterparty_name from transactions
-    where counterparty_card_id = :cardId and status = 'failed'`;
+/** The rows that the statements share, so that the card's history is read only once. */
+const SHARED_QUERIES = `
+  own_transactions as (
+    select id, counterparty_card_id, external_ref, note, driver_name from transactions
+    where card_id = :cardId and num_nonnulls(counterparty_card_id, note, driver_name) > 0
+  ),
+  -- Other holders' transactions that name this holder. A failed one has no opposite side.
+  counterparty_transactions as (
+    select opposite.* from own_transactions side, ${OPPOSITE_SIDE_SQL} opposite
+      where opposite.counterparty_card_id = :cardId
+    union all
+    select * from transactions where counterparty_card_id = :cardId and status = 'failed'
+  ),
+  -- Notices are indexed only by card, so grouping reads each inbox once, not once per transaction.
+  counterparties as (
+    select card_id, jsonb_object_agg(id, counterparty_name) as names,
+      bool_or(amount_uv < 0) as is_sender
+    from counterparty_transactions group by card_id
+  )`;
 
 /** An operation's id is `<card id>:<key>`, and `;` is the character after `:`. */
 function matchOperationsOf(cardIdSql: string): string {
   return `operations.id between ${cardIdSql} || ':' and ${cardIdSql} || ';'`;
 }
 
-/** One statement, so that `named`, which reads each counterparty's whole history, is computed once. */
-const ERASE_NAME_FROM_COUNTERPARTIES = `
-  with named as (${COUNTERPARTY_TRANSACTIONS}),
-  -- Notices are indexed only by card, so grouping reads each inbox once, not once per transaction.
-  counterparties as (
-    select card_id, jsonb_object_agg(id, counterparty_name) as names from named group by card_id
-  ),
-  updated_notices as (
-    update notices
-    set texts = replace(
+/**
+ * Every table that holds personal data has a statement here. They run as parts of one statement,
+ * so no two of them may change the same row.
+ */
+const ERASURE_STATEMENTS = [
+  `update transactions set counterparty_name = null, note = null
+    where id in (select id from counterparty_transactions)`,
+  `update notices set texts = replace(
       texts::text, substring(to_json(' · ' || (names ->> transaction_id::text))::text from '^"(.*)"$'), ''
     )::json
     from counterparties
-    where notices.card_id = counterparties.card_id and names ->> transaction_id::text is not null
-  ),
-  updated_answers as (
-    update operations
-    set answer = (answer::jsonb - 'counterpartyName' - 'note')
+    where notices.card_id = counterparties.card_id and names ->> transaction_id::text is not null`,
+  `update operations set answer = (answer::jsonb - 'counterpartyName' - 'note')
       #- '{transaction,counterpartyName}' #- '{transaction,note}'
     from counterparties
-    where ${matchOperationsOf('card_id')} and strpos(answer::text, :cardId) > 0
-  )
-  update transactions set counterparty_name = null, note = null where id in (select id from named)`;
-
-/** Every table that holds personal data has a statement here. They run in this order. */
-const ERASURE_STATEMENTS = [
-  ERASE_NAME_FROM_COUNTERPARTIES,
-  `update transactions set note = null where card_id = :cardId and note is not null`,
+    where is_sender and ${matchOperationsOf('card_id')} and strpos(answer::text, :cardId) > 0`,
+  `update transactions set note = null, driver_name = null
+    where id in (select id from own_transactions where num_nonnulls(note, driver_name) > 0)`,
   `delete from operations where ${matchOperationsOf(':cardId')}`,
   `delete from notices where card_id = :cardId`,
   `delete from inboxes where card_id = :cardId`,
@@ -68,10 +71,14 @@ const ERASURE_STATEMENTS = [
     where id = :userId`,
 ];
 
+const ERASURE_SQL = `with ${SHARED_QUERIES},
+  ${ERASURE_STATEMENTS.map((sql, index) => `erasure_${index} as (${sql})`).join()}
+  select`;
+
 export async function erasePersonalData(
   transaction: Database,
   cardId: string,
   { id: userId, phone }: UserRow,
 ): Promise<void> {
-  for (const sql of ERASURE_STATEMENTS) await transaction.raw(sql, { cardId, userId, phone });
+  await transaction.raw(ERASURE_SQL, { cardId, userId, phone });
 }

@@ -1,8 +1,7 @@
 import { createSessionToken, createUnopenedSession } from '../../access/holder-sessions.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Services } from '../../services.ts';
-import { cardByUserId, type CardRow } from '../../tables/cards.ts';
-import { userByPhone } from '../../tables/users.ts';
+import type { CardRow } from '../../tables/cards.ts';
 import type { SignInStep } from './contract.ts';
 
 function getNextStep(card: CardRow | undefined): SignInStep {
@@ -11,17 +10,23 @@ function getNextStep(card: CardRow | undefined): SignInStep {
 }
 
 /** For a number that an SMS code has just proved. The session reads nothing until it is opened. */
-export async function createSession(
+export function createSession(
   phone: string,
   deviceName: string | undefined,
-  { database, loader, clock, sessionTokens }: Services,
+  { database, clock, sessionTokens }: Services,
 ): Promise<{ token: string; next: SignInStep }> {
-  const user = await loader.findRow(userByPhone, phone);
-  const card = user && (await loader.getRow(cardByUserId, user.id));
-  const { id, token } = createSessionToken(sessionTokens);
-  const fields = { id, phone, cardId: card?.id ?? null, deviceName: deviceName ?? null };
-  await database('sessions').insert(createUnopenedSession(fields, clock.now()));
-  return { token, next: getNextStep(card) };
+  return database.transaction(async (transaction) => {
+    // Without the lock, a session created during the account's deletion would outlive the erasure.
+    const card = await transaction('cards')
+      .join('users', 'users.id', 'userId')
+      .where({ phone })
+      .forShare('users')
+      .first<CardRow | undefined>('cards.*');
+    const { id, token } = createSessionToken(sessionTokens);
+    const fields = { id, phone, cardId: card?.id ?? null, deviceName: deviceName ?? null };
+    await transaction('sessions').insert(createUnopenedSession(fields, clock.now()));
+    return { token, next: getNextStep(card) };
+  });
 }
 
 /** A device has one token, so a second holder on the same phone takes it from the first. */

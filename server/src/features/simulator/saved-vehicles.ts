@@ -3,7 +3,7 @@ import { RefusalError } from '@fuel-card/domain/refusal';
 import { MAX_SAVED_VEHICLES } from '@fuel-card/domain/vehicle';
 import type { Database } from '../../platform/database/connection.ts';
 import type { Services } from '../../services.ts';
-import { cardsTable } from '../../tables/cards.ts';
+import { cardsTable, type CardRow } from '../../tables/cards.ts';
 import { vehiclesTable, type VehicleRow } from '../../tables/vehicles.ts';
 import { readVehicleLogs } from '../../wallet/fleet/vehicle-logs.ts';
 import type { Vehicle } from './contract.ts';
@@ -37,7 +37,12 @@ export async function saveVehicle(
   const { id, label, lPer100km, fuelType } = vehicle;
   await database.transaction(async (transaction) => {
     // The card's lock keeps concurrent saves within the limit.
-    await transaction(cardsTable.name).select('id').where({ id: cardId }).forNoKeyUpdate();
+    const card = await transaction<CardRow>(cardsTable.name)
+      .where({ id: cardId })
+      .forNoKeyUpdate()
+      .first('status');
+    // The account was deleted meanwhile, and the vehicle would outlive the erasure.
+    if (card?.status === 'closed') throw new RefusalError({ code: 'unauthenticated' });
     const savedVehicles = await readSavedRows(cardId, transaction);
     if (savedVehicles.filter((saved) => saved.id !== id).length >= MAX_SAVED_VEHICLES) {
       throw new RefusalError({

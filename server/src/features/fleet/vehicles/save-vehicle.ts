@@ -28,7 +28,9 @@ export function saveCompanyVehicle(
       existing: lockOptionalRow(vehiclesTable, id),
       vehicles: readWithQuery<VehicleRow[]>((database) => selectCompanyVehicles(database, cardId)),
     },
-    decide({ existing, vehicles }, now) {
+    decide({ card, existing, vehicles }, now) {
+      // The account was deleted meanwhile, and the vehicle would outlive the erasure.
+      if (card.status === 'closed') return refuseOperation({ code: 'unauthenticated' });
       if (existing && !vehicles.some((vehicle) => vehicle.id === id)) {
         return refuseOperation({ code: 'not_found' });
       }
