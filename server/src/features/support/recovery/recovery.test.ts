@@ -23,6 +23,7 @@ import {
   verifyPin,
 } from '../../../../testing/support-fixtures.ts';
 import { useTestServer } from '../../../../testing/test-server.ts';
+import { waitUntil } from '../../../../testing/wait-until.ts';
 import {
   createShopItem,
   findPlantedFault,
@@ -110,6 +111,24 @@ describe('with an identity check', () => {
   test('the signed-in devices are warned of a request', async () => {
     expect((await listNotices(server, holder))[0].title).toBe('PIN reset requested');
     expect((await readHome(holder)).hasOpenRecoveryRequest).toBe(true);
+  });
+
+  test('a request and its check are pushed to a signed-in device', async () => {
+    const pushToken = 'ExponentPushToken[recovery]';
+    await requireSuccess(holder.put('/push-token', { token: pushToken }));
+    await requireSuccess(approveRecovery(staff, await requestRecovery(server, newDevice)));
+    for (const title of ['PIN reset requested', 'Identity checked']) {
+      const { body } = await waitUntil(async () =>
+        (await server.push.listPushes(pushToken)).find((push) => push.title === title),
+      );
+      expect(body).toContain('cancel');
+    }
+  });
+
+  test("the check is announced by SMS to the card's number", async () => {
+    await requireSuccess(approveRecovery(staff, request));
+    const [message] = await server.sms.listMessages(holder.phone);
+    expect(message.text).toMatch(/a PIN reset was requested.* within 72 hours/);
   });
 
   test('the wait lasts exactly 72 hours from the check', async () => {

@@ -11,6 +11,7 @@ import type { QueuedRecoveryRequest } from '../contract.ts';
 import { logOperation } from '../log-operation.ts';
 import { digitGroupsSchema, identityMethodSchema, type SupportRoutes } from '../schemas.ts';
 import { approveRecoveryRequest, rejectRecoveryRequest } from './decide-request.ts';
+import { sendApprovalSms } from './send-approval-sms.ts';
 
 export const staffRecoveryRoutes: SupportRoutes<
   | 'GET /staff/recovery-requests'
@@ -45,7 +46,8 @@ export const staffRecoveryRoutes: SupportRoutes<
       requestNumber: digitGroupsSchema,
       identityMethod: identityMethodSchema,
     },
-    async handle({ caller, params, body: { requestNumber, ...details } }, { loader, runner }) {
+    async handle({ caller, params, body: { requestNumber, ...details } }, services) {
+      const { loader, runner } = services;
       const request = await getRequestedRow(loader, recoveryRequestsTable, params.id);
       const action = {
         staffId: caller.id,
@@ -53,9 +55,11 @@ export const staffRecoveryRoutes: SupportRoutes<
         cardId: request.cardId,
         details,
       };
-      return runner.run(
+      await runner.run(
         logOperation(approveRecoveryRequest(request, requestNumber, caller.id), action),
       );
+      await sendApprovalSms(request.cardId, services);
+      return {};
     },
   }),
 
