@@ -41,6 +41,8 @@ interface PageOptions<Item> {
   searchFields?: (keyof Item & string)[];
   /** Equality conditions. An undefined value is no condition. */
   filters?: Partial<Record<keyof Item, string | number | boolean>>;
+  /** The columns that a sort field stands for, where an index orders by several. */
+  sortColumns?: Record<string, string[]>;
 }
 
 function buildFoldedTextSql(expression: string): string {
@@ -59,7 +61,8 @@ async function countMatches(
   database: Database,
   matches: Knex.QueryBuilder,
 ): Promise<number | undefined> {
-  const countedRows = matches.clone().select('id').limit(MAX_COUNTED_ROWS).as('counted');
+  // Selecting no column allows an index-only scan.
+  const countedRows = matches.clone().select(1).limit(MAX_COUNTED_ROWS).as('counted');
   const [{ count }] = (await database.from(countedRows).count()) as [{ count: number }];
   return count < MAX_COUNTED_ROWS ? count : undefined;
 }
@@ -69,16 +72,17 @@ export async function readPage<Item extends { id: string }>(
   database: Database,
   source: Knex.QueryBuilder,
   { page = 1, perPage = DEFAULT_PAGE_SIZE, sort = 'id', order, q, ids }: PageQuery,
-  { searchFields, filters = {} }: PageOptions<Item> = {},
+  { searchFields, filters = {}, sortColumns = {} }: PageOptions<Item> = {},
 ): Promise<Page<Item>> {
   const matches = database.from(source.as('items')).where(omitBy(filters, isUndefined));
   if (ids) matches.whereIn('id', ids.split(','));
   if (q && searchFields) applySearch(matches, searchFields, q);
 
   const offset = (page - 1) * perPage;
+  const orderColumns = new Set([...(sortColumns[sort] ?? [sort]), 'id']);
   const rows = (await matches
     .clone()
-    .orderBy([...new Set([sort, 'id'])].map((column) => ({ column, order })))
+    .orderBy([...orderColumns].map((column) => ({ column, order })))
     .offset(offset)
     .limit(perPage + 1)) as Item[];
   const hasNextPage = rows.length > perPage;

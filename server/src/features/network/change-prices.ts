@@ -2,7 +2,7 @@ import { describeChanges, insertStaffLog } from '../../access/staff-log.ts';
 import type { Services } from '../../services.ts';
 import type { PriceChange, PriceField } from './contract.ts';
 import { describeAction } from './records.ts';
-import { lockStations, upsertStations } from './stations.ts';
+import { lockStations, updatePrices } from './stations.ts';
 
 /** Sets one fuel's price at many stations, all or none, and returns how many changed. */
 export function changePrices(
@@ -18,7 +18,7 @@ export function changePrices(
     const stations = candidates.filter(({ [priceField]: currentPriceUv }) =>
       currentPriceUv === null ? addsMissingFuel : currentPriceUv !== priceUv,
     );
-    await upsertStations(
+    await updatePrices(
       transaction,
       stations.map((station) => ({ ...station, ...changes })),
     );

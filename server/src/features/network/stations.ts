@@ -42,12 +42,16 @@ export function lockStations(transaction: Database): Knex.QueryBuilder<object, S
   return selectStations(transaction).orderBy('id').forNoKeyUpdate();
 }
 
-function toColumns(station: StationFields): object {
+function encodeFuels(station: StationFields): string {
   const fuels = FUEL_TYPES.map((fuelType) => ({
     fuelType,
     priceUv: station[`${fuelType}PriceUv`],
   })).filter(({ priceUv }) => priceUv !== null);
-  return { ...omit(station, ['petrolPriceUv', 'dieselPriceUv']), fuels: JSON.stringify(fuels) };
+  return JSON.stringify(fuels);
+}
+
+function toColumns(station: StationFields): object {
+  return { ...omit(station, ['petrolPriceUv', 'dieselPriceUv']), fuels: encodeFuels(station) };
 }
 
 export const stationType: RecordType<StationRecord> = {
@@ -69,4 +73,16 @@ export async function upsertStations(
   for (const batch of chunk(stations, ROWS_PER_STATEMENT)) {
     await transaction('stations').insert(batch.map(toColumns)).onConflict('id').merge();
   }
+}
+
+/** Writes only the prices of `stations`, which `transaction` must have locked. */
+export async function updatePrices(
+  transaction: Database,
+  stations: StationRecord[],
+): Promise<void> {
+  await transaction.raw(
+    `update stations set fuels = changed.fuels
+     from unnest(?::uuid[], ?::jsonb[]) as changed(id, fuels) where stations.id = changed.id`,
+    [stations.map(({ id }) => id), stations.map(encodeFuels)],
+  );
 }

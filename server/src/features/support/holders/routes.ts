@@ -46,6 +46,7 @@ export const holderRoutes: SupportRoutes<
       await logHolderView(caller.id, card.id, services);
       const page = await readPage<TransactionRow>(database, database('transactions'), pageQuery, {
         filters: { cardId, type },
+        sortColumns: { sequence: ['month', 'sequence'] },
       });
       return { ...page, items: page.items.map(toTransaction) };
     },
