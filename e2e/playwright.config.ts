@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 // The timeouts are sized for a loaded machine. Only a failing test waits that long.
@@ -7,8 +8,16 @@ export default defineConfig({
   globalSetup: './harness/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // A worker may hold two servers of up to 20 connections, and PostgreSQL allows 100 by default.
-  workers: Math.min(2, availableParallelism()),
+  // The extra worker uses the time that the others spend waiting for frames and timers. Each one
+  // has a server, and PostgreSQL allows only 100 connections by default.
+  workers: Math.min(3, availableParallelism() + 1),
+  projects: [
+    // Keeps one worker busy while the others wait for the phone app's build.
+    { name: 'back-office', testMatch: 'back-office/*.spec.ts', workers: 1 },
+    { name: 'phone-and-terminal', testIgnore: 'back-office/*.spec.ts' },
+  ],
+  // Node strips the types of these workspaces faster than Playwright's Babel does.
+  build: { external: [join(import.meta.dirname, '../{dev,domain,server}/**')] },
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

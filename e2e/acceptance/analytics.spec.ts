@@ -42,7 +42,10 @@ test('PostHog receives screens and errors, and no amount, phone number, PIN or i
   postHog,
 }) => {
   const holder = await createHolder(server);
-  await phone.signIn(holder, { postHogKey: 'phc_test', postHogHost: postHog.url });
+  await phone.openApp('/', { postHogKey: 'phc_test', postHogHost: postHog.url });
+  await phone.verifyPhoneNumber(holder.phone);
+  await phone.typePin();
+  await expect(phone.balance).toBeVisible();
   await phone.openApp('/top-up?netUv=73598');
   await phone.typePin();
   await phone.pressButton('Continue');

@@ -6,10 +6,6 @@ import { createHolder, getOperator } from '../harness/api-fixtures.ts';
 import { saveScreenshot } from '../harness/screenshots.ts';
 import { expect, test } from '../harness/test.ts';
 
-test.beforeEach(async ({ page, consoleUrl }) => {
-  await page.goto(consoleUrl);
-});
-
 function pressButton(scope: Page | FrameLocator, name: string) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
@@ -28,7 +24,12 @@ async function openTopUp(server) {
   return holder;
 }
 
-test("a newcomer makes a first sale by following the console's steps", async ({ page, server }) => {
+test("a newcomer makes a first sale by following the console's steps", async ({
+  page,
+  server,
+  consoleUrl,
+}) => {
+  await page.goto(consoleUrl);
   const holder = await createHolder(server, { balanceUv: 10_000 });
   // Clears the sign-up's SMS and its resend delay.
   await server.database('standIns.sms').delete();
@@ -65,25 +66,8 @@ test("a newcomer makes a first sale by following the console's steps", async ({ 
   await saveScreenshot(page, 'console-paid');
 });
 
-test('Approve in the Mobile Money inbox credits the card', async ({ page, server }) => {
-  await server.database('standIns.collections').delete();
-  await expect(getPanel(page, 'Mobile Money')).toContainText('Top up on the phone');
-  const holder = await openTopUp(server);
-
-  await pressButton(page, 'Approve');
-
-  await expect.poll(async () => (await readHome(holder)).balanceUv).toBe(4_900);
-});
-
-test('advancing the clock times out a pending top-up', async ({ page, server }) => {
-  const holder = await openTopUp(server);
-
-  await pressButton(page, '+30 min');
-
-  await expect.poll(async () => (await readHome(holder)).recent[0].status).toBe('failed');
-});
-
-test('scanning with no QR code on the phone says what to do', async ({ page }) => {
+test('scanning with no QR code on the phone says what to do', async ({ page, consoleUrl }) => {
+  await page.goto(consoleUrl);
   await page.frameLocator('[title="Phone"]').getByRole('textbox').waitFor();
 
   await pressButton(page, 'Scan the code');
@@ -91,7 +75,36 @@ test('scanning with no QR code on the phone says what to do', async ({ page }) =
   await expect(page.getByRole('alert')).toContainText('Tap Pay on the phone first');
 });
 
-test('the console meets WCAG AA', async ({ page }) => {
-  await expect(getPanel(page, 'Demo holders')).toContainText('Awa Dossou');
-  await expectAccessible(page, ['iframe']);
+test.describe('the panels', () => {
+  test.beforeEach(async ({ page, consoleUrl, phoneUrl, terminalUrl }) => {
+    // These tests do not need the two framed apps, which are slow to start.
+    await page.route(
+      ({ href }) => href.startsWith(`${phoneUrl}/`) || href.startsWith(terminalUrl),
+      (route) => route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await page.goto(consoleUrl);
+  });
+
+  test('Approve in the Mobile Money inbox credits the card', async ({ page, server }) => {
+    await server.database('standIns.collections').delete();
+    await expect(getPanel(page, 'Mobile Money')).toContainText('Top up on the phone');
+    const holder = await openTopUp(server);
+
+    await pressButton(page, 'Approve');
+
+    await expect.poll(async () => (await readHome(holder)).balanceUv).toBe(4_900);
+  });
+
+  test('advancing the clock times out a pending top-up', async ({ page, server }) => {
+    const holder = await openTopUp(server);
+
+    await pressButton(page, '+30 min');
+
+    await expect.poll(async () => (await readHome(holder)).recent[0].status).toBe('failed');
+  });
+
+  test('the console meets WCAG AA', async ({ page }) => {
+    await expect(getPanel(page, 'Demo holders')).toContainText('Awa Dossou');
+    await expectAccessible(page, ['iframe']);
+  });
 });

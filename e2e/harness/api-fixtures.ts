@@ -1,6 +1,11 @@
 import { DEMO_OPERATORS } from '@fuel-card/dev/demo/operators';
 import { quoteTopUpForNet } from '@fuel-card/domain/fees';
-import { createHolder as signUpHolder, requestTopUp } from '@fuel-card/server/testing/fixtures';
+import {
+  createHolder as signUpHolder,
+  PIN,
+  readSmsCode,
+  requestTopUp,
+} from '@fuel-card/server/testing/fixtures';
 import { createHttpClient, requireSuccess } from '@fuel-card/server/testing/http-client';
 
 /** A demo operator, as `GET /operators` lists it. The `prompt` one is at 2%. */
@@ -26,6 +31,19 @@ export async function createHolder(server, { balanceUv = 0, ...profile } = {}) {
   const holder = await signUpHolder(server, profile);
   if (balanceUv > 0) await creditCard(server, holder, balanceUv);
   return holder;
+}
+
+/** Signs `holder` in on another device. Returns the token of that session. */
+export async function createDeviceSession(server, { phone }, deviceName: string) {
+  // Clears the resend delay left by the sign-up.
+  await server.database('smsCodes').where({ phone }).delete();
+  await requireSuccess(server.anonymous.post('/auth/otp', { phone }));
+  const code = await readSmsCode(server, phone);
+  const { token } = await requireSuccess(
+    server.anonymous.post('/auth/verify', { phone, code, deviceName }),
+  );
+  await requireSuccess(createHttpClient(server.url, token).post('/pin/verify', { pin: PIN }));
+  return token;
 }
 
 /** A terminal that is ready to sell, at Cotonou Centre unless `stationId` is given. */

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -83,7 +83,6 @@ export async function buildApp(appName: AppName) {
   await withLock(outputDirectory, async () => {
     const markerPath = join(outputDirectory, `.sources-${hashSources(appName)}`);
     if (existsSync(markerPath)) return;
-    rmSync(outputDirectory, { recursive: true, force: true });
     await build(workspace, outputDirectory);
     writeFileSync(markerPath, '');
   });

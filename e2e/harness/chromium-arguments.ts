@@ -37,3 +37,6 @@ export const CHROMIUM_ARGUMENTS = [
   '--no-first-run',
   `--disable-features=${[...FEATURES_DISABLED_BY_PLAYWRIGHT, ...UNUSED_RENDERER_FEATURES].join()}`,
 ];
+
+/** A test's page closes before V8's optimizing compilers save as much time as they use. */
+export const NO_OPTIMIZER_ARGUMENT = '--js-flags=--no-maglev --no-turbofan';

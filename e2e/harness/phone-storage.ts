@@ -1,10 +1,26 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToUtf8, hexToBytes, managedNonce } from '@noble/ciphers/utils.js';
+import {
+  bytesToHex,
+  bytesToUtf8,
+  hexToBytes,
+  managedNonce,
+  randomBytes,
+} from '@noble/ciphers/utils.js';
 import type { Page } from '@playwright/test';
+
+const SESSION_KEY = 'secrets.session';
 
 /** The browser's stand-ins for the keychain (`secrets.*`) and for storage (`storage.*`). */
 export function readPhoneStorage(page: Page): Promise<Record<string, string>> {
   return page.evaluate(() => ({ ...localStorage }));
+}
+
+/** Puts the session of `token` in the keychain, before the app at `phoneUrl` first starts. */
+export async function storeSession(page: Page, phoneUrl: string, token: string) {
+  const session = JSON.stringify({ token, encryptionKey: bytesToHex(randomBytes(32)) });
+  // Any page of the origin can write its storage, and this one loads no script.
+  await page.goto(new URL('/metadata.json', phoneUrl).href);
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [SESSION_KEY, session]);
 }
 
 /** The persisted query cache, decrypted with the key in the keychain. */
@@ -12,7 +28,7 @@ export async function readQueryCache(page: Page) {
   const entries = await readPhoneStorage(page);
   const ciphertext = entries['storage.holder.REACT_QUERY_OFFLINE_CACHE'];
   if (!ciphertext) return '';
-  const { encryptionKey } = JSON.parse(entries['secrets.session']);
+  const { encryptionKey } = JSON.parse(entries[SESSION_KEY]);
   const cipher = managedNonce(xchacha20poly1305)(hexToBytes(encryptionKey));
   return bytesToUtf8(cipher.decrypt(hexToBytes(ciphertext)));
 }

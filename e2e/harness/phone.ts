@@ -2,7 +2,8 @@ import { PIN_LENGTH } from '@fuel-card/domain/pin';
 import { PIN, readSmsCode } from '@fuel-card/server/testing/fixtures';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './accessibility.ts';
-import { readQueryCache } from './phone-storage.ts';
+import { createDeviceSession } from './api-fixtures.ts';
+import { readQueryCache, storeSession } from './phone-storage.ts';
 import { saveScreenshot } from './screenshots.ts';
 import { test as baseTest, expect } from './test.ts';
 
@@ -64,10 +65,10 @@ export function createPhoneDriver(page: Page, { server, phoneUrl }) {
       await codeField.fill(await readSmsCode(server, phoneNumber));
     },
 
-    /** Opens the app and signs in as a holder made through the API. Ends on Home. */
+    /** Signs `holder` in through the API, then opens the app and unlocks it. Ends on Home. */
     async signIn(holder, settings?: Record<string, string>) {
+      await storeSession(page, phoneUrl, await createDeviceSession(server, holder, 'Browser'));
       await phone.openApp('/', settings);
-      await phone.verifyPhoneNumber(holder.phone);
       await phone.typePin();
       await expect(phone.balance).toBeVisible();
     },

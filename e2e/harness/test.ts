@@ -1,7 +1,8 @@
+import { basename } from 'node:path';
 import { findHeadlessChromium } from '@fuel-card/dev/prerequisites/chromium';
 import { test as baseTest } from '@playwright/test';
 import { buildApp } from './app-builds.ts';
-import { CHROMIUM_ARGUMENTS } from './chromium-arguments.ts';
+import { CHROMIUM_ARGUMENTS, NO_OPTIMIZER_ARGUMENT } from './chromium-arguments.ts';
 import { startServerProcess, type ServerOptions, type ServerProcess } from './server-process.ts';
 import { serveSinglePageApp } from './static-server.ts';
 
@@ -28,12 +29,14 @@ const WORKER_FIXTURE_OPTIONS = { scope: 'worker', timeout: 600_000 } as const;
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [
-    ({ launchOptions }, use) =>
-      use({
+    async ({ launchOptions }, use, { project }) => {
+      const isBenchmark = basename(project.testDir) === 'bench';
+      await use({
         executablePath: findHeadlessChromium(process.env),
-        args: CHROMIUM_ARGUMENTS,
+        args: isBenchmark ? CHROMIUM_ARGUMENTS : [...CHROMIUM_ARGUMENTS, NO_OPTIMIZER_ARGUMENT],
         ...launchOptions,
-      }),
+      });
+    },
     { scope: 'worker' },
   ],
   isDatabaseEmpty: [false, { scope: 'worker', option: true }],
