@@ -12,7 +12,9 @@ const namespaces = addResourceBundle.mock.calls
   .map(([, namespace]) => namespace);
 
 function getPlaceholdersByKey(language, namespace) {
-  const entries = Object.entries(getI18n().getResourceBundle(language, namespace));
+  const entries = Object.entries(getI18n().getResourceBundle(language, namespace))
+    // `defineStrings` derives these keys, for French only.
+    .filter(([key]) => !key.endsWith('_zero'));
   return Object.fromEntries(entries.map(([key, text]) => [key, new Set(text.match(/{{\w+}}/g))]));
 }
 
@@ -29,4 +31,12 @@ test("a holder's text is inserted as it is", async () => {
   const { result } = await renderHook(useStrings);
 
   expect(result.current('to', { name: "<b>N'Da $t(to) $&" })).toBe("To <b>N'Da $t(to) $&");
+});
+
+test('zero takes the singular in French on an engine without Intl.PluralRules', () => {
+  jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
+    throw new TypeError('Intl.PluralRules is not a constructor');
+  });
+
+  expect(getI18n().t('unit', { ns: 'points', lng: 'fr', count: 0 })).toBe('point');
 });

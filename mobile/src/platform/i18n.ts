@@ -1,5 +1,5 @@
 import { createTranslate, isLanguage, type Translate } from '@fuel-card/client/translate';
-import { LANGUAGES, type Language } from '@fuel-card/domain/language';
+import type { Language } from '@fuel-card/domain/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useMemo, useSyncExternalStore } from 'react';
@@ -48,6 +48,17 @@ export function useLanguage(): Language {
 }
 
 /**
+ * Zero takes the singular in French. Hermes has no `Intl.PluralRules` to say so, but i18next reads a
+ * `_zero` key on any engine.
+ */
+function addFrenchZeroForms(strings: Record<string, string>): Record<string, string> {
+  const zeroEntries = Object.entries(strings)
+    .filter(([key]) => key.endsWith('_one'))
+    .map(([key, text]) => [key.replace(/_one$/, '_zero'), text] as const);
+  return { ...Object.fromEntries(zeroEntries), ...strings };
+}
+
+/**
  * Registers strings under a unique `namespace`, and returns the hook that reads them. A key that
  * one language lacks, or a placeholder that a caller omits, is a type error.
  */
@@ -55,7 +66,8 @@ export function defineStrings<const Strings extends Record<string, string>>(
   namespace: string,
   strings: { fr: Strings; en: NoInfer<Record<keyof Strings, string>> },
 ): () => Translate<Strings> {
-  for (const language of LANGUAGES) i18n.addResourceBundle(language, namespace, strings[language]);
+  i18n.addResourceBundle('fr', namespace, addFrenchZeroForms(strings.fr));
+  i18n.addResourceBundle('en', namespace, strings.en);
 
   return function useStrings() {
     const { t } = useTranslation(namespace);
