@@ -74,13 +74,15 @@ test('a keychain failure does not delete the session', async () => {
   expect((await restartApp()).status).toBe('locked');
 });
 
-test('signing out wipes the keychain and the storage, even with no server', async () => {
+test('signing out with no server keeps only the token to revoke', async () => {
   await holder.secrets.setItem('pass', 'secret');
   await holder.storage.setItem('cart', '[]');
 
   await session.signOut();
 
-  expect([...device.secrets.entries, ...device.storage.entries]).toEqual([]);
+  expect([...device.secrets.entries, ...device.storage.entries]).toEqual([
+    [expect.stringMatching(/^pending-sign-out\./), 'token'],
+  ]);
 });
 
 test('a sign-out with no connection reaches the server when the connection returns', async () => {
@@ -91,6 +93,22 @@ test('a sign-out with no connection reaches the server when the connection retur
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(requests).toMatchObject([{ route: 'POST /auth/sign-out' }]);
+});
+
+test.each([
+  ['accepts it', () => ({})],
+  ['has already ended the session', refuseWith({ code: 'unauthenticated' })],
+])('a restart repeats a sign-out, and deletes its token if the server %s', async (_, handler) => {
+  await session.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+  jest.clearAllTimers();
+  const requests = stubApi({ 'POST /auth/sign-out': handler });
+
+  await restartApp();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(requests).toMatchObject([{ route: 'POST /auth/sign-out' }]);
+  expect(device.secrets.entries.size).toBe(0);
 });
 
 test('a write that arrives after the sign-out is dropped', async () => {

@@ -1,10 +1,10 @@
-import { retryUntilAnswered } from '@fuel-card/client/retry';
 import type { SignInStep } from '@fuel-card/server/features/sign-in/contract';
 import type { Analytics } from './analytics.ts';
 import type { Api, Connection } from './connection.ts';
 import type { Device, Unsubscribe } from './device.ts';
 import { createRandomKey, openHolderStores, wipeHolderStores } from './holder-stores.ts';
 import { openHolder, type Holder } from './holder.ts';
+import { createPendingSignOuts } from './pending-sign-outs.ts';
 
 const SECRET_KEY = 'session';
 
@@ -25,7 +25,7 @@ export type SessionState =
   | { status: 'loading' | 'unreadable' }
   | { status: 'signed_out'; wasEndedByServer: boolean }
   | SignIn
-  | { status: 'locked' | 'unlocked'; holder: Holder; lockError?: Error };
+  | { status: 'locked' | 'unlocked'; token: string; holder: Holder; lockError?: Error };
 
 export interface Session {
   getState: () => SessionState;
@@ -47,6 +47,7 @@ export function createSession(
   analytics: Analytics,
 ): Session {
   const listeners = new Set<() => void>();
+  const pendingSignOuts = createPendingSignOuts(device.secrets, connection, analytics);
   let state: SessionState = { status: 'loading' };
 
   function setState(nextState: SessionState): void {
@@ -92,11 +93,13 @@ export function createSession(
     async restore() {
       try {
         const json = await device.secrets.getItem(SECRET_KEY);
+        const stored = json === null ? undefined : (JSON.parse(json) as StoredSession);
         setState(
-          json === null
-            ? { status: 'signed_out', wasEndedByServer: false }
-            : { status: 'locked', holder: await loadHolder(JSON.parse(json) as StoredSession) },
+          stored
+            ? { status: 'locked', token: stored.token, holder: await loadHolder(stored) }
+            : { status: 'signed_out', wasEndedByServer: false },
         );
+        void pendingSignOuts.resumeRequests();
       } catch (error) {
         // The keychain can be briefly unavailable, which must not sign the holder out.
         analytics.trackError('storage_failed', error);
@@ -113,22 +116,16 @@ export function createSession(
       const holder = await loadHolder(storedSession);
       await holder.pinVerifier.savePin(pin);
       await device.secrets.setItem(SECRET_KEY, JSON.stringify(storedSession));
-      setState({ status: 'unlocked', holder });
+      setState({ status: 'unlocked', token, holder });
     },
     lock(lockError) {
-      if ('holder' in state) setState({ status: 'locked', holder: state.holder, lockError });
+      if ('holder' in state) setState({ ...state, status: 'locked', lockError });
     },
     unlock() {
-      if ('holder' in state) setState({ status: 'unlocked', holder: state.holder });
+      if ('holder' in state) setState({ ...state, status: 'unlocked', lockError: undefined });
     },
     async signOut() {
-      const api = getCurrentApi();
-      if (api) {
-        // The token stays only in memory, so the retries end when the app is killed.
-        retryUntilAnswered(() => api.request('POST /auth/sign-out')).catch((error: unknown) =>
-          analytics.trackError('sign_out_failed', error),
-        );
-      }
+      if ('token' in state) await pendingSignOuts.addToken(state.token);
       await endSession({ wasEndedByServer: false });
     },
   };
