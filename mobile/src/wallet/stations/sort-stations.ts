@@ -1,7 +1,9 @@
 import { normalizeSearchText } from '@fuel-card/domain/search-text';
-import { distance } from '@turf/distance';
 import type { Position } from '../../platform/location.ts';
 import type { Station } from './station.ts';
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface StationEntry {
   station: Station;
@@ -9,18 +11,28 @@ export interface StationEntry {
   distanceKm?: number;
 }
 
+/** The haversine formula. Turf's validates both points at each call, which doubles the sort's time. */
+function calculateDistanceKm(from: Position, to: Position): number {
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lngSine = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
+  const lngScale = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = latSine * latSine + lngScale * lngSine * lngSine;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
 export function sortStationsByDistance(stations: Station[], position: Position): StationEntry[] {
-  const origin = [position.lng, position.lat];
   const stationCount = stations.length;
-  const distancesKm = stations.map(({ lng, lat }) => distance(origin, [lng, lat]));
+  const entries = stations.map((station) => ({
+    station,
+    distanceKm: calculateDistanceKm(position, station),
+  }));
   // A typed array sorts natively, with no comparator to call. A key packs metres and an index.
   const sortKeys = new Float64Array(
-    distancesKm.map((distanceKm, index) => Math.round(distanceKm * 1000) * stationCount + index),
+    entries.map(({ distanceKm }, index) => Math.round(distanceKm * 1000) * stationCount + index),
   ).sort();
-  return Array.from(sortKeys, (sortKey) => {
-    const index = sortKey % stationCount;
-    return { station: stations[index] as Station, distanceKm: distancesKm[index] };
-  });
+  return entries.map(
+    (_, rank) => entries[(sortKeys[rank] as number) % stationCount] as StationEntry,
+  );
 }
 
 /** The other stations keep their order. */
