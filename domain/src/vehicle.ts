@@ -10,7 +10,7 @@ export const MAX_SAVED_VEHICLES = 20;
 /** The publisher of a figure, and its test where the publisher has used several. */
 export type RatingSource = 'nrcan' | 'vca-wltp' | 'vca-nedc' | 'psi';
 
-/** One entry of the bundled vehicle list. */
+/** The rating of one make, model, engine, fuel and year. */
 export interface VehicleRecord {
   /** In lower case. A two-wheeler class has `scooter` or `motorbike`. */
   make: string;
@@ -21,4 +21,10 @@ export interface VehicleRecord {
   lPer100km: number;
   fuelType: FuelType;
   source: RatingSource;
+}
+
+/** One entry of the bundled vehicle list. */
+export interface BundledVehicleRecord extends VehicleRecord {
+  /** Present when the rating is the same in each year from `year` to this one. */
+  lastYear?: number;
 }

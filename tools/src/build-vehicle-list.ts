@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { compileVehicleRecords } from './vehicle-list/compile-records.ts';
 import { readCsvRows } from './vehicle-list/csv-rows.ts';
+import { mergeYears } from './vehicle-list/merge-years.ts';
 import { readNrcanRating, readTwoWheelerRecord, readVcaRating } from './vehicle-list/sources.ts';
 
 const OUTPUT_URL = new URL(
@@ -20,10 +21,10 @@ const ratings = [
   ...readCsvRows(join(sourceDirectory, 'vca')).map(readVcaRating),
 ];
 const usableRatings = ratings.filter((rating) => rating !== undefined);
-const records = [
+const records = mergeYears([
   ...compileVehicleRecords(usableRatings),
   ...readCsvRows(join(sourceDirectory, 'two-wheelers')).map(readTwoWheelerRecord),
-];
+]);
 
 // One record a line keeps the diff of a rebuild readable.
 writeFileSync(OUTPUT_URL, `[\n${records.map((record) => JSON.stringify(record)).join(',\n')}\n]\n`);

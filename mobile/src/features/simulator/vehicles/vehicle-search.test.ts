@@ -34,6 +34,12 @@ describe('the search', () => {
     ]);
   });
 
+  test('a year inside a range of years is found', () => {
+    const index = createVehicleIndex([{ ...records[0], year: 2009, lastYear: 2014 }]);
+
+    expect(index.search('abarth 2012')).toMatchObject([{ records: [{ year: 2012 }] }]);
+  });
+
   test.each(['toyota hilux', 'corolla 1980', '???'])('%s finds nothing', (query) => {
     expect(search(query)).toEqual([]);
   });
@@ -41,8 +47,10 @@ describe('the search', () => {
 
 describe('the bundled list', () => {
   test('has one record for each make, model, engine, fuel and year', () => {
-    const keys = records.map(({ lPer100km, source, ...vehicle }) => JSON.stringify(vehicle));
-    expect(new Set(keys).size).toBe(records.length);
+    const keys = models
+      .flatMap((model) => model.records)
+      .map(({ lPer100km, source, ...vehicle }) => JSON.stringify(vehicle));
+    expect(new Set(keys).size).toBe(keys.length);
   });
 
   test("keeps each model's records together, as the index requires", () => {

@@ -1,6 +1,6 @@
 import { FUEL_TYPES, type FuelType } from '@fuel-card/domain/fuel';
 import { removeAccents } from '@fuel-card/domain/search-text';
-import type { VehicleRecord } from '@fuel-card/domain/vehicle';
+import type { BundledVehicleRecord, VehicleRecord } from '@fuel-card/domain/vehicle';
 import MiniSearch, { type SearchResult } from 'minisearch';
 
 export interface VehicleModel {
@@ -66,16 +66,24 @@ function buildSearchableName({ make, model }: VehicleModel): string {
   return [...new Set(terms)].join(' ');
 }
 
-function groupByModel(records: VehicleRecord[]): VehicleModel[] {
+function compareRecords(first: VehicleRecord, second: VehicleRecord): number {
+  return second.year - first.year || parseFloat(first.trim) - parseFloat(second.trim);
+}
+
+/** Gives each model one record for every year. */
+function groupByModel(records: BundledVehicleRecord[]): VehicleModel[] {
   const models: VehicleModel[] = [];
   let current: VehicleModel | undefined;
-  for (const record of records) {
+  for (const { lastYear, ...record } of records) {
     if (current?.make !== record.make || current.model !== record.model) {
       current = { make: record.make, model: record.model, records: [] };
       models.push(current);
     }
-    current.records.unshift(record);
+    for (let year = record.year; year <= (lastYear ?? record.year); year += 1) {
+      current.records.push({ ...record, year });
+    }
   }
+  for (const model of models) model.records.sort(compareRecords);
   return models;
 }
 
@@ -131,7 +139,7 @@ function matchModel(
 }
 
 /** `sortedRecords` are by make, model and year. Only the models' names are indexed. */
-export function createVehicleIndex(sortedRecords: VehicleRecord[]): VehicleIndex {
+export function createVehicleIndex(sortedRecords: BundledVehicleRecord[]): VehicleIndex {
   const models = groupByModel(sortedRecords);
   const nameIndex = new MiniSearch({ fields: ['name'], tokenize });
   nameIndex.addAll(models.map((model, id) => ({ id, name: buildSearchableName(model) })));

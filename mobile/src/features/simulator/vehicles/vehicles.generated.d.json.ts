@@ -1,6 +1,6 @@
-import type { VehicleRecord } from '@fuel-card/domain/vehicle';
+import type { BundledVehicleRecord } from '@fuel-card/domain/vehicle';
 
 /** Sorted by make, model and year. `npm run vehicles:build` writes the file. */
-declare const records: VehicleRecord[];
+declare const records: BundledVehicleRecord[];
 
 export default records;
