@@ -45,7 +45,11 @@ interface IconBadgeProps {
   size?: number;
 }
 
-export function IconBadge({ icon, tone = 'neutral', size = 40 }: IconBadgeProps): ReactElement {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone = 'neutral',
+  size = 40,
+}: IconBadgeProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = usePalette()[background];
   return (
@@ -53,7 +57,7 @@ export function IconBadge({ icon, tone = 'neutral', size = 40 }: IconBadgeProps)
       <Icon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },

@@ -1,7 +1,7 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../platform/connection.ts';
 import type { PagedQuery } from '../platform/use-paged-query.ts';
@@ -12,8 +12,14 @@ import { ScrollBody } from './screen.tsx';
 import { QueryState } from './states.tsx';
 import { Text } from './text.tsx';
 
-/** In list heights. The next page usually arrives before any of its rows is needed. */
-const PREFETCH_DISTANCE = 1.5;
+/**
+ * In list heights. A page that arrives after the list has reached its end renders a screenful of
+ * rows in one task, so a holder who scrolls gets it earlier. Opening the list costs one request.
+ */
+const PREFETCH_DISTANCES = { opened: 1.5, scrolled: 8 };
+
+/** In points beyond the viewport. */
+const DRAW_DISTANCE = 200;
 
 function getItemId({ id }: { id: string }): string {
   return id;
@@ -65,6 +71,7 @@ export function PagedList<Item extends { id: string }>({
   banner,
 }: PagedListProps<Item>): ReactElement {
   const refresh = useMutation({ mutationFn: refreshFirstPage });
+  const [hasScrolled, setHasScrolled] = useState(false);
   const { data: items, hasNextPage, isFetching, isFetchNextPageError } = query;
   if (!items) return <QueryState query={query} />;
   if (items.length === 0) {
@@ -77,7 +84,14 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function fetchNextPage(): void {
-    if (hasNextPage && !isFetching && !isFetchNextPageError) void query.fetchNextPage();
+    if (!hasNextPage || isFetching || isFetchNextPageError) return;
+    setHasScrolled(true);
+    void query.fetchNextPage();
+  }
+
+  function refreshList(): void {
+    setHasScrolled(false);
+    refresh.mutate();
   }
 
   return (
@@ -91,9 +105,10 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={banner}
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={fetchNextPage}
-      onEndReachedThreshold={PREFETCH_DISTANCE}
+      onEndReachedThreshold={PREFETCH_DISTANCES[hasScrolled ? 'scrolled' : 'opened']}
+      drawDistance={DRAW_DISTANCE}
       refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      onRefresh={refreshList}
       // By default a new first row would be inserted above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -7,7 +7,7 @@ import { defineStrings } from '../platform/i18n.ts';
 import { IconButton } from './icon-button.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
-import { getTextStyle, usePalette } from './theme.ts';
+import { TEXT_STYLES, usePalette } from './theme.ts';
 
 const useStrings = defineStrings('search-field', {
   fr: { clear: 'Effacer la recherche' },
@@ -25,7 +25,7 @@ export interface SearchFieldProps {
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const t = useStrings();
   const palette = usePalette();
-  const { fontFamily, fontSize } = getTextStyle('body');
+  const { fontFamily, fontSize } = TEXT_STYLES.body;
   return (
     <Row
       gap="sm"

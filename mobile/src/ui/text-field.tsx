@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Icon, TONE_ICONS } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { getTextStyle, usePalette, type TextVariant } from './theme.ts';
+import { TEXT_STYLES, usePalette, type TextVariant } from './theme.ts';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -53,7 +53,7 @@ export function TextField({
   const validBorderColor = isFocused ? palette.primary : palette.border;
   const borderColor = error ? palette.danger : validBorderColor;
   // iOS misplaces the text of a single-line input that has a line height.
-  const { lineHeight, ...textStyle } = getTextStyle(variant);
+  const { lineHeight, ...textStyle } = TEXT_STYLES[variant];
 
   return (
     <Column gap="xs">

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   FONT_FAMILIES,
-  getTextStyle,
+  TEXT_STYLES,
   usePalette,
   type ColorName,
   type TextVariant,
@@ -15,7 +15,8 @@ interface TextProps extends NativeTextProps {
   isStrong?: boolean;
 }
 
-export function Text({
+/** Memoized, so that a recycled list row renders only the texts that differ. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -29,7 +30,7 @@ export function Text({
       maxFontSizeMultiplier={variant === 'display' ? 1.2 : 2}
       style={[
         styles.text,
-        getTextStyle(variant),
+        TEXT_STYLES[variant],
         isStrong && styles.strong,
         { color: palette[color], textAlign: align },
         style,
@@ -37,7 +38,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Wraps inside a row, instead of pushing its siblings off the screen.

@@ -3,7 +3,7 @@ import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { PALETTES, TYPE_SCALE, type Palette } from '@fuel-card/client/design-tokens';
 import { createContext, use } from 'react';
-import { useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export type ColorName = keyof Palette;
 
@@ -27,7 +27,7 @@ export const FONT_FAMILIES = {
   700: 'Barlow_700Bold',
 } as const;
 
-export function getTextStyle(variant: TextVariant): TextStyle {
+function createTextStyle(variant: TextVariant): TextStyle {
   const { fontSize, lineHeight, fontWeight } = TYPE_SCALE[variant];
   return {
     fontSize,
@@ -36,6 +36,18 @@ export function getTextStyle(variant: TextVariant): TextStyle {
     fontVariant: ['tabular-nums'],
   };
 }
+
+export const TEXT_STYLES: Record<TextVariant, TextStyle> = StyleSheet.create({
+  display: createTextStyle('display'),
+  title: createTextStyle('title'),
+  heading: createTextStyle('heading'),
+  body: createTextStyle('body'),
+  label: createTextStyle('label'),
+  caption: createTextStyle('caption'),
+});
+
+/** The app's root provides it, so that no text or icon has to subscribe to the system's scheme. */
+export const ColorSchemeContext = createContext<keyof typeof PALETTES>('light');
 
 /** True inside a `BrandSurface`. */
 export const BrandSurfaceContext = createContext(false);
@@ -60,6 +72,5 @@ const BRAND_PALETTES = {
 
 /** The colours for the system's scheme, and for the surface that the component is drawn on. */
 export function usePalette(): Palette {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return (use(BrandSurfaceContext) ? BRAND_PALETTES : PALETTES)[scheme];
+  return (use(BrandSurfaceContext) ? BRAND_PALETTES : PALETTES)[use(ColorSchemeContext)];
 }

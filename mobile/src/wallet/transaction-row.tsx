@@ -1,12 +1,11 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
 import { TRANSACTION_TYPE_NAMES, type Transaction } from '@fuel-card/domain/transaction';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../platform/i18n.ts';
 import { useFormatters } from '../platform/use-formatters.ts';
 import { IconBadge } from '../ui/icon.tsx';
-import { Column, Row } from '../ui/layout.tsx';
 import { Text } from '../ui/text.tsx';
 import { TONE_COLORS } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
@@ -19,12 +18,21 @@ function openTransaction({ id, type, status }: Transaction): void {
   );
 }
 
-export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
+/** Memoized, because a translation costs more than the rest of a row's text. */
+const StatusText = memo(function StatusText({ status }: Pick<Transaction, 'status'>): ReactElement {
   const t = useTransactionStrings();
+  const { foreground } = TONE_COLORS[STATUS_APPEARANCES[status].tone];
+  return (
+    <Text variant="caption" color={foreground} isStrong style={styles.trailing}>
+      {t(status)}
+    </Text>
+  );
+});
+
+export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
   const { formatUv, formatDate } = useFormatters();
   const { type, status, amountUv, counterpartyName, driverName, createdAt } = transaction;
   const typeName = TRANSACTION_TYPE_NAMES[useLanguage()][type];
-  const statusAppearance = STATUS_APPEARANCES[status];
   const hasSucceeded = status === 'succeeded';
   const amountTone = amountUv > 0 ? 'success' : 'neutral';
 
@@ -33,10 +41,10 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       {hasSucceeded ? (
         <IconBadge icon={TYPE_APPEARANCES[type].icon} tone={amountTone} />
       ) : (
-        <IconBadge {...statusAppearance} />
+        <IconBadge {...STATUS_APPEARANCES[status]} />
       )}
-      <Column flex={1}>
-        <Row gap="sm" justify="space-between" align="flex-start">
+      <View style={styles.lines}>
+        <View style={styles.line}>
           <Text variant="label">{typeName}</Text>
           <Text
             variant="label"
@@ -45,30 +53,23 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
           >
             {getAmountSign(transaction) + formatUv(Math.abs(amountUv))}
           </Text>
-        </Row>
-        <Row gap="sm" justify="space-between">
+        </View>
+        <View style={styles.line}>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {[formatDate(createdAt, 'dayAndTime'), driverName, counterpartyName]
               .filter(Boolean)
               .join(' · ')}
           </Text>
-          {!hasSucceeded && (
-            <Text
-              variant="caption"
-              color={TONE_COLORS[statusAppearance.tone].foreground}
-              isStrong
-              style={styles.trailing}
-            >
-              {t(status)}
-            </Text>
-          )}
-        </Row>
-      </Column>
+          {!hasSucceeded && <StatusText status={status} />}
+        </View>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   trailing: { flexShrink: 0 },
 });

@@ -1,11 +1,11 @@
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
-import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View, type ViewProps } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { MapViewProps, StadiaSettings } from '../../platform/map.ts';
 import { useDevice } from '../../platform/services.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { usePalette } from '../../ui/theme.ts';
+import { ColorSchemeContext, usePalette } from '../../ui/theme.ts';
 
 /** Stadia's terms require these credits, visible and linked. */
 const ATTRIBUTIONS = [
@@ -25,7 +25,7 @@ type StadiaMapProps = Omit<MapViewProps, 'styleUrl'> & Pick<ViewProps, 'style'>;
 export function StadiaMap({ style, ...mapProps }: StadiaMapProps): ReactElement {
   const { MapView, settings, openUrl } = useDevice();
   const palette = usePalette();
-  const styleUrl = buildStyleUrl(settings.stadia, useColorScheme() === 'dark');
+  const styleUrl = buildStyleUrl(settings.stadia, use(ColorSchemeContext) === 'dark');
   return (
     <View testID="map" style={[styles.frame, { backgroundColor: palette.surfaceMuted }, style]}>
       <MapView key={styleUrl} styleUrl={styleUrl} {...mapProps} />
