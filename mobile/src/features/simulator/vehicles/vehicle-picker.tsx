@@ -2,7 +2,7 @@ import type { VehicleRecord } from '@fuel-card/domain/vehicle';
 import { useQuery } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { ScrollBody } from '../../../ui/screen.tsx';
 import { SearchScreen } from '../../../ui/search-screen.tsx';
@@ -60,12 +60,11 @@ export function VehiclePicker({ onSelect, onClose }: VehiclePickerProps): ReactE
   const [make, setMake] = useState<string>();
   const [model, setModel] = useState<VehicleModel>();
   const [areCreditsOpen, setAreCreditsOpen] = useState(false);
-  // The field shows a key at once, and a fast typist's next key interrupts the results' render.
-  const deferredText = useDeferredValue(searchText.trim());
+  const trimmedText = searchText.trim();
   const vehicleIndex = indexQuery.data;
   const options = useMemo(
-    () => vehicleIndex && listOptions(vehicleIndex, { searchText: deferredText, make, model }),
-    [vehicleIndex, deferredText, make, model],
+    () => vehicleIndex && listOptions(vehicleIndex, { searchText: trimmedText, make, model }),
+    [vehicleIndex, trimmedText, make, model],
   );
 
   const selectOption = useCallback(
@@ -119,6 +118,7 @@ export function VehiclePicker({ onSelect, onClose }: VehiclePickerProps): ReactE
           label={t('searchField')}
           value={searchText}
           onChangeText={changeSearchText}
+          isTransition
         >
           {renderResults()}
         </SearchScreen>
