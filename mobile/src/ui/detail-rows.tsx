@@ -11,17 +11,23 @@ export interface Detail {
   value: string | undefined;
 }
 
-export function DetailRows({ details }: { details: readonly Detail[] }): ReactElement {
+interface DetailRowsProps {
+  details: readonly Detail[];
+  isCompact?: boolean;
+}
+
+export function DetailRows({ details, isCompact = false }: DetailRowsProps): ReactElement {
+  const variant = isCompact ? 'caption' : 'body';
   return (
-    <Column gap="sm">
+    <Column gap={isCompact ? undefined : 'sm'}>
       {details
         .filter(({ value }) => value)
         .map(({ label, value }) => (
           <Row key={label} gap="md" align="flex-start" accessible>
-            <Text color="textMuted" style={styles.label}>
+            <Text variant={variant} color="textMuted" style={styles.label}>
               {label}
             </Text>
-            <Text variant="label" align="right" style={styles.value}>
+            <Text variant={variant} isStrong align="right" style={styles.value}>
               {value}
             </Text>
           </Row>

@@ -13,9 +13,15 @@ interface QuoteDetailsProps {
   operator: Operator;
   /** Omits the line that repeats the amount field. */
   typed?: { basis: AmountBasis; text: string };
+  isCompact?: boolean;
 }
 
-export function QuoteDetails({ quote, operator, typed }: QuoteDetailsProps): ReactElement {
+export function QuoteDetails({
+  quote,
+  operator,
+  typed,
+  isCompact,
+}: QuoteDetailsProps): ReactElement {
   const t = useStrings();
   const { formatUv, formatNumber } = useFormatters();
   const typedAmount = parseAmount(typed?.text ?? '');
@@ -28,7 +34,7 @@ export function QuoteDetails({ quote, operator, typed }: QuoteDetailsProps): Rea
   ];
   return (
     <View aria-live="polite" testID="quote">
-      <DetailRows details={details} />
+      <DetailRows details={details} isCompact={isCompact} />
     </View>
   );
 }

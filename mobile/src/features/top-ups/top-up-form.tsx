@@ -2,11 +2,13 @@ import { findTopUpAmountProblem } from '@fuel-card/domain/fees';
 import type { Operator } from '@fuel-card/server/features/top-ups/contract';
 import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../platform/use-formatters.ts';
+import { useIsKeyboardVisible } from '../../platform/use-is-keyboard-visible.ts';
 import { bindField } from '../../ui/bind-field.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip, ChipRow } from '../../ui/chips.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { AmountField } from '../../ui/number-fields.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
@@ -20,6 +22,9 @@ import { useStrings } from './strings.ts';
 import { AMOUNT_BASES, quoteTypedAmount, type AmountBasis } from './typed-quote.ts';
 
 const COMMON_AMOUNTS = [2000, 5000, 10_000, 20_000];
+
+/** On a shorter screen, the keyboard leaves room only for the amount and a compact footer. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 const LIMITS_BY_PROBLEM = {
   below_minimum: 'minAmount',
@@ -49,6 +54,8 @@ export function TopUpForm({
   const tProblem = useInputProblemStrings();
   const { formatNumber, formatUv } = useFormatters();
   const { lastOperatorId } = usePayerHistory();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsKeyboardVisible() && height < MIN_FULL_LAYOUT_HEIGHT;
   // The sheet closes if this operator is withdrawn, instead of switching to another one.
   const [confirmedOperatorId, setConfirmedOperatorId] = useState<string>();
 
@@ -82,28 +89,44 @@ export function TopUpForm({
   const operator = getOperator(operatorId);
   const quote = quoteTypedAmount(amount, basis, operator);
 
-  const footer = (
+  const quoteDetails = quote.isValid && (
+    <QuoteDetails
+      quote={quote.value}
+      operator={operator}
+      typed={{ basis, text: amount }}
+      isCompact={isCompact}
+    />
+  );
+  const continueButton = (
+    <Button label={tCommon('continue')} onPress={() => void form.handleSubmit()} />
+  );
+  const footer = isCompact ? (
+    <ConnectionGate>
+      <Row gap="md">
+        <Column flex={1}>{quoteDetails}</Column>
+        {continueButton}
+      </Row>
+    </ConnectionGate>
+  ) : (
     <>
-      {quote.isValid && (
-        <QuoteDetails quote={quote.value} operator={operator} typed={{ basis, text: amount }} />
-      )}
-      <ConnectionGate>
-        <Button label={tCommon('continue')} onPress={() => void form.handleSubmit()} />
-      </ConnectionGate>
+      {quoteDetails}
+      <ConnectionGate>{continueButton}</ConnectionGate>
     </>
   );
   return (
     <>
       <Screen title={t('title')} footer={footer}>
         <form.Field name="basis">
-          {(field) => (
-            <SegmentedControl
-              label={t('basis')}
-              options={AMOUNT_BASES.map((value) => ({ value, label: t(value) }))}
-              value={basis}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) =>
+            !isCompact && (
+              <SegmentedControl
+                label={t('basis')}
+                options={AMOUNT_BASES.map((value) => ({ value, label: t(value) }))}
+                value={basis}
+                onChange={field.handleChange}
+              />
+            )
+          }
         </form.Field>
         <form.Field name="amount">
           {(field) => (
