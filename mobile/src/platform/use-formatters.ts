@@ -6,6 +6,8 @@ import { useLanguage } from './i18n.ts';
 
 export interface Formatters {
   formatNumber: (value: number | string) => string;
+  /** For a text field: with the language's decimal separator, and no grouping. */
+  formatFieldNumber: (value: number | string) => string;
   formatUv: (amountUv: number) => string;
   formatLitres: (litres: string) => string;
   formatDate: (instant: string | number, style: DateStyle) => string;
@@ -18,6 +20,8 @@ export function useFormatters(): Formatters {
   return useMemo(
     () => ({
       formatNumber: (value) => formatNumber(value, language),
+      formatFieldNumber: (value) =>
+        String(Number(value)).replace('.', language === 'fr' ? ',' : '.'),
       formatUv: (amountUv) => formatUv(amountUv, language),
       formatLitres: (litres) => formatLitres(litres, language),
       formatDate: (instant, style) => formatDate(instant, style, language),

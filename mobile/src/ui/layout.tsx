@@ -39,7 +39,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Column gap="xs">
-      <Row gap="sm" justify="space-between">
+      <Row gap="sm" justify="space-between" style={styles.sectionHeader}>
         <Text variant="heading" role="heading">
           {title}
         </Text>
@@ -53,5 +53,6 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   panel: { padding: SPACING.lg, borderRadius: RADII.panel, borderWidth: StyleSheet.hairlineWidth },
+  sectionHeader: { minHeight: SPACING.xxl },
   divider: { height: StyleSheet.hairlineWidth },
 });

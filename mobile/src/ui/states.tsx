@@ -1,4 +1,6 @@
 import { SPACING } from '@fuel-card/client/design-tokens';
+import { isRefusal } from '@fuel-card/domain/refusal';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -86,15 +88,22 @@ export function ErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
 }
 
 interface QueryStateProps<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => Promise<unknown> };
+  query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
   children?: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, even if stale. Without data, it renders the loading or error state. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  const t = useCommonStrings();
   const isOnline = useIsOnline();
   if (query.data !== undefined) return children?.(query.data);
-  if (query.isError || !isOnline) return <ErrorState onRetry={() => void query.refetch()} />;
+  // A retry would get the same answer, so none is offered.
+  if (isRefusal(query.error, 'not_found') || isRefusal(query.error, 'forbidden')) {
+    return (
+      <MessageState icon={SearchX} title={t('unavailable')} message={t('unavailableAdvice')} />
+    );
+  }
+  if (query.error || !isOnline) return <ErrorState onRetry={() => void query.refetch()} />;
   return <LoadingState />;
 }
 

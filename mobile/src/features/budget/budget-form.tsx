@@ -14,6 +14,7 @@ import { AmountField } from '../../ui/number-fields.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useInputProblemStrings } from '../../ui/strings.ts';
 import { Text } from '../../ui/text.tsx';
+import { useLeaveGuard } from '../../ui/use-leave-guard.tsx';
 import { BudgetProgress } from '../../wallet/budget-progress.tsx';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { SaveBudgetSheet } from './save-budget-sheet.tsx';
@@ -59,6 +60,8 @@ export function BudgetForm({ home }: { home: Home }): ReactElement {
       }),
   });
   const typedLimitUv = useSelector(form.store, (state) => parseLimitUv(state.values.monthlyLimit));
+  const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
+  const { leaveSheet } = useLeaveGuard({ isEnabled: hasChanges && !newBudget });
 
   const footer = (
     <ConnectionGate>
@@ -110,6 +113,7 @@ export function BudgetForm({ home }: { home: Home }): ReactElement {
         </form.Field>
         <Banner icon={Bell} message={t('alerts', { percent: BUDGET_ALERT_PERCENT })} />
       </Screen>
+      {leaveSheet}
       {newBudget && <SaveBudgetSheet budget={newBudget} onClose={() => setNewBudget(undefined)} />}
     </>
   );

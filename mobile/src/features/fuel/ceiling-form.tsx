@@ -102,8 +102,8 @@ export function CeilingForm({
       <DashedRule />
       <DetailRows
         details={[
-          ...listDetails(ceiling.isValid ? ceiling.value : undefined),
           { label: t('answerWithin'), value: formatCountdown(secondsLeft) },
+          ...listDetails(ceiling.isValid ? ceiling.value : undefined),
         ]}
       />
     </Screen>

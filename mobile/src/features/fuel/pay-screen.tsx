@@ -27,7 +27,7 @@ export function PayScreen(): ReactElement {
   const advice = company ? t('companyPinAdvice', { company: company.companyName }) : t('pinAdvice');
   return (
     <Screen title={t('title')}>
-      <ConnectionGate>
+      <ConnectionGate isFullScreen>
         <PinPrompt onSubmit={issueToken} describeRefusal={company?.describeRefusal}>
           <PinHeading title={tWallet('enterPin')} advice={advice} />
         </PinPrompt>

@@ -27,7 +27,7 @@ export const useStrings = defineStrings('passes', {
     rules:
       'Carburant uniquement, une seule fois, sous {{days}} jours. Ce qui n’est pas servi vous revient.',
     bearerWarning: 'Toute personne qui a le code peut utiliser ce pass.',
-    confirmTitle: 'Confirmer le pass',
+    confirmTitle: 'Confirmez le pass',
     validity: 'Validité',
     dayCount: '{{days}} jours',
     tooManyOpen: 'Vous avez déjà {{limit}} pass en cours. Utilisez-en ou annulez-en un.',

@@ -45,7 +45,7 @@ export function ChangePinScreen(): ReactElement {
       footer={step.name === 'done' && <Button label={tCommon('done')} onPress={goBack} />}
     >
       {step.name === 'current_pin' && (
-        <ConnectionGate>
+        <ConnectionGate isFullScreen>
           <PinPrompt onSubmit={verifyCurrentPin}>
             <PinHeading title={t('currentPin')} />
           </PinPrompt>

@@ -50,3 +50,17 @@ test("Android's back button declines a fill, as the header's arrow does", async 
   expect(await screen.findByTestId('balance')).toBeVisible();
   expect(listBodies(DECLINE_ROUTE)).toHaveLength(1);
 });
+
+test("Android's back button asks before it closes a new recovery code", async () => {
+  await renderWallet({ 'POST /recovery-code': () => ({ recoveryCode: '1234567890123456' }) });
+  await pressButton('Settings');
+  await pressButton('Recovery code');
+  await pressButton(/^Create/);
+  await typePin();
+  await screen.findByTestId('recovery-code');
+
+  await pressBackButton();
+  await pressButton('Leave anyway');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
+});

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { useCommonStrings, useInputProblemStrings } from '../../ui/strings.ts';
 import { FieldLabel, TextField } from '../../ui/text-field.tsx';
+import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { useErrorMessages } from '../../wallet/error-messages.ts';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
@@ -81,14 +82,14 @@ export function ProfileScreen({ signIn }: { signIn: SignIn }): ReactElement {
   }
 
   const footer = (
-    <>
+    <ConnectionGate>
       {saving.error && <Banner tone="danger" message={describeError(saving.error)} />}
       <Button
         label={tCommon('continue')}
         isBusy={saving.isPending}
         onPress={() => void form.handleSubmit()}
       />
-    </>
+    </ConnectionGate>
   );
   return (
     <Screen title={t('profileTitle')} onBack={null} footer={footer}>

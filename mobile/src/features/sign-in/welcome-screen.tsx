@@ -46,7 +46,7 @@ export function WelcomeScreen({
             <Text variant="display" role="heading">
               {t('headline')}
             </Text>
-            <Text color="textMuted">{t('tagline')}</Text>
+            {!wasSessionEnded && <Text color="textMuted">{t('tagline')}</Text>}
           </ScrollView>
         </BrandSurface>
         <Column gap="lg" style={styles.form}>

@@ -7,6 +7,7 @@ import { Column } from '../../ui/layout.tsx';
 import { AmountField } from '../../ui/number-fields.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { formatDistance } from '../../wallet/stations/format-distance.ts';
+import type { LocationState } from '../../wallet/stations/use-location.ts';
 import type { StationPrice } from './station-price.ts';
 import { useStrings } from './strings.ts';
 import { parsePrice, type TripSectionProps } from './trip-form.ts';
@@ -16,6 +17,7 @@ interface FuelSectionProps extends TripSectionProps {
   priceText: string;
   stationPrice: StationPrice | undefined;
   isLoadingPrices: boolean;
+  location: LocationState;
 }
 
 export function FuelSection({
@@ -24,12 +26,14 @@ export function FuelSection({
   priceText,
   stationPrice,
   isLoadingPrices,
+  location,
 }: FuelSectionProps): ReactElement {
   const t = useStrings();
   const language = useLanguage();
   const { getFieldError } = useNumberText();
   const fuelNames = FUEL_NAMES[language];
   const isPriceTyped = form.typedPrices[form.fuelType] !== undefined;
+  const needsPermission = location.permission !== undefined && location.permission !== 'granted';
 
   function setTypedPrice(text: string | undefined): void {
     onChange({ typedPrices: { ...form.typedPrices, [form.fuelType]: text } });
@@ -68,6 +72,9 @@ export function FuelSection({
           label={t('useStationPrice')}
           onPress={() => setTypedPrice(undefined)}
         />
+      )}
+      {!isPriceTyped && stationPrice && needsPermission && (
+        <Button variant="text" label={t('useNearestStation')} onPress={location.requestLocation} />
       )}
       {stationPrice?.outOfStockStation && (
         <Banner

@@ -32,6 +32,7 @@ export function SimulatorScreen(): ReactElement {
         priceText={priceText}
         stationPrice={stationPrice}
         isLoadingPrices={stations.query.isPending}
+        location={stations.location}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { Panel } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MessageState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useLeaveGuard } from '../../ui/use-leave-guard.tsx';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { useHome } from '../../wallet/home-query.ts';
 import { PinSheet } from '../../wallet/pin-prompt.tsx';
@@ -20,11 +21,21 @@ function NewCodeScreen({ recoveryCode }: { recoveryCode: string }): ReactElement
   const device = useDevice();
   // A screenshot would be stolen with the phone.
   useEffect(() => device.preventScreenCapture(), [device]);
+  const { leaveSheet, allowLeaving } = useLeaveGuard({
+    isEnabled: true,
+    question: { title: t('leaveTitle'), message: t('leaveAdvice') },
+  });
+
+  function closeScreen(): void {
+    allowLeaving();
+    goBack();
+  }
+
   return (
     <Screen
       title={t('recoveryCode')}
       onBack={null}
-      footer={<Button label={t('writtenDown')} onPress={goBack} />}
+      footer={<Button label={t('writtenDown')} onPress={closeScreen} />}
     >
       <Text variant="heading" role="heading">
         {t('writeDownTitle')}
@@ -36,6 +47,7 @@ function NewCodeScreen({ recoveryCode }: { recoveryCode: string }): ReactElement
       </Panel>
       <Text color="textMuted">{t('writeDown')}</Text>
       <Banner tone="warning" message={t('neverShare')} />
+      {leaveSheet}
     </Screen>
   );
 }

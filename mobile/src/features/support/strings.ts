@@ -17,6 +17,8 @@ export const useStrings = defineStrings('support', {
     writeDown: 'Il ne sera plus affiché. Rangez-le ailleurs que votre téléphone.',
     neverShare: 'Ne le donnez à personne. L’assistance ne le demande jamais.',
     writtenDown: 'Je l’ai noté',
+    leaveTitle: 'Avez-vous noté le code\u00A0?',
+    leaveAdvice: 'Si vous quittez cet écran, il ne sera plus affiché.',
     freeze: 'Geler ma carte',
     freezeHint: 'Téléphone perdu ou volé',
     freezeEffect:
@@ -83,6 +85,8 @@ export const useStrings = defineStrings('support', {
     writeDown: 'It will not be shown again. Keep it away from your phone.',
     neverShare: 'Never give it to anyone. Support never asks for it.',
     writtenDown: 'I have written it down',
+    leaveTitle: 'Is the code written down?',
+    leaveAdvice: 'Once you leave this screen, it cannot be shown again.',
     freeze: 'Freeze my card',
     freezeHint: 'Lost or stolen phone',
     freezeEffect:

@@ -8,6 +8,7 @@ import { Button } from '../../../ui/button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { PinSheet } from '../../../wallet/pin-prompt.tsx';
+import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { ErrorBanner } from '../error-banner.tsx';
 import { PendingScreen } from '../pending-screen.tsx';
 import { FLEET_KEY, useRefreshFleet } from '../queries.ts';
@@ -54,6 +55,7 @@ export function ExceptionScreen(): ReactElement {
   return (
     <>
       <Screen title={t('title')} footer={footer} onRefresh={query.refetch}>
+        <StaleDataBanner query={query} />
         <ExceptionTicket exception={query.data} />
       </Screen>
       {isPinOpen && (

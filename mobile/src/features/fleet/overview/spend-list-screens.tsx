@@ -5,6 +5,7 @@ import { goBack } from '../../../platform/navigation.ts';
 import { ResultList } from '../../../ui/result-list.tsx';
 import { SearchScreen } from '../../../ui/search-screen.tsx';
 import { MessageState, QueryState } from '../../../ui/states.tsx';
+import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { matchesSearch } from '../match-name.ts';
 import { useOverview } from '../queries.ts';
 import { listSpendItems, SpendRow, type SpendGroup } from './spend-row.tsx';
@@ -31,6 +32,7 @@ function SpendListScreen({ group }: { group: SpendGroup }): ReactElement {
             )}
             getKey={({ path }) => path}
             renderItem={(item) => <SpendRow item={item} />}
+            header={<StaleDataBanner query={query} />}
             emptyState={<MessageState title={t('noMatch')} />}
           />
         )}

@@ -2,6 +2,7 @@ import type { Month } from '@fuel-card/domain/month';
 import type { Refuel } from '@fuel-card/server/features/fleet/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useIsOnline } from '../../../platform/connection.ts';
 import { useHolder } from '../../../platform/holder.ts';
 import { usePagedQuery, type PagedQuery } from '../../../platform/use-paged-query.ts';
 import { Button } from '../../../ui/button.tsx';
@@ -13,7 +14,7 @@ import { MessageState, QueryState } from '../../../ui/states.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { FLEET_KEY } from '../queries.ts';
-import { RefuelRow } from './refuel-row.tsx';
+import { RefuelRow, type RefuelSource } from './refuel-row.tsx';
 import { useRefuelStrings } from './strings.ts';
 
 const RECENT_REFUEL_COUNT = 5;
@@ -23,8 +24,6 @@ const ROUTES_BY_SOURCE = {
   vehicle: 'GET /vehicles/:id/refuels',
   card: 'GET /driver-cards/:id/refuels',
 } as const;
-
-type RefuelSource = keyof typeof ROUTES_BY_SOURCE;
 
 function useRefuels(source: RefuelSource, id: string): PagedQuery<Refuel> {
   const { api } = useHolder();
@@ -38,7 +37,16 @@ function useRefuels(source: RefuelSource, id: string): PagedQuery<Refuel> {
 /** The latest sales of a driver, a vehicle or the holder's own company card. */
 export function RecentRefuels({ source, id }: { source: RefuelSource; id: string }): ReactElement {
   const t = useRefuelStrings();
+  const isOnline = useIsOnline();
   const { query } = useRefuels(source, id);
+  if (!query.data && !isOnline) {
+    return (
+      <Section title={t('listTitle')}>
+        <Text color="textMuted">{t('listWhenOnline')}</Text>
+      </Section>
+    );
+  }
+
   const seeAllButton = (query.data?.length ?? 0) > RECENT_REFUEL_COUNT && (
     <Button
       variant="text"
@@ -53,7 +61,7 @@ export function RecentRefuels({ source, id }: { source: RefuelSource; id: string
           <List>
             {refuels.length === 0 && <Text color="textMuted">{t('empty')}</Text>}
             {refuels.slice(0, RECENT_REFUEL_COUNT).map((refuel) => (
-              <RefuelRow key={refuel.id} refuel={refuel} />
+              <RefuelRow key={refuel.id} refuel={refuel} source={source} />
             ))}
           </List>
         )}
@@ -66,16 +74,22 @@ interface RefuelListScreenProps {
   title: string;
   emptyMessage: string;
   refuels: PagedQuery<Refuel>;
+  source?: RefuelSource;
 }
 
-function RefuelListScreen({ title, emptyMessage, refuels }: RefuelListScreenProps): ReactElement {
+function RefuelListScreen({
+  title,
+  emptyMessage,
+  refuels,
+  source,
+}: RefuelListScreenProps): ReactElement {
   return (
     <Screen title={title} isScrollable={false}>
       <PagedList
         {...refuels}
         banner={<StaleDataBanner query={refuels.query} />}
         emptyState={<MessageState message={emptyMessage} />}
-        renderItem={({ item }) => <RefuelRow refuel={item} />}
+        renderItem={({ item }) => <RefuelRow refuel={item} source={source} />}
       />
     </Screen>
   );
@@ -85,7 +99,14 @@ export function AllRefuelsScreen(): ReactElement {
   const t = useRefuelStrings();
   const { source, id } = useLocalSearchParams<{ source: RefuelSource; id: string }>();
   const refuels = useRefuels(source, id);
-  return <RefuelListScreen title={t('listTitle')} emptyMessage={t('empty')} refuels={refuels} />;
+  return (
+    <RefuelListScreen
+      title={t('listTitle')}
+      emptyMessage={t('empty')}
+      refuels={refuels}
+      source={source}
+    />
+  );
 }
 
 export function WarningsScreen(): ReactElement {

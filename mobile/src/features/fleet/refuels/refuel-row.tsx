@@ -12,11 +12,20 @@ import { StatusLabel } from '../../../ui/status-label.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { Touchable } from '../../../ui/touchable.tsx';
 
-export function RefuelRow({ refuel }: { refuel: Refuel }): ReactElement {
+export type RefuelSource = 'driver' | 'vehicle' | 'card';
+
+interface RefuelRowProps {
+  refuel: Refuel;
+  /** Whose sales the list holds. The row does not repeat that name. */
+  source?: RefuelSource;
+}
+
+export function RefuelRow({ refuel, source }: RefuelRowProps): ReactElement {
   const language = useLanguage();
   const { formatUv, formatLitres, formatDate } = useFormatters();
   const { id, vehicleLabel, driverName, stationName, warnings } = refuel;
-  const title = [vehicleLabel, driverName].filter(Boolean).join(' · ') || stationName;
+  const names = [source !== 'vehicle' && vehicleLabel, source !== 'driver' && driverName];
+  const title = names.filter(Boolean).join(' · ') || stationName;
   return (
     <Touchable onPress={() => router.push(`/refuels/${id}`)} style={styles.row}>
       <Row gap="md" align="flex-start">

@@ -4,6 +4,7 @@ import { parseAmount, parseDecimal } from '@fuel-card/domain/typed-numbers';
 import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useLanguage } from '../../../platform/i18n.ts';
+import { useFormatters } from '../../../platform/use-formatters.ts';
 import { bindField } from '../../../ui/bind-field.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
@@ -12,6 +13,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { FieldError, FieldLabel } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { useLeaveGuard } from '../../../ui/use-leave-guard.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { DaysField } from './days-field.tsx';
 import { findHoursProblems, LIMIT_NAMES, toRules, toRuleValues } from './rule-values.ts';
@@ -24,15 +26,19 @@ const TIME_NAMES = ['start', 'end'] as const;
 interface RulesFormProps {
   title: string;
   rules: DriverRules;
+  /** True from `onSubmit` until the rules are saved, or the owner backs out. */
+  isSubmitting: boolean;
   onSubmit: (rules: DriverRules) => void;
 }
 
-export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElement {
+export function RulesForm({ title, rules, isSubmitting, onSubmit }: RulesFormProps): ReactElement {
   const t = useRuleStrings();
   const fuelNames = { any: t('anyFuel'), ...FUEL_NAMES[useLanguage()] };
   const findLimitError = useFindLimitError();
+  const { formatFieldNumber } = useFormatters();
+  const { litres, ...otherValues } = toRuleValues(rules);
   const form = useForm({
-    defaultValues: toRuleValues(rules),
+    defaultValues: { ...otherValues, litres: litres && formatFieldNumber(litres) },
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic({ value }) {
@@ -54,6 +60,8 @@ export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElem
     onSubmit: ({ value }) => onSubmit(toRules(value)),
   });
   const isValid = useSelector(form.store, (state) => state.isFieldsValid);
+  const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
+  const { leaveSheet } = useLeaveGuard({ isEnabled: hasChanges && !isSubmitting });
 
   const footer = (
     <ConnectionGate>
@@ -132,6 +140,7 @@ export function RulesForm({ title, rules, onSubmit }: RulesFormProps): ReactElem
           )}
         </form.Field>
       </Column>
+      {leaveSheet}
     </Screen>
   );
 }

@@ -32,7 +32,12 @@ export function RulesScreen(): ReactElement {
   const { name, rules } = query.data;
   return (
     <>
-      <RulesForm title={`${t('title')} · ${name}`} rules={rules} onSubmit={setNewRules} />
+      <RulesForm
+        title={`${t('title')} · ${name}`}
+        rules={rules}
+        isSubmitting={newRules !== undefined}
+        onSubmit={setNewRules}
+      />
       {newRules && (
         <PinSheet
           message={t('pinAdvice', { name })}

@@ -41,7 +41,7 @@ export function ConsumptionPanel({ vehicle }: { vehicle: VehicleDetail }): React
           { label: t('costPerKm'), value: formatFigure(consumption?.costPerKmUv, 'UV') },
           { label: t('distance'), value: formatFigure(consumption?.distanceKm, 'km') },
           { label: t('fuel'), value: FUEL_NAMES[language][fuelType] },
-          { label: t('tank'), value: formatFigure(tankLitres, 'L') },
+          { label: t('tankDetail'), value: formatFigure(tankLitres, 'L') },
         ]}
       />
     </Panel>

@@ -13,6 +13,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useHolder } from '../../../platform/holder.ts';
 import { useLanguage } from '../../../platform/i18n.ts';
+import { useFormatters } from '../../../platform/use-formatters.ts';
 import { bindField } from '../../../ui/bind-field.ts';
 import { Button } from '../../../ui/button.tsx';
 import { DecimalField } from '../../../ui/number-fields.tsx';
@@ -37,6 +38,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElem
   const t = useVehicleStrings();
   const tProblem = useInputProblemStrings();
   const fuelNames = FUEL_NAMES[useLanguage()];
+  const { formatFieldNumber } = useFormatters();
   const { api } = useHolder();
   // One id for the sheet's lifetime, so that a retry after a lost reply saves no duplicate.
   const [id] = useState(() => vehicle?.id ?? randomUUID());
@@ -54,7 +56,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElem
 
   const { plate, fuelType, tankLitres } = vehicle ?? EMPTY_FIELDS;
   const form = useForm({
-    defaultValues: { plate, fuelType, tankLitres },
+    defaultValues: { plate, fuelType, tankLitres: tankLitres && formatFieldNumber(tankLitres) },
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic: ({ value }) => ({

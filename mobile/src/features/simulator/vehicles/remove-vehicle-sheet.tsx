@@ -4,6 +4,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { Text } from '../../../ui/text.tsx';
+import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { useErrorMessages } from '../../../wallet/error-messages.ts';
 import { useRemoveVehicle } from './use-saved-vehicles.ts';
 import { useVehicleStrings } from './vehicle-strings.ts';
@@ -31,7 +32,11 @@ export function RemoveVehicleSheet({
     />
   );
   return (
-    <Sheet title={t('remove')} onClose={onClose} footer={removeButton}>
+    <Sheet
+      title={t('remove')}
+      onClose={onClose}
+      footer={<ConnectionGate>{removeButton}</ConnectionGate>}
+    >
       <Text>{t('removeQuestion', { label: vehicle.label })}</Text>
       {removal.isError && <Banner tone="danger" message={describeError(removal.error)} />}
     </Sheet>

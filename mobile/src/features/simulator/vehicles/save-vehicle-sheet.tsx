@@ -9,6 +9,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
 import { TextField } from '../../../ui/text-field.tsx';
+import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { useErrorMessages } from '../../../wallet/error-messages.ts';
 import { useSaveVehicle } from './use-saved-vehicles.ts';
 import { useVehicleStrings } from './vehicle-strings.ts';
@@ -45,7 +46,11 @@ export function SaveVehicleSheet({
     />
   );
   return (
-    <Sheet title={t('saveTitle')} onClose={onClose} footer={saveButton}>
+    <Sheet
+      title={t('saveTitle')}
+      onClose={onClose}
+      footer={<ConnectionGate>{saveButton}</ConnectionGate>}
+    >
       <TextField
         label={t('nameField')}
         hint={`${formatNumber(fields.lPer100km)} L/100 km · ${fuelName}`}
