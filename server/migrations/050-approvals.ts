@@ -32,7 +32,6 @@ alter table review_items
   add dismissal_reason text,
   add constraint settled_has_a_resolution check ((settled_at is null) = (resolution is null));
 create index on review_items (reference) where correction_uv <> 0;
-create index on review_items (card_id);
 create index on review_items (created_at);
 create index on review_items (created_at) where settled_at is null;
 
