@@ -23,5 +23,5 @@ export const LONG_PROFILE: Profile = {
   databaseCrashCount: 30,
   failoverCount: 5,
   commitCutCount: 1_000,
-  timeoutMinutes: 90,
+  timeoutMinutes: 180,
 };
