@@ -62,7 +62,11 @@ export async function runBatchTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect().catch(throwUnavailable);
   try {
-    const begin = client.query('BEGIN;').catch(throwUnavailable);
+    const begin = client.query('BEGIN;').catch((error: unknown) => {
+      // Otherwise the writes that follow would each commit alone.
+      void client.end();
+      throwUnavailable(error);
+    });
     const statements = runStatements({ client, database: getClientDatabase(client) });
     await waitForBoth(begin, statements);
     const { result, finalStatement } = await statements;
