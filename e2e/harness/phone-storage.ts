@@ -15,12 +15,13 @@ export function readPhoneStorage(page: Page): Promise<Record<string, string>> {
   return page.evaluate(() => ({ ...localStorage }));
 }
 
-/** Puts the session of `token` in the keychain, before the app at `phoneUrl` first starts. */
-export async function storeSession(page: Page, phoneUrl: string, token: string) {
+/** Puts the session of `token` in the keychain at each start, until the result is disposed. */
+export function injectSession(page: Page, token: string) {
   const session = JSON.stringify({ token, encryptionKey: bytesToHex(randomBytes(32)) });
-  // Any page of the origin can write its storage, and this one loads no script.
-  await page.goto(new URL('/metadata.json', phoneUrl).href);
-  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [SESSION_KEY, session]);
+  return page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, value),
+    [SESSION_KEY, session],
+  );
 }
 
 /** The persisted query cache, decrypted with the key in the keychain. */

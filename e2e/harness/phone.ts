@@ -3,7 +3,7 @@ import { PIN, readSmsCode } from '@fuel-card/server/testing/fixtures';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './accessibility.ts';
 import { createDeviceSession } from './api-fixtures.ts';
-import { readQueryCache, storeSession } from './phone-storage.ts';
+import { injectSession, readQueryCache } from './phone-storage.ts';
 import { saveScreenshot } from './screenshots.ts';
 import { test as baseTest, expect } from './test.ts';
 
@@ -67,8 +67,10 @@ export function createPhoneDriver(page: Page, { server, phoneUrl }) {
 
     /** Signs `holder` in through the API, then opens the app and unlocks it. Ends on Home. */
     async signIn(holder, settings?: Record<string, string>) {
-      await storeSession(page, phoneUrl, await createDeviceSession(server, holder, 'Browser'));
+      const token = await createDeviceSession(server, holder, 'Browser');
+      const initScript = await injectSession(page, token);
       await phone.openApp('/', settings);
+      await initScript.dispose();
       await phone.typePin();
       await expect(phone.balance).toBeVisible();
     },
