@@ -5,6 +5,8 @@ import { defineConfig } from '@playwright/test';
 // The timeouts are sized for a loaded machine. Only a failing test waits that long.
 export default defineConfig({
   testMatch: /\.(?:spec|test)\.ts$/,
+  // sweeps.config.ts runs these.
+  grepInvert: /@sweep/,
   globalSetup: './harness/global-setup.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,

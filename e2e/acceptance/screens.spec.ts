@@ -4,7 +4,10 @@ import { createTerminal, settleTopUp } from '../harness/api-fixtures.ts';
 import { decodeQrCode } from '../harness/phone-qr-code.ts';
 import { expect, SMALL_FRENCH_DARK_PHONE, test, type Phone } from '../harness/phone.ts';
 
-const VARIANTS = { light: {}, 'small-french-dark': SMALL_FRENCH_DARK_PHONE };
+const VARIANTS = [
+  { name: 'light', options: {} },
+  { name: 'small-french-dark', options: SMALL_FRENCH_DARK_PHONE, tag: '@sweep' },
+];
 
 async function auditSignUp(phone: Phone, server, auditScreen) {
   const phoneNumber = createPhone();
@@ -62,8 +65,8 @@ async function auditPayment(phone: Phone, server, auditScreen) {
   await phone.pressButton(/Done|Terminé/);
 }
 
-for (const [variantName, options] of Object.entries(VARIANTS)) {
-  test.describe(variantName, () => {
+for (const { name: variantName, options, tag } of VARIANTS) {
+  test.describe(variantName, { tag }, () => {
     test.use(options);
 
     test('axe finds nothing from Welcome to the first receipt', async ({ phone, server }) => {

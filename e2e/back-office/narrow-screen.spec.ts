@@ -16,19 +16,19 @@ const PAGE_TITLES = [
 
 test.use({ viewport: VIEWPORT, locale: 'fr-FR', colorScheme: 'dark' });
 
-test('the pages are accessible and fit 320 points, in French and in the dark theme', async ({
-  page,
-  server,
-  backOfficeUrl,
-}) => {
-  await openBackOffice(page, backOfficeUrl, await createStaff(server), '/terminals');
-  for (const title of PAGE_TITLES) {
-    await page.getByRole('button', { name: 'Menu' }).click();
-    await openMenuEntry(page, title);
-    await expectPageTitle(page, title);
-    await expect(page.getByRole('status', { name: 'Chargement' })).toHaveCount(0);
-    await expect(page.locator('html')).toHaveJSProperty('scrollWidth', VIEWPORT.width);
-    await saveScreenshot(page, `back-office-narrow-${title}`);
-    await expectAccessible(page);
-  }
-});
+test(
+  'the pages are accessible and fit 320 points, in French and in the dark theme',
+  { tag: '@sweep' },
+  async ({ page, server, backOfficeUrl }) => {
+    await openBackOffice(page, backOfficeUrl, await createStaff(server), '/terminals');
+    for (const title of PAGE_TITLES) {
+      await page.getByRole('button', { name: 'Menu' }).click();
+      await openMenuEntry(page, title);
+      await expectPageTitle(page, title);
+      await expect(page.getByRole('status', { name: 'Chargement' })).toHaveCount(0);
+      await expect(page.locator('html')).toHaveJSProperty('scrollWidth', VIEWPORT.width);
+      await saveScreenshot(page, `back-office-narrow-${title}`);
+      await expectAccessible(page);
+    }
+  },
+);

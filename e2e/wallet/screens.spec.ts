@@ -10,7 +10,7 @@ import { expect, SMALL_FRENCH_DARK_PHONE, test, type Phone } from '../harness/ph
 
 const VARIANTS = [
   { name: 'light', language: 'en', options: {} },
-  { name: 'small-french-dark', language: 'fr', options: SMALL_FRENCH_DARK_PHONE },
+  { name: 'small-french-dark', language: 'fr', options: SMALL_FRENCH_DARK_PHONE, tag: '@sweep' },
 ];
 
 /** The current month first. */
@@ -111,8 +111,8 @@ const AUDITS = {
   settings: auditSettings,
 };
 
-for (const { name: variantName, language, options } of VARIANTS) {
-  test.describe(variantName, () => {
+for (const { name: variantName, language, options, tag } of VARIANTS) {
+  test.describe(variantName, { tag }, () => {
     test.use(options);
 
     for (const [areaName, auditArea] of Object.entries(AUDITS)) {
