@@ -1,6 +1,7 @@
 import type {
   Content,
   CustomTableLayout,
+  Style,
   TableCell,
   TDocumentDefinitions,
 } from 'pdfmake/interfaces.js';
@@ -73,9 +74,11 @@ function layOutFigures(figures: PdfReport['figures']): Content {
 }
 
 function layOutCell(cell: PdfCell, { alignment }: PdfColumn): TableCell {
-  if (typeof cell === 'string') return { text: cell, alignment };
+  // Only columns of figures get tabular digits: pdfkit caches no word that has a font feature.
+  const style: Style = alignment === 'right' ? { alignment, fontFeatures: ['tnum'] } : {};
+  if (typeof cell === 'string') return { text: cell, ...style };
   const detail = { text: cell.detail, fontSize: 8.5, color: COLORS.textMuted };
-  return { stack: [cell.text, detail], alignment };
+  return { stack: [cell.text, detail], ...style };
 }
 
 function layOutTable({ title, columns, rows, emptyText }: PdfTable): Content {
@@ -102,7 +105,7 @@ export function layOutReport(report: PdfReport): TDocumentDefinitions {
     language: report.language,
     pageSize: 'A4',
     pageMargins: [PAGE_MARGIN, 32, PAGE_MARGIN, 56],
-    defaultStyle: { font: 'Barlow', fontSize: 9.5, color: COLORS.text, fontFeatures: ['tnum'] },
+    defaultStyle: { font: 'Barlow', fontSize: 9.5, color: COLORS.text },
     background: (pageNumber, { width }) => (pageNumber === 1 ? drawBanner(width) : null),
     footer: (pageNumber, pageCount) => ({
       columns: [
