@@ -16,6 +16,8 @@ export type CellParser<Value> = (cell: Cell, format: ColumnFormat) => ParseResul
 const CURRENCY_UNIT = /^(?:f\s?cfa|cfa|xof|xaf|uv)\s?|\s?(?:f\s?cfa|cfa|xof|xaf|uv|francs?|f)$/gi;
 const EXPONENT_NOTATION = /^[+-]?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/i;
 const ROUNDED_IDENTIFIER = /^\d(?:[.,]\d+)?e\+\d+$/i;
+/** Most identifiers have no format to undo. */
+const PLAIN_IDENTIFIER = /^[\w-]+$/;
 const GROUPED_DIGITS = /^\d{1,3}([ ,.])\d{3}(?:\1\d{3})*$/;
 const ZERO_FRACTION = /[.,](?:0{1,2}|0{4,})$|(?<=\d{4})[.,]000$/;
 /** Spreadsheet programs keep 15 significant digits. */
@@ -80,6 +82,7 @@ export function createIdentifierParser(maxLength: number): CellParser<string> {
     const isRounded =
       typeof cell === 'number' ? cell >= MAX_EXACT_CELL_NUMBER : ROUNDED_IDENTIFIER.test(cell);
     if (isRounded) return refuseCell('rounded_identifier');
+    if (PLAIN_IDENTIFIER.test(String(cell))) return parseText(cell, format);
     const text = String(cell)
       .normalize('NFKC')
       .replace(/^'|^="(.*)"$/, '$1')
@@ -121,7 +124,7 @@ export function createDecimalParser(limits: {
 /** The separator of the first cell in which it cannot be grouping thousands. */
 export function detectDecimalSeparator(cells: Cell[]): string | undefined {
   for (const cell of cells) {
-    if (typeof cell === 'number') continue;
+    if (typeof cell === 'number' || !(cell.includes('.') || cell.includes(','))) continue;
     const match = /\d([.,])(?:\d{1,2}|\d{4,})$|(?:^0|\d{4})([.,])\d{3}$/.exec(cell);
     if (match) return match[1] ?? match[2];
   }

@@ -83,8 +83,9 @@ export function createDayParser(period: Period): CellParser<string> {
 export function detectDateOrder(cells: Cell[]): ColumnFormat['dateOrder'] {
   for (const cell of cells) {
     const match = YEAR_LAST.exec(String(cell));
-    if (Number(match?.[1]) > 12) return 'day_first';
-    if (Number(match?.[2]) > 12) return 'month_first';
+    if (!match) continue;
+    if (Number(match[1]) > 12) return 'day_first';
+    if (Number(match[2]) > 12) return 'month_first';
   }
   return undefined;
 }

@@ -13,8 +13,8 @@ import {
 } from './headers.ts';
 import { readSheet } from './read-sheet.ts';
 
-/** Small enough for the server to deserialize a batch in about a millisecond. */
-const ROWS_PER_BATCH = 500;
+/** Small enough for the server to deserialize a batch in under a millisecond. */
+const ROWS_PER_BATCH = 250;
 const MAX_COLUMN_COUNT = 500;
 const EXAMPLE_ROW_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 60;

@@ -1,7 +1,8 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES } from '@fuel-card/domain/import-limits';
-import { mapValues } from 'es-toolkit';
-import type { CellParser } from './cells.ts';
+import type { ParseResult } from '@fuel-card/domain/parse-result';
+import { mapValues, memoize } from 'es-toolkit';
+import { refuseCell, type Cell, type CellParser } from './cells.ts';
 import type { ImportPreview, ImportRequest, RowError } from './contract.ts';
 import type { TableLayout, TableRow } from './extract-table.ts';
 import { createFileRefusal } from './file-refusal.ts';
@@ -11,7 +12,8 @@ import { runParser } from './run-parser.ts';
 const MAX_LISTED_ERRORS = 50_000;
 const MAX_ERROR_VALUE_LENGTH = 80;
 const MAX_CELL_LENGTH = 1_000;
-const TIME_SLICE_MS = 4;
+/** A payment takes many turns of the event loop, and waits for a slice in each of them. */
+const TIME_SLICE_MS = 0.5;
 
 export interface ImportField<Value> {
   /** The headers that suggest this field, best first. Case, accents and punctuation are ignored. */
@@ -45,30 +47,49 @@ export interface ImportResult<Row> {
 
 type FieldEntries<Row> = [FieldOf<Row>, ImportField<unknown>][];
 
+interface ColumnReader<Row> {
+  field: FieldOf<Row>;
+  needsValue: boolean;
+  parseCell: (cell: Cell) => ParseResult<unknown, string>;
+}
+
+/** Most columns repeat a few values, so a reader caches its results. It serves one batch. */
+function createColumnReaders<Row>(
+  fields: FieldEntries<Row>,
+  { mapping, formats }: TableLayout,
+): ColumnReader<Row>[] {
+  return fields.map(([field, { isRequired = false, isRequiredIfMapped = false, parse }]) => ({
+    field,
+    needsValue: isRequired || (isRequiredIfMapped && field in mapping),
+    parseCell: memoize((cell: Cell) =>
+      String(cell).length > MAX_CELL_LENGTH
+        ? refuseCell('too_long')
+        : parse(cell, formats[field] ?? {}),
+    ),
+  }));
+}
+
 function parseRow<Row>(
   { rowNumber, cells, hasExtraCells }: TableRow,
-  fields: FieldEntries<Row>,
-  { formats }: TableLayout,
+  readers: ColumnReader<Row>[],
 ): { row: ImportedRow<Row>; errors: RowError<FieldOf<Row>>[] } {
   const values: Record<string, unknown> = { rowNumber };
   const row = values as ImportedRow<Row>;
   if (hasExtraCells) return { row, errors: [{ rowNumber, problem: 'extra_cells' }] };
 
   const errors: RowError<FieldOf<Row>>[] = [];
-  for (const [field, { isRequired, isRequiredIfMapped, parse }] of fields) {
+  for (const { field, needsValue, parseCell } of readers) {
     const cell = cells[field] ?? '';
     if (cell === '') {
-      const needsValue = isRequired === true || (isRequiredIfMapped && field in cells);
       if (needsValue) errors.push({ rowNumber, field, problem: 'empty' });
       continue;
     }
-    const text = String(cell);
-    const result = text.length > MAX_CELL_LENGTH ? undefined : parse(cell, formats[field] ?? {});
-    if (result?.isValid) {
+    const result = parseCell(cell);
+    if (result.isValid) {
       values[field] = result.value;
     } else {
-      const value = text.slice(0, MAX_ERROR_VALUE_LENGTH);
-      errors.push({ rowNumber, field, value, problem: result?.problem ?? 'too_long' });
+      const value = String(cell).slice(0, MAX_ERROR_VALUE_LENGTH);
+      errors.push({ rowNumber, field, value, problem: result.problem });
     }
   }
   return { row, errors };
@@ -91,8 +112,11 @@ export async function streamImport<Row>(
   const listedErrors: RowError<FieldOf<Row>>[] = [];
 
   /** Counts the row, and returns it if it is to be imported. */
-  function checkRow(tableRow: TableRow, layout: TableLayout): ImportedRow<Row> | undefined {
-    const { row, errors } = parseRow<Row>(tableRow, fields, layout);
+  function checkRow(
+    tableRow: TableRow,
+    readers: ColumnReader<Row>[],
+  ): ImportedRow<Row> | undefined {
+    const { row, errors } = parseRow<Row>(tableRow, readers);
     if (definition.isSkipped?.(row)) {
       counts.skippedRowCount += 1;
       return undefined;
@@ -110,9 +134,10 @@ export async function streamImport<Row>(
 
   async function checkBatch(tableRows: TableRow[], layout: TableLayout): Promise<void> {
     const rows: ImportedRow<Row>[] = [];
+    const readers = createColumnReaders<Row>(fields, layout);
     let sliceStartMs = performance.now();
     for (const tableRow of tableRows) {
-      const row = checkRow(tableRow, layout);
+      const row = checkRow(tableRow, readers);
       if (row) rows.push(row);
       if (performance.now() - sliceStartMs < TIME_SLICE_MS) continue;
       await yieldToEventLoop();

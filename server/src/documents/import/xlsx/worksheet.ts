@@ -3,6 +3,8 @@ import { cleanCellText, type Cell } from '../cells.ts';
 import { visitXml, type Attributes } from './xml.ts';
 
 const ESCAPED_CHARACTER = /_x([0-9A-Fa-f]{4})_/g;
+/** V8 copies a shorter substring, and makes a longer one a view of the whole string. */
+const MIN_SLICED_STRING_LENGTH = 13;
 
 export interface WorkbookContext {
   sharedStrings: string[];
@@ -11,10 +13,15 @@ export interface WorkbookContext {
   epochMs: number;
 }
 
-function decodeText(text: string): string {
-  const unescapedText = text.replace(ESCAPED_CHARACTER, (_, code: string) =>
+function unescapeText(text: string): string {
+  return text.replace(ESCAPED_CHARACTER, (_, code: string) =>
     String.fromCharCode(parseInt(code, 16)),
   );
+}
+
+function decodeText(text: string): string {
+  const unescapedText = text.includes('_x') ? unescapeText(text) : text;
+  if (unescapedText.length < MIN_SLICED_STRING_LENGTH) return cleanCellText(unescapedText);
   // A copy, because V8 keeps a whole chunk of XML in memory for as long as a substring of it lives.
   return cleanCellText(Buffer.from(unescapedText).toString());
 }
@@ -66,12 +73,13 @@ function parseCell(
 export function readWorksheet(xml: Uint8Array, context: WorkbookContext): Cell[][] {
   const rows: Cell[][] = [];
   const cells: Cell[] = [];
-  const textRuns: string[] = [];
+  let cellText = '';
+  let isPhoneticHint = false;
   let cellAttributes: Attributes = {};
   let [rowIndex, columnIndex, columnCount] = [-1, -1, 0];
 
   function addCell(): void {
-    const cell = parseCell(textRuns.splice(0).join(''), cellAttributes, context);
+    const cell = parseCell(cellText, cellAttributes, context);
     if (cell === '') return;
     if (columnIndex < cells.length) throw new RangeError(`Column ${columnIndex} is out of order`);
     while (cells.length < columnIndex) cells.push('');
@@ -94,11 +102,14 @@ export function readWorksheet(xml: Uint8Array, context: WorkbookContext): Cell[]
       } else if (name === 'c') {
         columnIndex = attributes.r ? getColumnIndex(attributes.r) : columnIndex + 1;
         cellAttributes = attributes;
+        cellText = '';
+      } else if (name === 'rPh') {
+        isPhoneticHint = true;
       }
     },
     onClose(name, text) {
-      if (name === 'v' || name === 't') textRuns.push(text);
-      else if (name === 'rPh') textRuns.pop();
+      if (name === 'v' || (name === 't' && !isPhoneticHint)) cellText += text;
+      else if (name === 'rPh') isPhoneticHint = false;
       else if (name === 'c') addCell();
       else if (name === 'row') addRow();
     },

@@ -1,7 +1,16 @@
 import { LINE_OUTCOMES, type LineOutcome } from '@fuel-card/domain/books';
+import { chunk } from 'es-toolkit';
 import { queryRows, type Database } from '../../../platform/database/connection.ts';
 import type { OutcomeTotals, StatementRequest } from '../contract.ts';
 import { buildIdKeySql } from '../operator-ids.ts';
+
+/** An array literal for each column of `file_lines`. As objects, lines would bloat the heap. */
+export type LineBatch = Buffer[];
+
+const BATCHES_PER_STATEMENT = 10;
+
+const SELECT_BATCH_SQL = `select unnest(?::integer[]), unnest(?::text[]), unnest(?::uuid[]),
+  unnest(?::text[]), unnest(?::date[]), unnest(?::bigint[])`;
 
 /** Finds each line's top-up: by our reference, then by the id that the gateway reported. */
 const IDENTIFY_SQL = `
@@ -101,23 +110,21 @@ const ADD_UNPAID_SQL = `
       select from operator_statement_lines where top_up_id = top_ups.id and row_number is not null
     )`;
 
-async function loadLines(transaction: Database, lineBatches: Buffer[]): Promise<void> {
+async function loadLines(transaction: Database, lineBatches: LineBatch[]): Promise<void> {
   await transaction.raw(`create temporary table file_lines (
     row_number integer, reference text, reference_id uuid, operator_transaction_id text, day date,
     amount bigint
   ) on commit drop`);
-  for (const batch of lineBatches) {
-    await transaction.raw(
-      'insert into file_lines select * from json_populate_recordset(null::file_lines, ?)',
-      [batch.toString()],
-    );
+  for (const batches of chunk(lineBatches, BATCHES_PER_STATEMENT)) {
+    const selectSql = batches.map(() => SELECT_BATCH_SQL).join(' union all ');
+    await transaction.raw(`insert into file_lines ${selectSql}`, batches.flat().map(String));
   }
 }
 
 /** Fills the temporary table `classified_lines`, which lasts until `transaction` ends. */
 export async function matchLines(
   transaction: Database,
-  lineBatches: Buffer[],
+  lineBatches: LineBatch[],
   { operatorId, firstDay, lastDay }: StatementRequest,
   timeZone: string,
 ): Promise<{ totals: OutcomeTotals; otherOperatorLineCount: number }> {

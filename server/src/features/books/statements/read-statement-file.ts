@@ -13,9 +13,11 @@ import {
   type ImportDefinition,
   type ImportedRow,
 } from '../../../documents/import/read-import.ts';
+import { toArrayLiteral } from '../../../platform/database/array-literal.ts';
 import type { Services } from '../../../services.ts';
 import type { StatementField, StatementRequest } from '../contract.ts';
 import { CFA_NAMES, EMPTY_MARKERS, HEADERS, STATUS_KEYWORDS, TYPE_KEYWORDS } from './keywords.ts';
+import type { LineBatch } from './match-lines.ts';
 
 const MAX_IDENTIFIER_LENGTH = 200;
 
@@ -42,25 +44,31 @@ function createCurrencyParser(currency: string): CellParser<string> {
   return createKeywordParser({ [currency]: names }, 'other_currency');
 }
 
-/** JSON rows for the table `file_lines`. As objects, a large file's lines would bloat the heap. */
-function encodeLines(lines: ImportedRow<FileLine>[]): Buffer {
-  const records = lines.map(({ rowNumber, reference, operatorTransactionId, day, amount }) => ({
-    row_number: rowNumber,
-    reference,
-    // Both columns are searched, since exports disagree on which one "Transaction ID" is.
-    reference_id: REFERENCE_PATTERN.exec([reference, operatorTransactionId].join())?.[0],
-    operator_transaction_id: operatorTransactionId,
-    day,
-    amount,
-  }));
-  return Buffer.from(JSON.stringify(records));
+/** Both columns are searched, since exports disagree on which one "Transaction ID" is. */
+function findReferenceId({
+  reference = '',
+  operatorTransactionId = '',
+}: FileLine): string | undefined {
+  return (REFERENCE_PATTERN.exec(reference) ?? REFERENCE_PATTERN.exec(operatorTransactionId))?.[0];
+}
+
+function encodeLines(lines: ImportedRow<FileLine>[]): LineBatch {
+  const columns = [
+    lines.map((line) => line.rowNumber),
+    lines.map((line) => line.reference),
+    lines.map(findReferenceId),
+    lines.map((line) => line.operatorTransactionId),
+    lines.map((line) => line.day),
+    lines.map((line) => line.amount),
+  ];
+  return columns.map((values) => Buffer.from(toArrayLiteral(values, 'text')));
 }
 
 /** Reads the lines that say that the operator collected money. */
 export async function readStatementFile(
   request: StatementRequest,
   { database, config }: Services,
-): Promise<{ preview: ImportPreview<StatementField>; lineBatches: Buffer[] }> {
+): Promise<{ preview: ImportPreview<StatementField>; lineBatches: LineBatch[] }> {
   const lastStatement = await database('operatorStatements')
     .where({ operatorId: request.operatorId })
     .orderBy('sequence', 'desc')
@@ -89,7 +97,7 @@ export async function readStatementFile(
     findRowError: ({ reference, operatorTransactionId }) =>
       (reference ?? operatorTransactionId) ? undefined : { field: 'reference', problem: 'empty' },
   };
-  const lineBatches: Buffer[] = [];
+  const lineBatches: LineBatch[] = [];
   const preview = await streamImport(request, definition, (lines) =>
     lineBatches.push(encodeLines(lines)),
   );
