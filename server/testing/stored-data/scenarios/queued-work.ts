@@ -6,7 +6,8 @@ import { createApp } from '../../../src/app.ts';
 import { AUDIT_QUEUE } from '../../../src/monitoring/nightly-audit.ts';
 import { RECEIPT_QUEUE } from '../../../src/notices/push-delivery.ts';
 import { PUSH_QUEUE } from '../../../src/notices/push-queue.ts';
-import { createRunner } from '../../../src/operations/runner.ts';
+import { createRunner, RUNNER_CONNECTION_COUNT } from '../../../src/operations/runner.ts';
+import { createBatchPool } from '../../../src/platform/database/batch-pool.ts';
 import { createPhone } from '../../fixtures.ts';
 import { chargeFill } from '../../fuel-fixtures.ts';
 import { requireSuccess } from '../../http-client.ts';
@@ -16,13 +17,16 @@ import { sendTransfer } from '../../wallet-fixtures.ts';
 
 const PUSH_TOKEN = 'ExponentPushToken[stored-data]';
 
-/** The API without workers. Its clock is a second ahead, so what it queues is not due at `server`. */
-async function startApiAheadOf({ services, database }) {
+/** Returns the URL of an API with no workers. Its clock is ahead, so what it queues is not yet due. */
+async function startApiAheadOf({ services, config }, cleanup) {
   const clock = { now: () => addSeconds(services.clock.now(), 1) };
-  const runner = createRunner({ ...services, database, clock });
+  const pool = createBatchPool(config.databaseUrl, { poolSize: RUNNER_CONNECTION_COUNT });
+  cleanup.defer(() => pool.end());
+  const runner = createRunner({ ...services, pool, clock });
   const api = createAdaptorServer({ fetch: createApp({ ...services, clock, runner }, {}).fetch });
   await once(api.listen(0, '127.0.0.1'), 'listening');
-  return api;
+  cleanup.use(api);
+  return `http://127.0.0.1:${api.address().port}`;
 }
 
 /** Leaves a job in each pg-boss queue. Returns the transaction whose push is queued. */
@@ -53,8 +57,8 @@ export async function addQueuedWork(context) {
   const claim = await requireSuccess(claimPass(terminal, usedPass));
   const jobTransfer = await queueJobs(context);
 
-  await using api = await startApiAheadOf(server);
-  const options = { url: `http://127.0.0.1:${api.address().port}` };
+  await using cleanup = new AsyncDisposableStack();
+  const options = { url: await startApiAheadOf(server, cleanup) };
   const phone = createPhone();
   await requireSuccess(requestPass(holder, { phone }, options));
   await requireSuccess(cancelPass(holder, cancelledPass, options));
