@@ -1,5 +1,5 @@
 import { publishWakeTopics } from '../../notices/wake-channel.ts';
-import { selectDueRows } from '../../platform/due-work.ts';
+import { selectDueRows, type ProcessRows } from '../../platform/due-work.ts';
 import type { Services } from '../../services.ts';
 import type { PaymentRequestRow } from '../../tables/payment-requests.ts';
 import type { PaymentTokenRow } from '../../tables/payment-tokens.ts';
@@ -17,9 +17,10 @@ export async function expireDueTokens({ database }: Services, now: Date): Promis
 }
 
 /** A pending request expires, and an authorized one lapses. */
-export async function expireDueRequests(
+export function expireDueRequests(
   { database, runner }: Services,
   now: Date,
+  processRows: ProcessRows,
 ): Promise<number> {
   const dueRequests = selectDueRows<PaymentRequestRow>(
     database,
@@ -27,12 +28,11 @@ export async function expireDueRequests(
     'expiresAt',
     now,
   );
-  const requests = await dueRequests.whereIn('status', ['pending', 'authorized']);
-  const operations = requests.map((request) =>
-    request.status === 'pending'
-      ? closePaymentRequest(request, 'expired')
-      : closeAuthorizedSale(request, 'lapsed'),
+  return processRows(dueRequests.whereIn('status', ['pending', 'authorized']), (request) =>
+    runner.run(
+      request.status === 'pending'
+        ? closePaymentRequest(request, 'expired')
+        : closeAuthorizedSale(request, 'lapsed'),
+    ),
   );
-  await Promise.all(operations.map((operation) => runner.run(operation)));
-  return requests.length;
 }
