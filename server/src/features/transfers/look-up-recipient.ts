@@ -24,7 +24,9 @@ export function lookUpRecipient(
       quotas: lockOwnedRows(quotasTable.byId, cardId),
       recipients: readRows(partyByPhone, phone),
     },
-    decide({ quotas: [quota], recipients: [recipient] }, now) {
+    decide({ card, quotas: [quota], recipients: [recipient] }, now) {
+      // The account was deleted meanwhile, and a quota row would outlive its erasure.
+      if (card.status === 'closed') return refuseOperation({ code: 'unauthenticated' });
       if (recipient?.id === cardId) return refuseOperation(OWN_NUMBER_REFUSAL);
       const quotaCheck = countRecipient(
         cardId,
