@@ -18,7 +18,8 @@ export interface MenuEntry extends ForRoles {
   group: MenuGroup;
   path: string;
   icon: LucideIcon;
-  label: Localized<string>;
+  /** The page's strings, whose title labels the entry. */
+  strings: Localized<{ title: string }>;
 }
 
 /** What one directory of `features/` adds to the back office. */

@@ -39,18 +39,13 @@ async function fetchPage<Item extends RaRecord>(
 }
 
 function rejectUnsupportedMethod(resource: string): Promise<never> {
-  return Promise.reject(new Error(`The API has no generic delete or bulk update for ${resource}`));
+  return Promise.reject(
+    new Error(`The data provider only lists, reads, creates and updates ${resource}`),
+  );
 }
 
 export const dataProvider: DataProvider = {
   getList: fetchPage,
-  getMany: (resource, { ids }) =>
-    fetchPage(resource, {
-      filter: { ids: ids.join() },
-      pagination: { page: 1, perPage: ids.length },
-    }),
-  getManyReference: (resource, { target, id, filter, ...params }) =>
-    fetchPage(resource, { ...params, filter: { ...(filter as object), [target]: id } }),
   getOne: async (resource, { id }) => ({
     data: await sendRequest(`GET /staff/${resource}/:id`, { params: { id: String(id) } }),
   }),
@@ -66,6 +61,8 @@ export const dataProvider: DataProvider = {
     const params = { id: String(id) };
     return { data: await sendRequest(`PATCH /staff/${resource}/:id`, { params, body }) };
   },
+  getMany: rejectUnsupportedMethod,
+  getManyReference: rejectUnsupportedMethod,
   updateMany: rejectUnsupportedMethod,
   delete: rejectUnsupportedMethod,
   deleteMany: rejectUnsupportedMethod,

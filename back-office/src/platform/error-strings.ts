@@ -11,7 +11,7 @@ export const errorStrings = defineStrings({
       not_found: 'Cet élément est introuvable.',
       conflict: 'Cet élément a changé entre-temps. Actualisez la page.',
       figures_changed: 'Les montants ont changé entre-temps. Actualisez la page.',
-      operation_cancelled: 'L’opération n’a pas abouti. Rien n’a été modifié : réessayez.',
+      operation_cancelled: 'L’opération n’a pas abouti. Rien n’a été modifié\u00A0: réessayez.',
       payload_too_large: 'Ce fichier est trop volumineux.',
       insufficient_balance: 'Le solde disponible ne suffit pas.',
       rate_limited: 'Trop de demandes. Patientez un instant, puis réessayez.',

@@ -18,14 +18,6 @@ export function useStrings<Strings>(strings: Localized<Strings>): Strings {
   return strings[useLanguage()];
 }
 
-/** One string in both languages, as a menu entry's label needs it. */
-export function pickString<Strings>(
-  strings: Localized<Strings>,
-  getString: (strings: Strings) => string,
-): Localized<string> {
-  return { fr: getString(strings.fr), en: getString(strings.en) };
-}
-
 /** Converts labels keyed by value into the `choices` of a select or radio input. */
 export function toChoices(labels: Record<string, string>): { id: string; name: string }[] {
   return Object.entries(labels).map(([id, name]) => ({ id, name }));

@@ -11,8 +11,9 @@ import { api, saveToken } from '../platform/api.ts';
 import { useStrings } from '../platform/strings.ts';
 import { QueryState } from '../ui/query-state.tsx';
 import { RequestForm, SubmitButton } from '../ui/request-form.tsx';
-import { PublicLayout, TotpCodeInput } from './public-layout.tsx';
+import { PublicLayout } from './public-layout.tsx';
 import { shellStrings } from './strings.ts';
+import { TotpCodeInput } from './totp-code-input.tsx';
 
 const QR_QUIET_ZONE_MODULES = 4;
 

@@ -15,9 +15,9 @@ import { SessionContext, sessionQuery, useSession } from '../platform/session.ts
 import { useStrings } from '../platform/strings.ts';
 import { LoadingState, QueryState } from '../ui/query-state.tsx';
 import { BrandName, BrandSurface } from './brand.tsx';
-import { useDocumentLanguage } from './preference-buttons.tsx';
 import { SideMenu } from './side-menu.tsx';
 import { shellStrings } from './strings.ts';
+import { useDocumentLanguage } from './use-document-language.ts';
 
 const CONTENT_MAX_WIDTH = 1400;
 

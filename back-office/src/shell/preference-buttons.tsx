@@ -1,18 +1,10 @@
+import { LANGUAGE_NAMES } from '@fuel-card/client/translate';
 import { Button, IconButton, Tooltip } from '@mui/material';
 import { Languages, Moon, Sun } from 'lucide-react';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useLocaleState, useTheme } from 'react-admin';
-import { useLanguage, useStrings } from '../platform/strings.ts';
+import { useStrings } from '../platform/strings.ts';
 import { shellStrings } from './strings.ts';
-
-const LANGUAGE_NAMES = { fr: 'Français', en: 'English' };
-
-export function useDocumentLanguage(): void {
-  const language = useLanguage();
-  useEffect(() => {
-    document.documentElement.lang = language;
-  }, [language]);
-}
 
 export function PreferenceButtons(): ReactElement {
   const strings = useStrings(shellStrings);

@@ -1,10 +1,8 @@
 import { Box, Card, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { required, TextInput } from 'react-admin';
-import { useStrings } from '../platform/strings.ts';
 import { BrandName, BrandSurface } from './brand.tsx';
-import { PreferenceButtons, useDocumentLanguage } from './preference-buttons.tsx';
-import { shellStrings } from './strings.ts';
+import { PreferenceButtons } from './preference-buttons.tsx';
+import { useDocumentLanguage } from './use-document-language.ts';
 
 /** The frame of the pages that need no session. */
 export function PublicLayout({
@@ -35,19 +33,5 @@ export function PublicLayout({
         </Box>
       </Box>
     </Box>
-  );
-}
-
-export function TotpCodeInput(): ReactElement {
-  const strings = useStrings(shellStrings);
-  return (
-    <TextInput
-      source="code"
-      label={strings.code}
-      helperText={strings.codeHint}
-      validate={required()}
-      autoComplete="one-time-code"
-      slotProps={{ htmlInput: { inputMode: 'numeric' } }}
-    />
   );
 }

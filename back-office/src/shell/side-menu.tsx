@@ -21,7 +21,7 @@ interface SideMenuProps {
 
 function MenuLink({ entry, onNavigate }: SideMenuProps & { entry: MenuEntry }): ReactElement {
   const colors = usePalette();
-  const label = useStrings(entry.label);
+  const { title } = useStrings(entry.strings);
   return (
     <ButtonBase
       component={NavLink}
@@ -42,7 +42,7 @@ function MenuLink({ entry, onNavigate }: SideMenuProps & { entry: MenuEntry }): 
       }}
     >
       <entry.icon size={18} />
-      {label}
+      {title}
     </ButtonBase>
   );
 }

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { required, TextInput, useLogin } from 'react-admin';
 import { useStrings } from '../platform/strings.ts';
 import { RequestForm, SubmitButton } from '../ui/request-form.tsx';
-import { PublicLayout, TotpCodeInput } from './public-layout.tsx';
+import { PublicLayout } from './public-layout.tsx';
 import { shellStrings } from './strings.ts';
+import { TotpCodeInput } from './totp-code-input.tsx';
 
 export function SignInPage(): ReactElement {
   const strings = useStrings(shellStrings);

@@ -22,7 +22,7 @@ export const shellStrings = defineStrings({
     code: 'Code à 6 chiffres',
     codeHint: 'Dans votre application d’authentification',
     lostAccess:
-      'Mot de passe ou téléphone perdu ? Un administrateur peut réinitialiser votre accès.',
+      'Mot de passe ou téléphone perdu\u00A0? Un administrateur peut réinitialiser votre accès.',
     enrolmentTitle: 'Activer votre accès',
     scanStep: 'Scannez ce code avec une application d’authentification, ou saisissez-y la clé.',
     qrCode: 'Code QR pour l’application d’authentification',

@@ -79,9 +79,7 @@ export function ActionDialog<Values = object>({
         maxWidth="xs"
         fullWidth
       >
-        <DialogTitle variant="h2" sx={{ pt: 3, pb: 1, overflowWrap: 'anywhere' }}>
-          {title}
-        </DialogTitle>
+        <DialogTitle>{title}</DialogTitle>
         <DialogContent>
           {description && (
             <Typography component="div" color="textSecondary" sx={{ mb: 2 }}>

@@ -1,13 +1,12 @@
+import { formatDate, type DateStyle } from '@fuel-card/client/dates';
 import { formatUv } from '@fuel-card/domain/format';
-import { Box, Link } from '@mui/material';
+import { Box, Link, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
 import { useSession } from '../platform/session.ts';
 import { useLanguage } from '../platform/strings.ts';
 
 export const NO_VALUE = '–';
-
-export const DATE_LOCALES = { fr: 'fr-FR', en: 'en-GB' };
 
 export function Amount({ amountUv }: { amountUv: number | null | undefined }): ReactElement {
   const language = useLanguage();
@@ -19,18 +18,10 @@ export function Amount({ amountUv }: { amountUv: number | null | undefined }): R
 }
 
 /** Returns a function that formats an ISO 8601 instant in the network's time zone. */
-export function useFormatInstant(): (
-  instant: string,
-  options?: { isDateOnly?: boolean },
-) => string {
-  const locale = DATE_LOCALES[useLanguage()];
+export function useFormatInstant(): (instant: string, style?: DateStyle) => string {
+  const language = useLanguage();
   const { timeZone } = useSession().network;
-  return (instant, { isDateOnly } = {}) =>
-    new Date(instant).toLocaleString(locale, {
-      timeZone,
-      dateStyle: 'medium',
-      timeStyle: isDateOnly ? undefined : 'short',
-    });
+  return (instant, style = 'dateAndTime') => formatDate(instant, style, language, timeZone);
 }
 
 interface InstantProps {
@@ -43,7 +34,7 @@ export function Instant({ instant, isDateOnly }: InstantProps): ReactNode {
   if (!instant) return NO_VALUE;
   return (
     <Box component="time" dateTime={instant} sx={{ whiteSpace: 'nowrap' }}>
-      {formatInstant(instant, { isDateOnly })}
+      {formatInstant(instant, isDateOnly ? 'date' : 'dateAndTime')}
     </Box>
   );
 }
@@ -61,5 +52,19 @@ export function RowLink({ to, children }: { to: string; children: ReactNode }): 
     >
       {children}
     </Link>
+  );
+}
+
+/** A quieter line under a cell's main value. */
+export function CellNote({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Typography
+      component="div"
+      variant="caption"
+      color="textSecondary"
+      sx={{ maxWidth: 300, overflowWrap: 'break-word' }}
+    >
+      {children}
+    </Typography>
   );
 }

@@ -14,7 +14,7 @@ export interface RequestFormProps<Values> {
 
 const EMPTY_RECORD = {};
 
-/** A form that calls the API itself, where `RecordPage` goes through the data provider. */
+/** Calls the API itself, where `CreatePage` and `EditPage` go through the data provider. */
 export function RequestForm<Values>({
   defaultValues,
   onSubmit,

@@ -39,9 +39,7 @@ export function SecretDialog({
 
   return (
     <Dialog open maxWidth="xs" fullWidth>
-      <DialogTitle variant="h2" sx={{ pt: 3, pb: 1, overflowWrap: 'anywhere' }}>
-        {title}
-      </DialogTitle>
+      <DialogTitle>{title}</DialogTitle>
       <DialogContent>
         <Typography color="textSecondary">{description}</Typography>
         <Typography

@@ -1,5 +1,25 @@
 import { defineStrings } from '../platform/strings.ts';
 
+/** The column headers and field labels that several features share. */
+export const labelStrings = defineStrings({
+  fr: {
+    actions: 'Actions',
+    amount: 'Montant',
+    date: 'Date',
+    holder: 'Titulaire',
+    reason: 'Motif',
+    status: 'Statut',
+  },
+  en: {
+    actions: 'Actions',
+    amount: 'Amount',
+    date: 'Date',
+    holder: 'Holder',
+    reason: 'Reason',
+    status: 'Status',
+  },
+});
+
 export const uiStrings = defineStrings({
   fr: {
     loading: 'Chargement',

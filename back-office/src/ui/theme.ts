@@ -52,15 +52,15 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
     },
     MuiCard: { styleOverrides: { root: { border: hairline, borderRadius: RADII.panel } } },
     MuiPopover: { styleOverrides: { paper: { border: `1px solid ${colors.border}` } } },
-    MuiAutocomplete: {
-      defaultProps: { fullWidth: true },
-      styleOverrides: { paper: { border: `1px solid ${colors.border}` } },
-    },
     MuiDialog: {
       styleOverrides: {
         paper: { border: hairline, borderRadius: RADII.card, margin: 16 },
         paperFullWidth: { width: 'calc(100% - 32px)' },
       },
+    },
+    MuiDialogTitle: {
+      defaultProps: { variant: 'h2' },
+      styleOverrides: { root: { padding: '24px 24px 8px', overflowWrap: 'anywhere' } },
     },
     MuiDialogActions: { styleOverrides: { root: { padding: '0 24px 24px' } } },
     MuiTextField: { defaultProps: fieldProps },

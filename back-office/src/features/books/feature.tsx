@@ -1,9 +1,9 @@
 import { STAFF_ROLES } from '@fuel-card/domain/staff';
 import { BadgeCheck, FileCheck, HandCoins, ListTodo, Scale, Undo2 } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
-import { pickString } from '../../platform/strings.ts';
 import { ApprovalList } from './approvals/approval-list.tsx';
 import { approvalStrings } from './approvals/strings.ts';
+import { booksIdentifierStrings } from './identifier-strings.ts';
 import { RefundList } from './refunds/refund-list.tsx';
 import { refundStrings } from './refunds/strings.ts';
 import { StationDuesPage } from './reports/station-dues-page.tsx';
@@ -15,7 +15,6 @@ import { ImportStatementPage } from './statements/import-statement-page.tsx';
 import { StatementList } from './statements/statement-list.tsx';
 import { StatementPage } from './statements/statement-page.tsx';
 import { statementStrings } from './statements/strings.ts';
-import { identifierStrings } from './strings.ts';
 
 const FINANCE_ROLES = ['admin', 'finance'] as const;
 
@@ -44,10 +43,6 @@ export const booksFeature: BackOfficeFeature = {
     { name: 'station-dues', list: StationDuesPage, roles: FINANCE_ROLES },
   ],
   routes: [{ path: '/trial-balance', element: <TrialBalancePage />, roles: FINANCE_ROLES }],
-  menuEntries: MENU_PAGES.map(({ strings, ...page }) => ({
-    ...page,
-    group: 'books',
-    label: pickString<{ title: string }>(strings, ({ title }) => title),
-  })),
-  strings: identifierStrings,
+  menuEntries: MENU_PAGES.map((page) => ({ ...page, group: 'books' })),
+  strings: booksIdentifierStrings,
 };

@@ -1,22 +1,8 @@
-import { Box, Typography } from '@mui/material';
+import { Box } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../platform/strings.ts';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { booksStrings } from './strings.ts';
-
-/** A quieter line under a cell's main value. */
-export function CellNote({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Typography
-      component="div"
-      variant="caption"
-      color="textSecondary"
-      sx={{ maxWidth: 300, overflowWrap: 'break-word' }}
-    >
-      {children}
-    </Typography>
-  );
-}
 
 export function RowActions({ children }: { children: ReactNode }): ReactElement {
   return <Box sx={{ display: 'flex', alignItems: 'center', gap: 1 }}>{children}</Box>;

@@ -1,6 +1,5 @@
 import { ChartColumn } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
-import { pickString } from '../../platform/strings.ts';
 import { DashboardPage } from './dashboard-page.tsx';
 import { dashboardStrings } from './strings.ts';
 
@@ -8,12 +7,5 @@ const PAGE = { path: '/dashboard', roles: ['admin', 'finance'] } as const;
 
 export const dashboardFeature: BackOfficeFeature = {
   routes: [{ ...PAGE, element: <DashboardPage /> }],
-  menuEntries: [
-    {
-      ...PAGE,
-      group: 'overview',
-      icon: ChartColumn,
-      label: pickString(dashboardStrings, ({ title }) => title),
-    },
-  ],
+  menuEntries: [{ ...PAGE, group: 'overview', icon: ChartColumn, strings: dashboardStrings }],
 };

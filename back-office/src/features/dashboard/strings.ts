@@ -8,7 +8,7 @@ export const dashboardStrings = defineStrings({
     describeSaleCount: (count: number) =>
       `${formatNumber(count, 'fr')} ${count > 1 ? 'ventes' : 'vente'}`,
     owed: {
-      holdersUv: 'Dû aux porteurs',
+      holdersUv: 'Dû aux titulaires',
       stationsUv: 'Dû aux stations',
       refundsUv: 'Remboursements dus',
     },

@@ -1,4 +1,3 @@
-import type { Localized } from '@fuel-card/domain/language';
 import {
   ClipboardList,
   Fuel,
@@ -8,7 +7,6 @@ import {
   TabletSmartphone,
 } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
-import { pickString } from '../../platform/strings.ts';
 import { forecourtStrings } from './forecourt/strings.ts';
 import { TerminalList } from './forecourt/terminals.tsx';
 import { networkIdentifierStrings } from './identifier-strings.ts';
@@ -25,10 +23,6 @@ import { stationStrings } from './stations/strings.ts';
 
 const ADMIN_ROLES = ['admin'] as const;
 const ORDER_ROLES = ['admin', 'support'] as const;
-
-function pickTitle(strings: Localized<{ title: string }>): Localized<string> {
-  return pickString(strings, ({ title }) => title);
-}
 
 export const networkFeature: BackOfficeFeature = {
   resources: [
@@ -65,42 +59,42 @@ export const networkFeature: BackOfficeFeature = {
       group: 'network',
       path: '/stations',
       icon: Fuel,
-      label: pickTitle(stationStrings),
+      strings: stationStrings,
       roles: ADMIN_ROLES,
     },
     {
       group: 'network',
       path: '/terminals',
       icon: TabletSmartphone,
-      label: pickTitle(forecourtStrings),
+      strings: forecourtStrings,
       roles: ADMIN_ROLES,
     },
     {
       group: 'network',
       path: '/operators',
       icon: Smartphone,
-      label: pickTitle(operatorStrings),
+      strings: operatorStrings,
       roles: ADMIN_ROLES,
     },
     {
       group: 'shop',
       path: '/shop-items',
       icon: Package,
-      label: pickTitle(shopItemStrings),
+      strings: shopItemStrings,
       roles: ADMIN_ROLES,
     },
     {
       group: 'shop',
       path: '/orders',
       icon: ClipboardList,
-      label: pickTitle(orderStrings),
+      strings: orderStrings,
       roles: ORDER_ROLES,
     },
     {
       group: 'settings',
       path: '/rules',
       icon: SlidersHorizontal,
-      label: pickTitle(ruleStrings),
+      strings: ruleStrings,
       roles: ADMIN_ROLES,
     },
   ],

@@ -13,7 +13,7 @@ export const networkIdentifierStrings = defineStrings({
       order_cancelled: 'Cette commande a été annulée.',
     },
     problems: {
-      unknown_hours: 'Horaires non compris. Exemples : 24h/24, 6h-22h, lun-sam 6h-22h',
+      unknown_hours: 'Horaires non compris. Exemples\u00A0: 24h/24, 6h-22h, lun-sam 6h-22h',
       below_minimum: 'Le maximum est inférieur au minimum',
       consumed_by_fee: 'Les frais absorberaient tout ce montant',
       worth_the_whole_spend: 'Les points gagnés doivent valoir moins que la dépense',
@@ -23,7 +23,7 @@ export const networkIdentifierStrings = defineStrings({
       station_updated: 'Station modifiée',
       stations_imported: 'Stations importées',
       price_changed: 'Prix modifié',
-      pairing_code_issued: 'Code d’appairage créé',
+      pairing_code_issued: 'Code d’association créé',
       terminal_revoked: 'Terminal révoqué',
       supervisor_added: 'Superviseur ajouté',
       attendant_pin_reset: 'PIN de pompiste réinitialisé',

@@ -1,9 +1,9 @@
 import { ScrollText, Users } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
-import { pickString } from '../../platform/strings.ts';
+import { staffIdentifierStrings } from './identifier-strings.ts';
 import { LogList } from './log-list.tsx';
 import { MemberEdit, MemberList } from './member-pages.tsx';
-import { staffIdentifierStrings, staffStrings } from './strings.ts';
+import { logStrings, staffStrings } from './strings.ts';
 
 const roles = ['admin'] as const;
 
@@ -13,20 +13,8 @@ export const staffFeature: BackOfficeFeature = {
     { name: 'log', list: LogList, roles },
   ],
   menuEntries: [
-    {
-      group: 'settings',
-      path: '/members',
-      icon: Users,
-      label: pickString(staffStrings, ({ title }) => title),
-      roles,
-    },
-    {
-      group: 'settings',
-      path: '/log',
-      icon: ScrollText,
-      label: pickString(staffStrings, ({ log }) => log.title),
-      roles,
-    },
+    { group: 'settings', path: '/members', icon: Users, strings: staffStrings, roles },
+    { group: 'settings', path: '/log', icon: ScrollText, strings: logStrings, roles },
   ],
   strings: staffIdentifierStrings,
 };

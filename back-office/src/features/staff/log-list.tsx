@@ -8,8 +8,10 @@ import { DataTable, useGetList, useTranslate } from 'react-admin';
 import { api } from '../../platform/api.ts';
 import { useLanguage, useStrings } from '../../platform/strings.ts';
 import { Instant, NO_VALUE } from '../../ui/fields.tsx';
-import { ListPage, SearchFilter, SelectFilter } from '../../ui/list-page.tsx';
-import { staffStrings } from './strings.ts';
+import { SearchFilter, SelectFilter } from '../../ui/list/filters.tsx';
+import { ListPage } from '../../ui/list/list-page.tsx';
+import { labelStrings } from '../../ui/strings.ts';
+import { logStrings } from './strings.ts';
 
 const MAX_FILTER_MEMBERS = 1_000;
 
@@ -21,7 +23,7 @@ function useDescribeAction(): (action: string) => string {
 }
 
 function LogFilters(): ReactElement {
-  const { log: strings } = useStrings(staffStrings);
+  const strings = useStrings(logStrings);
   const describeAction = useDescribeAction();
   const { data: members = [] } = useGetList<StaffMember>('members', {
     sort: { field: 'fullName', order: 'ASC' },
@@ -53,7 +55,7 @@ function LogFilters(): ReactElement {
 }
 
 function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement {
-  const { log: strings } = useStrings(staffStrings);
+  const strings = useStrings(logStrings);
   const language = useLanguage();
   const translate = useTranslate();
 
@@ -93,7 +95,8 @@ function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement
 }
 
 export function LogList(): ReactElement {
-  const { log: strings } = useStrings(staffStrings);
+  const strings = useStrings(logStrings);
+  const labels = useStrings(labelStrings);
   const describeAction = useDescribeAction();
 
   function renderSubject({ subjectName, cardId, holderName }: StaffLogEntry): ReactElement {
@@ -115,7 +118,7 @@ export function LogList(): ReactElement {
     >
       <Column
         source="sequence"
-        label={strings.date}
+        label={labels.date}
         render={({ createdAt }) => <Instant instant={createdAt} />}
       />
       <Column

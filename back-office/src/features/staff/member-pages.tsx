@@ -4,11 +4,12 @@ import { BooleanInput, DataTable, required, TextInput } from 'react-admin';
 import { useSession } from '../../platform/session.ts';
 import { useStrings } from '../../platform/strings.ts';
 import { Instant, RowLink } from '../../ui/fields.tsx';
-import { ListPage, SearchFilter, SelectFilter } from '../../ui/list-page.tsx';
+import { SearchFilter, SelectFilter } from '../../ui/list/filters.tsx';
+import { ListPage } from '../../ui/list/list-page.tsx';
 import { Section } from '../../ui/page.tsx';
 import { EditPage } from '../../ui/record-page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { uiStrings } from '../../ui/strings.ts';
+import { labelStrings, uiStrings } from '../../ui/strings.ts';
 import { InviteButton, ResetAccessButton, RoleInput } from './invitations.tsx';
 import { staffStrings } from './strings.ts';
 
@@ -23,6 +24,7 @@ const Column = DataTable.Col<StaffMember>;
 
 export function MemberList(): ReactElement {
   const strings = useStrings(staffStrings);
+  const labels = useStrings(labelStrings);
   const { roles } = useStrings(uiStrings);
   return (
     <ListPage
@@ -53,7 +55,7 @@ export function MemberList(): ReactElement {
       />
       <Column
         source="status"
-        label={strings.status}
+        label={labels.status}
         render={({ status }) => (
           <StatusBadge tone={STATUS_TONES[status]} label={strings.statuses[status]} />
         )}

@@ -1,6 +1,4 @@
 import { defineStrings } from '../../platform/strings.ts';
-import { approvalRequestStrings } from '../../ui/approval/strings.ts';
-import { uiStrings } from '../../ui/strings.ts';
 
 export const staffStrings = defineStrings({
   fr: {
@@ -12,12 +10,11 @@ export const staffStrings = defineStrings({
     email: 'Adresse e-mail',
     role: 'Rôle',
     roleScopes: {
-      admin: 'Administration : tout, dont le réseau et le personnel',
-      finance: 'Finance : la comptabilité',
-      support: 'Assistance : les titulaires et les commandes',
+      admin: 'Administration\u00A0: tout, dont le réseau et le personnel',
+      finance: 'Finance\u00A0: la comptabilité',
+      support: 'Assistance\u00A0: les titulaires et les commandes',
     },
     active: 'Peut se connecter',
-    status: 'État',
     statuses: {
       invited: 'Invité',
       enrolled: 'Actif',
@@ -34,20 +31,6 @@ export const staffStrings = defineStrings({
     reset: 'Réinitialiser l’accès',
     resetEffect:
       'Le mot de passe, les codes et les sessions cessent de fonctionner. Un nouveau lien permet de réactiver l’accès.',
-    log: {
-      title: 'Journal',
-      description: 'Qui a modifié quoi, et qui a consulté quel titulaire. Rien ne s’y efface.',
-      empty: 'Les actions du personnel apparaîtront ici.',
-      date: 'Date',
-      member: 'Auteur',
-      action: 'Action',
-      subject: 'Objet',
-      details: 'Détails',
-      serverCommand: 'Commande serveur',
-      describeHolder: (name: string) => `Titulaire : ${name}`,
-      yes: 'oui',
-      no: 'non',
-    },
   },
   en: {
     title: 'Staff',
@@ -63,7 +46,6 @@ export const staffStrings = defineStrings({
       support: 'Support: holders and orders',
     },
     active: 'Can sign in',
-    status: 'Status',
     statuses: {
       invited: 'Invited',
       enrolled: 'Active',
@@ -80,59 +62,34 @@ export const staffStrings = defineStrings({
     reset: 'Reset access',
     resetEffect:
       'The password, codes and sessions stop working. A new link sets the access up again.',
-    log: {
-      title: 'Log',
-      description: 'Who changed what, and who looked at which holder. Nothing in it can be erased.',
-      empty: 'Staff actions will appear here.',
-      date: 'Date',
-      member: 'Staff member',
-      action: 'Action',
-      subject: 'Subject',
-      details: 'Details',
-      serverCommand: 'Server command',
-      describeHolder: (name) => `Holder: ${name}`,
-      yes: 'yes',
-      no: 'no',
-    },
   },
 });
 
-export const staffIdentifierStrings = defineStrings({
+export const logStrings = defineStrings({
   fr: {
-    refusals: {
-      wrong_credentials:
-        'Adresse, mot de passe ou code incorrect. Un code ne sert qu’une fois. Après 5 échecs, patientez 15 minutes.',
-      invitation_invalid:
-        'Ce lien a expiré ou a déjà servi. Demandez-en un autre à un administrateur.',
-      own_access: 'Seul un autre administrateur peut modifier votre accès.',
-    },
-    logActions: {
-      signed_in: 'Connexion',
-      sign_in_locked: 'Connexion verrouillée',
-      member_invited: 'Collègue invité',
-      member_enrolled: 'Accès activé',
-      member_updated: 'Collègue modifié',
-      member_reset: 'Accès réinitialisé',
-    },
-    logFields: { email: 'E-mail', fullName: 'Nom', role: 'Rôle' },
-    logValues: { role: uiStrings.fr.roles, kind: approvalRequestStrings.fr.kinds },
+    title: 'Journal',
+    description: 'Qui a modifié quoi, et qui a consulté quel titulaire. Rien ne s’y efface.',
+    empty: 'Les actions du personnel apparaîtront ici.',
+    member: 'Auteur',
+    action: 'Action',
+    subject: 'Objet',
+    details: 'Détails',
+    serverCommand: 'Commande serveur',
+    describeHolder: (name: string) => `Titulaire\u00A0: ${name}`,
+    yes: 'oui',
+    no: 'non',
   },
   en: {
-    refusals: {
-      wrong_credentials:
-        'Wrong address, password or code. A code works only once. After 5 failures, wait 15 minutes.',
-      invitation_invalid: 'This link has expired or has been used. Ask an admin for another.',
-      own_access: 'Only another admin can change your access.',
-    },
-    logActions: {
-      signed_in: 'Signed in',
-      sign_in_locked: 'Sign-in locked',
-      member_invited: 'Colleague invited',
-      member_enrolled: 'Access activated',
-      member_updated: 'Colleague edited',
-      member_reset: 'Access reset',
-    },
-    logFields: { email: 'Email', fullName: 'Name', role: 'Role' },
-    logValues: { role: uiStrings.en.roles, kind: approvalRequestStrings.en.kinds },
+    title: 'Log',
+    description: 'Who changed what, and who looked at which holder. Nothing in it can be erased.',
+    empty: 'Staff actions will appear here.',
+    member: 'Staff member',
+    action: 'Action',
+    subject: 'Subject',
+    details: 'Details',
+    serverCommand: 'Server command',
+    describeHolder: (name) => `Holder: ${name}`,
+    yes: 'yes',
+    no: 'no',
   },
 });

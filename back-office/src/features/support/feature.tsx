@@ -1,15 +1,14 @@
 import { KeyRound, MessageSquareWarning, UserSearch } from 'lucide-react';
 import type { BackOfficeFeature } from '../../feature.ts';
-import { pickString } from '../../platform/strings.ts';
 import { HolderPage } from './holders/holder-page.tsx';
 import { SearchPage } from './holders/search-page.tsx';
 import { searchStrings } from './holders/strings.ts';
+import { supportIdentifierStrings } from './identifier-strings.ts';
 import { RecoveryList } from './recovery/recovery-list.tsx';
 import { recoveryStrings } from './recovery/strings.ts';
 import { ReportList } from './reports/report-list.tsx';
 import { reportStrings } from './reports/strings.ts';
 import { TopUpPage } from './reports/top-up-page.tsx';
-import { identifierStrings } from './strings.ts';
 
 const roles = ['admin', 'support'] as const;
 
@@ -30,12 +29,6 @@ export const supportFeature: BackOfficeFeature = {
     { path: '/holders/:id', element: <HolderPage />, roles },
     { path: '/top-ups/:id', element: <TopUpPage />, roles },
   ],
-  menuEntries: MENU_PAGES.map(({ path, icon, strings }) => ({
-    group: 'support',
-    path,
-    icon,
-    roles,
-    label: pickString<{ title: string }>(strings, ({ title }) => title),
-  })),
-  strings: identifierStrings,
+  menuEntries: MENU_PAGES.map((page) => ({ ...page, group: 'support', roles })),
+  strings: supportIdentifierStrings,
 };

@@ -1,8 +1,8 @@
-import { MAX_REASON_LENGTH } from '@fuel-card/domain/books';
 import type { IdentityMethod } from '@fuel-card/domain/support';
 import type { ReactElement } from 'react';
-import { maxLength, RadioButtonGroupInput, required, TextInput } from 'react-admin';
+import { RadioButtonGroupInput, required } from 'react-admin';
 import { toChoices, useStrings } from '../../platform/strings.ts';
+import { ReasonInput } from '../../ui/reason-input.tsx';
 import { supportStrings } from './strings.ts';
 
 export interface LoggedReason {
@@ -14,16 +14,8 @@ export interface IdentityCheck extends LoggedReason {
 }
 
 export function LoggedReasonInput(): ReactElement {
-  const { reason, reasonHint } = useStrings(supportStrings);
-  return (
-    <TextInput
-      source="reason"
-      label={reason}
-      helperText={reasonHint}
-      validate={[required(), maxLength(MAX_REASON_LENGTH)]}
-      multiline
-    />
-  );
+  const { reasonHint } = useStrings(supportStrings);
+  return <ReasonInput helperText={reasonHint} />;
 }
 
 export function IdentityCheckInputs(): ReactElement {

@@ -1,26 +1,15 @@
-import { MAX_REASON_LENGTH, MAX_REFERENCE_LENGTH } from '@fuel-card/domain/books';
+import { MAX_REFERENCE_LENGTH } from '@fuel-card/domain/books';
 import type { Justification } from '@fuel-card/server/wallet/approvals/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { useStrings } from '../../platform/strings.ts';
 import { ActionDialog } from '../action-dialog.tsx';
+import { ReasonInput } from '../reason-input.tsx';
 import { approvalRequestStrings } from './strings.ts';
 
 type ApprovalDialogProps<Values> = Omit<ComponentProps<typeof ActionDialog<Values>>, 'onSubmit'> & {
   onRequest: (justification: Justification, values: Values) => Promise<unknown>;
 };
-
-export function ReasonInput(): ReactElement {
-  const strings = useStrings(approvalRequestStrings);
-  return (
-    <TextInput
-      source="reason"
-      label={strings.reason}
-      validate={[required(), maxLength(MAX_REASON_LENGTH)]}
-      multiline
-    />
-  );
-}
 
 /** Asks a second person to approve a movement of money. `children` are the kind's own inputs. */
 export function ApprovalDialog<Values = object>({

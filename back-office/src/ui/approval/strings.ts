@@ -2,7 +2,6 @@ import { defineStrings } from '../../platform/strings.ts';
 
 export const approvalRequestStrings = defineStrings({
   fr: {
-    reason: 'Motif',
     reference: 'Référence',
     referenceHint: 'Numéro de ticket, de pièce ou de virement. Il ne sert qu’une fois.',
     submit: 'Demander la validation',
@@ -17,7 +16,6 @@ export const approvalRequestStrings = defineStrings({
     },
   },
   en: {
-    reason: 'Reason',
     reference: 'Reference',
     referenceHint: 'A ticket, voucher or bank transfer number. It can be used only once.',
     submit: 'Request approval',

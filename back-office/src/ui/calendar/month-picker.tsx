@@ -1,12 +1,13 @@
+import { formatMonth } from '@fuel-card/client/dates';
 import { addMonths, type Month } from '@fuel-card/domain/month';
 import { Box, IconButton, Typography } from '@mui/material';
+import { upperFirst } from 'es-toolkit';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useSearchParams } from 'react-router-dom';
 import { useSession } from '../../platform/session.ts';
 import { defineStrings, useLanguage, useStrings } from '../../platform/strings.ts';
 import { usePalette } from '../theme.ts';
-import { formatMonth } from './format-days.ts';
 
 const MONTH_PATTERN = /^2\d{3}-(?:0[1-9]|1[0-2])$/;
 
@@ -54,7 +55,7 @@ export function MonthPicker(): ReactElement {
         <ChevronLeft size={22} />
       </IconButton>
       <Typography aria-live="polite" sx={{ minWidth: 128, textAlign: 'center', fontWeight: 600 }}>
-        {formatMonth(month, language)}
+        {upperFirst(formatMonth(month, 'month', language))}
       </Typography>
       <IconButton
         aria-label={strings.next}

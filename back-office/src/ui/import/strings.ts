@@ -25,10 +25,11 @@ export const importStrings = defineStrings({
     previewOutdated: 'Vérifiez le fichier avec ces réglages pour voir l’aperçu.',
     check: 'Vérifier',
     describeReadyRows: (count: number) => `Aucune erreur. ${formatFrenchRows(count)} à importer.`,
-    describeSkippedRows: (count: number) => `Hors import : ${formatFrenchRows(count)}.`,
+    describeSkippedRows: (count: number) => `Hors import\u00A0: ${formatFrenchRows(count)}.`,
     describeErrors: (count: number) =>
       `${formatNumber(count, 'fr')} ${count > 1 ? 'erreurs' : 'erreur'}. Rien n’est importé tant qu’il en reste une : corrigez le fichier, puis choisissez-le à nouveau.`,
-    describeIgnoredSheets: (names: string) => `Une seule feuille est lue. Non lues : ${names}.`,
+    describeIgnoredSheets: (names: string) =>
+      `Une seule feuille est lue. Non lues\u00A0: ${names}.`,
     describeCommit: (count: number) => `Importer ${formatFrenchRows(count)}`,
     errorColumns: {
       rowNumber: 'Ligne',
@@ -46,10 +47,11 @@ export const importStrings = defineStrings({
       negative: 'Le montant est négatif.',
       out_of_range: 'Le nombre est hors limites.',
       ambiguous_number:
-        'Milliers ou décimales ? D’autres lignes emploient ce signe pour les décimales. Écrivez le nombre sans séparateur.',
+        'Milliers ou décimales\u00A0? D’autres lignes emploient ce signe pour les décimales. Écrivez le nombre sans séparateur.',
       rounded_identifier: 'Le tableur a arrondi cet identifiant. Reprenez le fichier d’origine.',
-      not_a_date: 'Ce n’est pas une date. Écrivez-la ainsi : 2027-01-31.',
-      ambiguous_date: 'Le jour et le mois peuvent s’inverser. Écrivez la date ainsi : 2027-01-31.',
+      not_a_date: 'Ce n’est pas une date. Écrivez-la ainsi\u00A0: 2027-01-31.',
+      ambiguous_date:
+        'Le jour et le mois peuvent s’inverser. Écrivez la date ainsi\u00A0: 2027-01-31.',
       outside_period: 'La date est hors de la période choisie.',
     },
     refusals: {

@@ -6,13 +6,13 @@ import { api } from '../../../platform/api.ts';
 import { toChoices, useStrings } from '../../../platform/strings.ts';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { CardInput } from '../card-input.tsx';
-import { booksStrings } from '../strings.ts';
 import { approvalStrings } from './strings.ts';
 
 export function AdjustCardDialog(): ReactElement {
   const strings = useStrings(approvalStrings);
-  const { amount } = useStrings(booksStrings);
+  const { amount } = useStrings(labelStrings);
   return (
     <ApprovalDialog<ApprovalDetails['adjustment']>
       label={strings.adjust}

@@ -6,11 +6,11 @@ import { api } from '../../../platform/api.ts';
 import { useSession } from '../../../platform/session.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
-import { ReasonInput } from '../../../ui/approval/approval-dialog.tsx';
 import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
-import { Amount, Instant } from '../../../ui/fields.tsx';
+import { Amount, CellNote, Instant } from '../../../ui/fields.tsx';
+import { ReasonInput } from '../../../ui/reason-input.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { AwaitingApprovalBadge, CellNote, HolderName, RowActions } from '../table-cells.tsx';
+import { AwaitingApprovalBadge, HolderName, RowActions } from '../table-cells.tsx';
 import { ApprovalSubject } from './approval-subject.tsx';
 import { approvalStrings } from './strings.ts';
 

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
-import { Amount, Instant } from '../../../ui/fields.tsx';
-import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
-import { booksStrings } from '../strings.ts';
-import { CellNote, HolderName } from '../table-cells.tsx';
+import { Amount, CellNote, Instant } from '../../../ui/fields.tsx';
+import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
+import { HolderName } from '../table-cells.tsx';
 import { AdjustCardDialog } from './adjust-card-dialog.tsx';
 import { ApprovalDecision } from './approval-decision.tsx';
 import { ApprovalSubject } from './approval-subject.tsx';
@@ -16,7 +17,7 @@ const Column = DataTable.Col<Approval>;
 
 export function ApprovalList(): ReactElement {
   const strings = useStrings(approvalStrings);
-  const { amount, status } = useStrings(booksStrings);
+  const { amount, status } = useStrings(labelStrings);
   const { kinds } = useStrings(approvalRequestStrings);
   return (
     <ListPage

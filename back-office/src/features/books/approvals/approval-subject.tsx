@@ -1,8 +1,8 @@
 import type { Approval } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../platform/strings.ts';
+import { CellNote } from '../../../ui/fields.tsx';
 import { reviewStrings } from '../review/strings.ts';
-import { CellNote } from '../table-cells.tsx';
 import { approvalStrings } from './strings.ts';
 
 /** What a request concerns, besides its holder. */

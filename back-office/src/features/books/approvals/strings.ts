@@ -18,7 +18,7 @@ export const approvalStrings = defineStrings({
     rejected: 'Demande rejetée',
     adjust: 'Régulariser une carte',
     adjustDescription:
-      'Pour une recharge payée mais non créditée, passez par les écarts : elle ne pourra pas être créditée deux fois.',
+      'Pour une recharge payée mais non créditée, passez par les écarts\u00A0: elle ne pourra pas être créditée deux fois.',
     direction: 'Sens',
     directions: { credit: 'Créditer', debit: 'Débiter' },
   },

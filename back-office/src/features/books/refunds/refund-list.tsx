@@ -2,10 +2,12 @@ import type { StaffRefund } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
-import { Amount, Instant, NO_VALUE } from '../../../ui/fields.tsx';
-import { ListPage, SelectFilter } from '../../../ui/list-page.tsx';
+import { Amount, CellNote, Instant, NO_VALUE } from '../../../ui/fields.tsx';
+import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { booksStrings } from '../strings.ts';
-import { CellNote, HolderName } from '../table-cells.tsx';
+import { HolderName } from '../table-cells.tsx';
 import { RefundActions } from './refund-actions.tsx';
 import { refundStrings } from './strings.ts';
 
@@ -13,7 +15,8 @@ const Column = DataTable.Col<StaffRefund>;
 
 export function RefundList(): ReactElement {
   const { title, description, empty, columns } = useStrings(refundStrings);
-  const { amount, holder, status, openStates } = useStrings(booksStrings);
+  const { amount, holder, status } = useStrings(labelStrings);
+  const { openStates } = useStrings(booksStrings);
   return (
     <ListPage
       title={title}

@@ -4,7 +4,7 @@ export const refundStrings = defineStrings({
   fr: {
     title: 'Remboursements',
     description:
-      'Faites valider le remboursement, puis envoyez-le par Mobile Money. Le porteur peut l’annuler jusqu’à la validation.',
+      'Faites valider le remboursement, puis envoyez-le par Mobile Money. Le titulaire peut l’annuler jusqu’à la validation.',
     empty: 'Aucun remboursement à payer.',
     columns: { createdAt: 'Demandé le', reference: 'Référence' },
     statuses: { approved: 'À envoyer', paid: 'Payé', cancelled: 'Annulé' },

@@ -1,21 +1,20 @@
 import { formatNumber } from '@fuel-card/domain/format';
 import type { StationDue } from '@fuel-card/server/features/books/contract';
-import { Card } from '@mui/material';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { DataTable, ListContextProvider, useList } from 'react-admin';
+import { DataTable } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
+import { CellNote } from '../../../ui/fields.tsx';
 import { Figure, FigureRow } from '../../../ui/figures.tsx';
-import { ListTable } from '../../../ui/list-page.tsx';
+import { LocalList } from '../../../ui/list/local-list.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { booksStrings } from '../strings.ts';
-import { AwaitingApprovalBadge, CellNote } from '../table-cells.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
+import { AwaitingApprovalBadge } from '../table-cells.tsx';
 import { stationDuesStrings } from './strings.ts';
 
-const PAGE_SIZE = 25;
 const AMOUNT_FIELDS = [
   'openingUv',
   'salesUv',
@@ -30,7 +29,7 @@ const Column = DataTable.Col<StationDue>;
 
 function PayoutAction({ due }: { due: StationDue }): ReactElement {
   const strings = useStrings(stationDuesStrings);
-  const { amount } = useStrings(booksStrings);
+  const { amount } = useStrings(labelStrings);
   if (due.isAwaitingApproval) return <AwaitingApprovalBadge />;
   if (due.payableUv === 0) return <StatusBadge tone="success" label={strings.settled} />;
   return (
@@ -59,15 +58,10 @@ export function StationDuesTable({
   emptyText: string;
 }): ReactElement {
   const strings = useStrings(stationDuesStrings);
-  const { status } = useStrings(booksStrings);
+  const { status } = useStrings(labelStrings);
   const language = useLanguage();
-  const list = useList({
-    data: dues,
-    perPage: PAGE_SIZE,
-    sort: { field: 'payableUv', order: 'DESC' },
-  });
   return (
-    <ListContextProvider value={list}>
+    <>
       <FigureRow>
         {TOTAL_FIELDS.map((field) => (
           <Figure
@@ -78,30 +72,33 @@ export function StationDuesTable({
           />
         ))}
       </FigureRow>
-      <Card>
-        <ListTable title={strings.title} emptyText={emptyText}>
+      <LocalList
+        rows={dues}
+        sort={{ field: 'payableUv', order: 'DESC' }}
+        title={strings.title}
+        emptyText={emptyText}
+      >
+        <Column
+          source="name"
+          label={strings.station}
+          render={({ name, city }) => (
+            <>
+              <strong>{name}</strong>
+              <CellNote>{city}</CellNote>
+            </>
+          )}
+        />
+        {AMOUNT_FIELDS.map((field) => (
           <Column
-            source="name"
-            label={strings.station}
-            render={({ name, city }) => (
-              <>
-                <strong>{name}</strong>
-                <CellNote>{city}</CellNote>
-              </>
-            )}
+            key={field}
+            source={field}
+            label={strings.amounts[field]}
+            align="right"
+            render={(due) => formatNumber(due[field], language)}
           />
-          {AMOUNT_FIELDS.map((field) => (
-            <Column
-              key={field}
-              source={field}
-              label={strings.amounts[field]}
-              align="right"
-              render={(due) => formatNumber(due[field], language)}
-            />
-          ))}
-          <Column label={status} render={(due) => <PayoutAction due={due} />} />
-        </ListTable>
-      </Card>
-    </ListContextProvider>
+        ))}
+        <Column label={status} render={(due) => <PayoutAction due={due} />} />
+      </LocalList>
+    </>
   );
 }

@@ -7,10 +7,12 @@ import { api } from '../../../platform/api.ts';
 import { useSession } from '../../../platform/session.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
-import { ApprovalDialog, ReasonInput } from '../../../ui/approval/approval-dialog.tsx';
+import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
+import { CellNote } from '../../../ui/fields.tsx';
+import { ReasonInput } from '../../../ui/reason-input.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
 import { CardInput } from '../card-input.tsx';
-import { AwaitingApprovalBadge, CellNote, RowActions } from '../table-cells.tsx';
+import { AwaitingApprovalBadge, RowActions } from '../table-cells.tsx';
 import { reviewStrings } from './strings.ts';
 
 type ChoiceName = keyof typeof reviewStrings.en.choices;

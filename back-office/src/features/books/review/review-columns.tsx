@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useSession } from '../../../platform/session.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
-import { Amount, Instant, NO_VALUE } from '../../../ui/fields.tsx';
-import { booksStrings } from '../strings.ts';
-import { CellNote, HolderName } from '../table-cells.tsx';
+import { Amount, CellNote, Instant, NO_VALUE } from '../../../ui/fields.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
+import { HolderName } from '../table-cells.tsx';
 import { ReviewActions } from './review-actions.tsx';
 import { reviewStrings } from './strings.ts';
 
@@ -15,7 +15,7 @@ const Column = DataTable.Col<ReviewItem>;
 /** The columns of the review queue, and of a statement's exceptions. */
 export function ReviewColumns(): ReactElement {
   const { columns, kinds } = useStrings(reviewStrings);
-  const { status } = useStrings(booksStrings);
+  const { status } = useStrings(labelStrings);
   const language = useLanguage();
   const { network } = useSession();
 

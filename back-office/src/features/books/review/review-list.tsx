@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../platform/strings.ts';
-import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
+import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { booksStrings } from '../strings.ts';
 import { ReviewColumns } from './review-columns.tsx';
 import { reviewStrings } from './strings.ts';
 
 export function ReviewList(): ReactElement {
   const strings = useStrings(reviewStrings);
-  const { status, openStates } = useStrings(booksStrings);
+  const { status } = useStrings(labelStrings);
+  const { openStates } = useStrings(booksStrings);
   return (
     <ListPage
       title={strings.title}

@@ -24,7 +24,7 @@ export const reviewStrings = defineStrings({
         'La carte a été créditée, mais le relevé ne montre pas ce paiement. S’il date de la fin de la période, attendez le relevé suivant.',
       amount_mismatch: 'L’opérateur déclare un autre montant que celui de la recharge.',
       duplicate_payment:
-        'Ce paiement figure une deuxième fois. Si le porteur n’a payé qu’une fois, classez l’écart sans suite.',
+        'Ce paiement figure une deuxième fois. Si le titulaire n’a payé qu’une fois, classez l’écart sans suite.',
       unknown_reference: 'Ce paiement ne correspond à aucune recharge connue.',
       failure_after_success: 'L’opérateur a annoncé un échec pour une recharge déjà créditée.',
       payer_erased: 'Cette recharge a été payée après l’effacement du compte et de son numéro.',

@@ -7,10 +7,9 @@ import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { formatPeriod } from '../../../ui/calendar/format-days.ts';
-import { Instant, RowLink } from '../../../ui/fields.tsx';
-import { ListPage } from '../../../ui/list-page.tsx';
-import { booksStrings } from '../strings.ts';
-import { CellNote } from '../table-cells.tsx';
+import { CellNote, Instant, RowLink } from '../../../ui/fields.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { StatementStatus } from './outcomes.tsx';
 import { statementStrings } from './strings.ts';
 
@@ -18,7 +17,7 @@ const Column = DataTable.Col<Statement>;
 
 export function StatementList(): ReactElement {
   const strings = useStrings(statementStrings);
-  const { status } = useStrings(booksStrings);
+  const { status } = useStrings(labelStrings);
   const language = useLanguage();
   const importButton = (
     <Button

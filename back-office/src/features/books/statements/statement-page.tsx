@@ -1,20 +1,17 @@
 import { Card, Tab, Tabs } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { ListBase } from 'react-admin';
 import { useParams } from 'react-router-dom';
 import { api } from '../../../platform/api.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { formatPeriod } from '../../../ui/calendar/format-days.ts';
-import { ListTable } from '../../../ui/list-page.tsx';
+import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Page } from '../../../ui/page.tsx';
 import { QueryState } from '../../../ui/query-state.tsx';
 import { ReviewColumns } from '../review/review-columns.tsx';
 import { OutcomeFigures, StatementStatus } from './outcomes.tsx';
 import { StatementLines } from './statement-lines.tsx';
 import { statementStrings } from './strings.ts';
-
-const LIST_OPTIONS = { perPage: 25, disableSyncWithLocation: true, storeKey: false } as const;
 
 type TabName = keyof typeof statementStrings.en.tabs;
 
@@ -33,27 +30,17 @@ function StatementTabs({ statementId }: { statementId: string }): ReactElement {
       </Tabs>
       <div role="tabpanel" aria-label={tabs[tabName]}>
         {tabName === 'exceptions' && (
-          <ListBase
+          <RelatedList
             resource="review-items"
-            filter={{ statementId }}
+            parentFilter={{ statementId }}
             sort={{ field: 'kind', order: 'ASC' }}
-            {...LIST_OPTIONS}
+            title={tabs.exceptions}
+            emptyText={noExceptions}
           >
-            <ListTable title={tabs.exceptions} emptyText={noExceptions}>
-              <ReviewColumns />
-            </ListTable>
-          </ListBase>
+            <ReviewColumns />
+          </RelatedList>
         )}
-        {tabName === 'lines' && (
-          <ListBase
-            resource="statement-lines"
-            filter={{ statementId }}
-            sort={{ field: 'position', order: 'ASC' }}
-            {...LIST_OPTIONS}
-          >
-            <StatementLines />
-          </ListBase>
-        )}
+        {tabName === 'lines' && <StatementLines statementId={statementId} />}
       </div>
     </Card>
   );

@@ -23,7 +23,7 @@ export const statementStrings = defineStrings({
     reconciled: 'Rapproché',
     describeOpenCount: (count: number) => `${formatNumber(count, 'fr')} à traiter`,
     describeOtherOperator: (count: number) =>
-      `Lignes écartées car leur recharge est d’un autre opérateur : ${formatNumber(count, 'fr')}.`,
+      `Lignes écartées car leur recharge est d’un autre opérateur\u00A0: ${formatNumber(count, 'fr')}.`,
     mostlyUnpaid:
       'La plupart des recharges de la période manquent dans ce fichier. Vérifiez l’opérateur, la période et les colonnes avant d’importer.',
     tabs: { exceptions: 'Écarts', lines: 'Toutes les lignes' },
@@ -49,9 +49,10 @@ export const statementStrings = defineStrings({
       negative:
         'Le montant est négatif. Indiquez la colonne du type d’opération pour écarter les sorties, ou retirez la ligne.',
       other_currency: 'Ce n’est pas la devise du réseau.',
-      unknown_status: 'Statut inconnu. Remplacez-le par « Réussi » ou « Échoué ».',
+      unknown_status:
+        'Statut inconnu. Remplacez-le par «\u00A0Réussi\u00A0» ou «\u00A0Échoué\u00A0».',
       unknown_type:
-        'Type inconnu. Remplacez-le par « Paiement » ou « Reversement », ou ne choisissez aucune colonne de type.',
+        'Type inconnu. Remplacez-le par «\u00A0Paiement\u00A0» ou «\u00A0Reversement\u00A0», ou ne choisissez aucune colonne de type.',
     },
   },
   en: {

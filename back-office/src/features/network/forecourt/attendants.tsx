@@ -1,14 +1,16 @@
 import type { Attendant, IssuedPin } from '@fuel-card/server/features/network/contract';
+import { Card } from '@mui/material';
 import { UserPlus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { DataTable, required, TextInput } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
 import { SecretDialog } from '../../../ui/secret-dialog.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { StationTable } from './station-table.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { forecourtStrings } from './strings.ts';
 
 const Column = DataTable.Col<Attendant>;
@@ -48,6 +50,7 @@ function AttendantActions({ attendant, onPinIssued }: AttendantActionsProps): Re
 
 export function StationAttendants({ stationId }: { stationId: string }): ReactElement {
   const strings = useStrings(forecourtStrings);
+  const labels = useStrings(labelStrings);
   const [issuedPin, setIssuedPin] = useState<IssuedPin>();
 
   async function addSupervisor(body: { name: string }): Promise<void> {
@@ -72,24 +75,27 @@ export function StationAttendants({ stationId }: { stationId: string }): ReactEl
   );
   return (
     <Section title={strings.team} description={strings.teamHint} actions={addButton}>
-      <StationTable
-        resource="attendants"
-        stationId={stationId}
-        title={strings.team}
-        emptyText={strings.noAttendants}
-      >
-        <Column source="name" label={strings.name} />
-        <Column source="role" label={strings.role} render={({ role }) => strings.roles[role]} />
-        <Column label={strings.status} render={renderStatus} />
-        <Column
-          label={strings.actions}
-          align="right"
-          sx={{ whiteSpace: 'nowrap' }}
-          render={(attendant) => (
-            <AttendantActions attendant={attendant} onPinIssued={setIssuedPin} />
-          )}
-        />
-      </StationTable>
+      <Card>
+        <RelatedList
+          resource="attendants"
+          parentFilter={{ stationId }}
+          sort={{ field: 'name', order: 'ASC' }}
+          title={strings.team}
+          emptyText={strings.noAttendants}
+        >
+          <Column source="name" label={strings.name} />
+          <Column source="role" label={strings.role} render={({ role }) => strings.roles[role]} />
+          <Column label={labels.status} render={renderStatus} />
+          <Column
+            label={labels.actions}
+            align="right"
+            sx={{ whiteSpace: 'nowrap' }}
+            render={(attendant) => (
+              <AttendantActions attendant={attendant} onPinIssued={setIssuedPin} />
+            )}
+          />
+        </RelatedList>
+      </Card>
       {issuedPin && (
         <SecretDialog
           title={strings.temporaryPin}

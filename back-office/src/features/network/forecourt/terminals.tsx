@@ -1,4 +1,5 @@
 import type { PairingCode, Terminal } from '@fuel-card/server/features/network/contract';
+import { Card } from '@mui/material';
 import { Link2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { DataTable, required, TextInput, useRefresh } from 'react-admin';
@@ -6,11 +7,13 @@ import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Instant, RowLink, useFormatInstant } from '../../../ui/fields.tsx';
-import { ListPage, SearchFilter } from '../../../ui/list-page.tsx';
+import { SearchFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
 import { SecretDialog } from '../../../ui/secret-dialog.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge } from '../cells.tsx';
-import { StationTable } from './station-table.tsx';
 import { forecourtStrings } from './strings.ts';
 
 const Column = DataTable.Col<Terminal>;
@@ -32,6 +35,7 @@ function RevokeButton({ terminal: { id, name } }: { terminal: Terminal }): React
 
 function TerminalColumns(): ReactElement {
   const strings = useStrings(forecourtStrings);
+  const labels = useStrings(labelStrings);
   return (
     <>
       <Column source="name" label={strings.name} />
@@ -42,11 +46,11 @@ function TerminalColumns(): ReactElement {
       />
       <Column
         source="revokedAt"
-        label={strings.status}
+        label={labels.status}
         render={({ revokedAt }) => <ActiveBadge isActive={!revokedAt} labels={strings.statuses} />}
       />
       <Column
-        label={strings.actions}
+        label={labels.actions}
         align="right"
         render={(terminal) => !terminal.revokedAt && <RevokeButton terminal={terminal} />}
       />
@@ -128,14 +132,17 @@ export function StationTerminals({ stationId }: { stationId: string }): ReactEle
   const strings = useStrings(forecourtStrings);
   return (
     <Section title={strings.title} actions={<PairButton stationId={stationId} />}>
-      <StationTable
-        resource="terminals"
-        stationId={stationId}
-        title={strings.title}
-        emptyText={strings.noTerminals}
-      >
-        <TerminalColumns />
-      </StationTable>
+      <Card>
+        <RelatedList
+          resource="terminals"
+          parentFilter={{ stationId }}
+          sort={{ field: 'name', order: 'ASC' }}
+          title={strings.title}
+          emptyText={strings.noTerminals}
+        >
+          <TerminalColumns />
+        </RelatedList>
+      </Card>
     </Section>
   );
 }

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { BooleanInput, DataTable, required, TextInput } from 'react-admin';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { Amount } from '../../../ui/fields.tsx';
-import { ListPage } from '../../../ui/list-page.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput, DecimalInput } from '../../../ui/number-inputs.tsx';
 import { InputRow, Section } from '../../../ui/page.tsx';
 import { CreateLink, CreatePage, EditPage } from '../../../ui/record-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge, PictureLink } from '../cells.tsx';
 import { PictureInput } from '../picture-input.tsx';
 import { operatorStrings } from './strings.ts';
@@ -19,6 +20,7 @@ const Column = DataTable.Col<Operator>;
 
 export function OperatorList(): ReactElement {
   const strings = useStrings(operatorStrings);
+  const labels = useStrings(labelStrings);
   const language = useLanguage();
   return (
     <ListPage
@@ -56,7 +58,7 @@ export function OperatorList(): ReactElement {
       />
       <Column
         source="active"
-        label={strings.status}
+        label={labels.status}
         render={({ active }) => <ActiveBadge isActive={active} labels={strings.statuses} />}
       />
     </ListPage>

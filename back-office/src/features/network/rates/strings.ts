@@ -17,7 +17,6 @@ export const operatorStrings = defineStrings({
     formatPercent: (value: string) => `${value}\u00A0%`,
     minAmount: 'Recharge minimale',
     maxAmount: 'Recharge maximale',
-    status: 'État',
     statuses: { true: 'Proposé', false: 'Suspendu' },
     active: 'Proposé aux titulaires',
   },
@@ -37,7 +36,6 @@ export const operatorStrings = defineStrings({
     formatPercent: (value) => `${value}%`,
     minAmount: 'Minimum top-up',
     maxAmount: 'Maximum top-up',
-    status: 'Status',
     statuses: { true: 'Offered', false: 'Suspended' },
     active: 'Offered to holders',
   },
@@ -56,7 +54,7 @@ export const ruleStrings = defineStrings({
       `Un achat de ${spend} rapporte ${points} points, soit ${value}.`,
     ceilings: 'Plafonds par carte',
     ceilingsHint:
-      'À remplir si votre régulateur en fixe : un champ vide ne limite rien. Un plafond ne refuse jamais un montant déjà encaissé ou remboursé.',
+      'À remplir si votre régulateur en fixe\u00A0: un champ vide ne limite rien. Un plafond ne refuse jamais un montant déjà encaissé ou remboursé.',
     ceilingLabels: {
       maxBalanceUv: 'Solde',
       maxMonthlyTopUpUv: 'Recharges par mois',

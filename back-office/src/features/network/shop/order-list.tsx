@@ -8,8 +8,10 @@ import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
 import { Amount, Instant } from '../../../ui/fields.tsx';
-import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
+import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { orderStrings } from './strings.ts';
 
 const STATUS_BADGES = {
@@ -65,6 +67,7 @@ function OrderActions({ order }: { order: Order }): ReactElement {
 
 export function OrderList(): ReactElement {
   const strings = useStrings(orderStrings);
+  const labels = useStrings(labelStrings);
   return (
     <ListPage
       title={strings.title}
@@ -74,7 +77,7 @@ export function OrderList(): ReactElement {
       filters={
         <>
           <SearchFilter label={strings.search} />
-          <SelectFilter source="status" label={strings.status} options={strings.statuses} />
+          <SelectFilter source="status" label={labels.status} options={strings.statuses} />
         </>
       }
     >
@@ -85,7 +88,7 @@ export function OrderList(): ReactElement {
       />
       <Column
         source="sequence"
-        label={strings.date}
+        label={labels.date}
         render={({ createdAt }) => <Instant instant={createdAt} />}
       />
       <Column label={strings.items} render={renderItems} sx={{ minWidth: 180 }} />
@@ -96,13 +99,13 @@ export function OrderList(): ReactElement {
         render={({ totalUv }) => <Amount amountUv={totalUv} />}
       />
       <Column
-        label={strings.status}
+        label={labels.status}
         render={({ status }) => (
           <StatusBadge {...STATUS_BADGES[status]} label={strings.statuses[status]} />
         )}
       />
       <Column
-        label={strings.actions}
+        label={labels.actions}
         align="right"
         render={(order) => <OrderActions order={order} />}
       />

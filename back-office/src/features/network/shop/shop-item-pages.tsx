@@ -7,11 +7,13 @@ import { submitOperation } from '../../../platform/operations.ts';
 import { toChoices, useLanguage, useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Amount } from '../../../ui/fields.tsx';
-import { ListPage, SearchFilter } from '../../../ui/list-page.tsx';
+import { SearchFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { InputRow, Section } from '../../../ui/page.tsx';
 import { CreateLink, CreatePage, EditPage } from '../../../ui/record-page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge, PictureLink } from '../cells.tsx';
 import { PictureInput } from '../picture-input.tsx';
 import { shopItemStrings } from './strings.ts';
@@ -62,6 +64,7 @@ function AdjustStockButton({
 
 export function ShopItemList(): ReactElement {
   const strings = useStrings(shopItemStrings);
+  const labels = useStrings(labelStrings);
   const language = useLanguage();
 
   function renderStatus({ active, stock }: ShopItem): ReactElement {
@@ -97,9 +100,9 @@ export function ShopItemList(): ReactElement {
         align="right"
         render={({ stock }) => formatNumber(stock, language)}
       />
-      <Column source="active" label={strings.status} render={renderStatus} />
+      <Column source="active" label={labels.status} render={renderStatus} />
       <Column
-        label={strings.actions}
+        label={labels.actions}
         align="right"
         render={(item) => <AdjustStockButton item={item} variant="text" size="small" />}
       />

@@ -5,26 +5,19 @@ import type {
   StationImportField,
   StationImportPreview,
 } from '@fuel-card/server/features/network/contract';
-import { Card, Typography } from '@mui/material';
+import { Typography } from '@mui/material';
 import { Pencil, Plus } from 'lucide-react';
-import { useMemo, type ReactElement } from 'react';
-import {
-  DataTable,
-  ListContextProvider,
-  ResourceContextProvider,
-  useList,
-  useNotify,
-  useRedirect,
-} from 'react-admin';
+import type { ReactElement } from 'react';
+import { DataTable, useNotify, useRedirect } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { Amount } from '../../../ui/fields.tsx';
 import { ImportWizard } from '../../../ui/import/import-wizard.tsx';
-import { ListTable } from '../../../ui/list-page.tsx';
+import { LocalList } from '../../../ui/list/local-list.tsx';
 import { Page } from '../../../ui/page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
 import { HoursText } from './opening-hours.tsx';
-import { importStrings, stationStrings } from './strings.ts';
+import { stationImportStrings, stationStrings } from './strings.ts';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'] as const;
 
@@ -37,52 +30,41 @@ const OUTCOME_BADGES = {
 const Column = DataTable.Col<StationImportPreview['sampleRows'][number]>;
 
 function SampleTable({ sampleRows }: Pick<StationImportPreview, 'sampleRows'>): ReactElement {
-  const strings = useStrings(importStrings);
+  const strings = useStrings(stationImportStrings);
   const labels = useStrings(stationStrings);
   const fuelNames = useStrings(FUEL_NAMES);
   const language = useLanguage();
-  const data = useMemo(
-    () => sampleRows.map((row) => ({ ...row, id: row.rowNumber })),
-    [sampleRows],
-  );
-  const list = useList({ data });
   return (
-    <ResourceContextProvider value="import-sample">
-      <ListContextProvider value={list}>
-        <Card>
-          <ListTable title={strings.sample} emptyText="">
-            <Column label={strings.rowNumber} render={({ rowNumber }) => rowNumber} />
-            <Column label={labels.name} render={({ name }) => name} sx={{ fontWeight: 600 }} />
-            <Column label={labels.city} render={({ city }) => city} />
-            <Column label={labels.lat} render={({ lat }) => formatNumber(lat, language)} />
-            <Column label={labels.lng} render={({ lng }) => formatNumber(lng, language)} />
-            <Column
-              label={labels.openingHours}
-              render={({ openingHours }) => <HoursText openingHours={openingHours} />}
-            />
-            {FUEL_TYPES.map((fuelType) => (
-              <Column
-                key={fuelType}
-                label={fuelNames[fuelType]}
-                align="right"
-                render={(row) => <Amount amountUv={row[`${fuelType}PriceUv`]} />}
-              />
-            ))}
-            <Column
-              label={strings.outcome}
-              render={({ outcome }) => (
-                <StatusBadge {...OUTCOME_BADGES[outcome]} label={strings.outcomes[outcome]} />
-              )}
-            />
-          </ListTable>
-        </Card>
-      </ListContextProvider>
-    </ResourceContextProvider>
+    <LocalList rows={sampleRows} title={strings.sample} emptyText="">
+      <Column label={strings.rowNumber} render={({ rowNumber }) => rowNumber} />
+      <Column label={labels.name} render={({ name }) => name} sx={{ fontWeight: 600 }} />
+      <Column label={labels.city} render={({ city }) => city} />
+      <Column label={labels.lat} render={({ lat }) => formatNumber(lat, language)} />
+      <Column label={labels.lng} render={({ lng }) => formatNumber(lng, language)} />
+      <Column
+        label={labels.openingHours}
+        render={({ openingHours }) => <HoursText openingHours={openingHours} />}
+      />
+      {FUEL_TYPES.map((fuelType) => (
+        <Column
+          key={fuelType}
+          label={fuelNames[fuelType]}
+          align="right"
+          render={(row) => <Amount amountUv={row[`${fuelType}PriceUv`]} />}
+        />
+      ))}
+      <Column
+        label={strings.outcome}
+        render={({ outcome }) => (
+          <StatusBadge {...OUTCOME_BADGES[outcome]} label={strings.outcomes[outcome]} />
+        )}
+      />
+    </LocalList>
   );
 }
 
 export function StationImportPage(): ReactElement {
-  const strings = useStrings(importStrings);
+  const strings = useStrings(stationImportStrings);
   const { title, name, city, lat, lng, openingHours, code } = useStrings(stationStrings);
   const { petrol, diesel } = useStrings(FUEL_NAMES);
   const language = useLanguage();

@@ -16,13 +16,15 @@ import { api } from '../../../platform/api.ts';
 import { toChoices, useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Amount, RowLink } from '../../../ui/fields.tsx';
-import { ListPage, SearchFilter, SelectFilter } from '../../../ui/list-page.tsx';
+import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { CreateLink } from '../../../ui/record-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge } from '../cells.tsx';
 import { HoursText } from './opening-hours.tsx';
 import { SelectionColumn } from './selection-column.tsx';
-import { importStrings, stationStrings } from './strings.ts';
+import { stationImportStrings, stationStrings } from './strings.ts';
 
 const Column = DataTable.Col<Station>;
 
@@ -65,7 +67,8 @@ function PriceChangeButton(): ReactElement {
 
 export function StationList(): ReactElement {
   const strings = useStrings(stationStrings);
-  const { label: importLabel } = useStrings(importStrings);
+  const labels = useStrings(labelStrings);
+  const { label: importLabel } = useStrings(stationImportStrings);
   const fuelNames = useStrings(FUEL_NAMES);
   return (
     <ListPage
@@ -90,7 +93,7 @@ export function StationList(): ReactElement {
       filters={
         <>
           <SearchFilter />
-          <SelectFilter source="active" label={strings.status} options={strings.statuses} />
+          <SelectFilter source="active" label={labels.status} options={strings.statuses} />
         </>
       }
     >
@@ -117,7 +120,7 @@ export function StationList(): ReactElement {
       ))}
       <Column
         source="active"
-        label={strings.status}
+        label={labels.status}
         render={({ active }) => <ActiveBadge isActive={active} labels={strings.statuses} />}
       />
     </ListPage>

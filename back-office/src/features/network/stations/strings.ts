@@ -16,7 +16,6 @@ export const stationStrings = defineStrings({
     openingHours: 'Horaires',
     prices: 'Prix au litre',
     pricesHint: 'Laissez vide le prix d’un carburant que la station ne vend pas.',
-    status: 'État',
     statuses: { true: 'En service', false: 'Hors service' },
     activeHint: 'Hors service, la station disparaît de l’application et ne vend plus.',
     selectPage: 'Cocher toute la page',
@@ -50,7 +49,6 @@ export const stationStrings = defineStrings({
     openingHours: 'Opening hours',
     prices: 'Prices per litre',
     pricesHint: 'Leave the price empty for a fuel that the station does not sell.',
-    status: 'Status',
     statuses: { true: 'In service', false: 'Out of service' },
     activeHint: 'Out of service, the station leaves the app and stops selling.',
     selectPage: 'Tick the whole page',
@@ -81,7 +79,7 @@ export const hoursStrings = defineStrings({
     addPeriod: 'Ajouter une plage',
     removePeriod: 'Retirer la plage',
     copyToOpenDays: 'Copier sur les autres jours ouverts',
-    hint: 'Une fermeture avant l’ouverture a lieu le lendemain. De 00:00 à 00:00 : toute la journée.',
+    hint: 'Une fermeture avant l’ouverture a lieu le lendemain. De 00:00 à 00:00\u00A0: toute la journée.',
     incomplete: 'Complétez toutes les heures',
   },
   en: {
@@ -98,16 +96,20 @@ export const hoursStrings = defineStrings({
   },
 });
 
-export const importStrings = defineStrings({
+export const stationImportStrings = defineStrings({
   fr: {
     label: 'Importer',
     title: 'Importer des stations',
     description:
-      'Une ligne par station : nom, ville, latitude et longitude, puis au besoin horaires, prix et code. Une station déjà connue est mise à jour, et une cellule vide garde sa valeur.',
+      'Une ligne par station\u00A0: nom, ville, latitude et longitude, puis au besoin horaires, prix et code. Une station déjà connue est mise à jour, et une cellule vide garde sa valeur.',
     rowNumber: 'Ligne',
     outcome: 'Effet',
     outcomes: { created: 'Nouvelle', updated: 'Modifiée', unchanged: 'Inchangée' },
-    counts: { created: 'Nouvelles :', updated: 'Modifiées :', unchanged: 'Inchangées :' },
+    counts: {
+      created: 'Nouvelles\u00A0:',
+      updated: 'Modifiées\u00A0:',
+      unchanged: 'Inchangées\u00A0:',
+    },
     sample: 'Aperçu des premières lignes',
     repeatedStation: 'Même station qu’à la ligne indiquée',
     done: 'Import terminé.',

@@ -13,7 +13,9 @@ import { Figure, FigureRow } from '../../../ui/figures.tsx';
 import { Page, Section } from '../../../ui/page.tsx';
 import { QueryState } from '../../../ui/query-state.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { Facts, RecordTable } from '../record-parts.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
+import { Facts } from '../facts.tsx';
+import { RecordTable } from '../record-table.tsx';
 import { HolderRecovery } from '../recovery/holder-recovery.tsx';
 import { supportStrings } from '../strings.ts';
 import { CardStatusBadge } from './card-status-badge.tsx';
@@ -44,7 +46,8 @@ function Warnings({ holder }: HolderProps): ReactElement[] {
 
 function HolderDetails({ holder }: HolderProps): ReactElement {
   const strings = useStrings(holderStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
+  const { device, unnamedDevice } = useStrings(supportStrings);
   const { title: searchTitle } = useStrings(searchStrings);
   const { country } = useSession().network;
   const isClosed = holder.status === 'closed';
@@ -63,7 +66,7 @@ function HolderDetails({ holder }: HolderProps): ReactElement {
       <Section title={strings.card}>
         <Facts
           facts={{
-            [common.status]: <CardStatusBadge status={holder.status} />,
+            [labels.status]: <CardStatusBadge status={holder.status} />,
             [strings.phone]: holder.phone ? formatPhone(holder.phone, country) : strings.noPhone,
             [strings.city]: holder.city,
             [strings.company]: holder.companyName,
@@ -77,12 +80,12 @@ function HolderDetails({ holder }: HolderProps): ReactElement {
       <HolderRecovery cardId={holder.id} />
       <Section title={strings.sessions}>
         <RecordTable
-          title={common.device}
+          title={device}
           emptyText={strings.noSessions}
           rows={holder.sessions}
           columns={{
-            [common.device]: ({ deviceName }) => deviceName ?? common.unnamedDevice,
-            [common.date]: ({ createdAt }) => <Instant instant={createdAt} />,
+            [device]: ({ deviceName }) => deviceName ?? unnamedDevice,
+            [labels.date]: ({ createdAt }) => <Instant instant={createdAt} />,
             [strings.proof]: ({ hasProvedPin }) =>
               hasProvedPin ? (
                 <StatusBadge tone="success" label={strings.pinProved} />

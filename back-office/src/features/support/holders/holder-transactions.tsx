@@ -3,18 +3,19 @@ import {
   TRANSACTION_TYPE_NAMES,
   type Transaction,
 } from '@fuel-card/domain/transaction';
-import { Box, Button, Card, Typography } from '@mui/material';
+import { Button, Card } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { DataTable, FilterLiveForm, ListBase } from 'react-admin';
+import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
-import { Amount, Instant, RowLink } from '../../../ui/fields.tsx';
-import { ListTable, SelectFilter } from '../../../ui/list-page.tsx';
+import { Amount, CellNote, Instant, RowLink } from '../../../ui/fields.tsx';
+import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { supportStrings } from '../strings.ts';
+import { labelStrings } from '../../../ui/strings.ts';
 import { transactionStrings } from './strings.ts';
 
 const STATUS_TONES = {
@@ -67,14 +68,14 @@ function TransactionStatus({ status, failureReason, reversedUv }: Transaction): 
   return (
     <>
       <StatusBadge tone={STATUS_TONES[status]} label={strings.statuses[status]} />
-      <Typography component="div" variant="caption" color="textSecondary">
+      <CellNote>
         {failureReason && failureTexts[failureReason]}
         {reversedUv !== undefined && (
           <>
             {strings.returned} <Amount amountUv={reversedUv} />
           </>
         )}
-      </Typography>
+      </CellNote>
     </>
   );
 }
@@ -86,51 +87,44 @@ function renderCounterparty({ counterpartyCardId, counterpartyName }: Transactio
 
 export function HolderTransactions({ cardId }: { cardId: string }): ReactElement {
   const strings = useStrings(transactionStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
   const typeNames = useStrings(TRANSACTION_TYPE_NAMES);
   return (
     <Section title={strings.title}>
-      <ListBase
-        resource="holder-transactions"
-        filter={{ cardId }}
-        sort={{ field: 'sequence', order: 'DESC' }}
-        perPage={25}
-        storeKey={false}
-        disableSyncWithLocation
-      >
-        <Box sx={{ maxWidth: 280, mb: 2 }}>
-          <FilterLiveForm>
-            <SelectFilter source="type" label={strings.type} options={typeNames} />
-          </FilterLiveForm>
-        </Box>
-        <Card>
-          <ListTable title={strings.title} emptyText={strings.empty}>
-            <Column
-              source="sequence"
-              label={common.date}
-              render={({ createdAt }) => <Instant instant={createdAt} />}
-            />
-            <Column label={strings.type} render={({ type }) => typeNames[type]} />
-            <Column label={strings.counterparty} render={renderCounterparty} />
-            <Column
-              label={strings.receipt}
-              render={({ receiptNumber }) => receiptNumber}
-              sx={{ whiteSpace: 'nowrap' }}
-            />
-            <Column
-              label={common.amount}
-              align="right"
-              render={({ amountUv }) => <Amount amountUv={amountUv} />}
-            />
-            <Column label={common.status} render={(row) => <TransactionStatus {...row} />} />
-            <Column
-              label={common.actions}
-              align="right"
-              render={(row) => <TransactionAction {...row} />}
-            />
-          </ListTable>
-        </Card>
-      </ListBase>
+      <Card>
+        <RelatedList
+          resource="holder-transactions"
+          parentFilter={{ cardId }}
+          sort={{ field: 'sequence', order: 'DESC' }}
+          filters={<SelectFilter source="type" label={strings.type} options={typeNames} />}
+          title={strings.title}
+          emptyText={strings.empty}
+        >
+          <Column
+            source="sequence"
+            label={labels.date}
+            render={({ createdAt }) => <Instant instant={createdAt} />}
+          />
+          <Column label={strings.type} render={({ type }) => typeNames[type]} />
+          <Column label={strings.counterparty} render={renderCounterparty} />
+          <Column
+            label={strings.receipt}
+            render={({ receiptNumber }) => receiptNumber}
+            sx={{ whiteSpace: 'nowrap' }}
+          />
+          <Column
+            label={labels.amount}
+            align="right"
+            render={({ amountUv }) => <Amount amountUv={amountUv} />}
+          />
+          <Column label={labels.status} render={(row) => <TransactionStatus {...row} />} />
+          <Column
+            label={labels.actions}
+            align="right"
+            render={(row) => <TransactionAction {...row} />}
+          />
+        </RelatedList>
+      </Card>
     </Section>
   );
 }

@@ -7,15 +7,15 @@ import { useStrings } from '../../../platform/strings.ts';
 import { RowLink } from '../../../ui/fields.tsx';
 import { Page, Section } from '../../../ui/page.tsx';
 import { RequestForm, SubmitButton } from '../../../ui/request-form.tsx';
-import { RecordTable } from '../record-parts.tsx';
-import { supportStrings } from '../strings.ts';
+import { labelStrings } from '../../../ui/strings.ts';
+import { RecordTable } from '../record-table.tsx';
 import { CardStatusBadge } from './card-status-badge.tsx';
 import { holderStrings, searchStrings } from './strings.ts';
 
 /** It is no react-admin list, whose filter would put the phone number in the URL. */
 export function SearchPage(): ReactElement {
   const strings = useStrings(searchStrings);
-  const { holder, status } = useStrings(supportStrings);
+  const { holder, status } = useStrings(labelStrings);
   const { phone, noPhone, city, company } = useStrings(holderStrings);
   const [matches, setMatches] = useState<{ items: HolderMatch[]; hasMore: boolean }>();
 

@@ -5,9 +5,10 @@ export const searchStrings = defineStrings({
     title: 'Titulaires',
     description: 'Chaque fiche que vous ouvrez est inscrite au journal.',
     text: 'Numéro de téléphone ou nom',
-    textHint: 'Ajoutez la ville ou la société pour préciser un nom.',
+    textHint: 'Ajoutez la ville ou l’entreprise pour préciser un nom.',
     search: 'Rechercher',
-    noMatches: 'Aucun titulaire trouvé. Un numéro doit être complet ; sinon, cherchez par nom.',
+    noMatches:
+      'Aucun titulaire trouvé. Un numéro doit être complet\u00A0; sinon, cherchez par nom.',
     tooManyMatches: 'Il y a d’autres résultats. Précisez la recherche.',
     matches: 'Résultats',
   },
@@ -29,7 +30,7 @@ export const holderStrings = defineStrings({
     phone: 'Numéro',
     noPhone: 'Détaché',
     city: 'Ville',
-    company: 'Société',
+    company: 'Entreprise',
     signedUp: 'Inscription',
     recoveryCode: 'Code de secours',
     recoveryCodeSet: 'Créé',
@@ -39,14 +40,14 @@ export const holderStrings = defineStrings({
     available: 'Disponible',
     points: 'Points',
     recoveryRequired:
-      'Trop de codes PIN incorrects. Le titulaire doit passer par « PIN oublié » dans l’application.',
+      'Trop de codes PIN incorrects. Le titulaire doit passer par «\u00A0PIN oublié\u00A0» dans l’application.',
     signInsClosed:
       'Les nouvelles connexions sont fermées. Un appareil déjà connecté, ou un nouveau PIN, les rouvre.',
     approvedRefund:
       'Un remboursement validé attend son paiement, au numéro d’origine. Prévenez la finance si ce numéro a changé de mains.',
     describeLockout: (instant: string) => `Code PIN bloqué jusqu’au ${instant}.`,
     describePumpOnly: (instant: string) =>
-      `Code PIN remplacé : la carte ne paie qu’à la pompe jusqu’au ${instant}.`,
+      `Code PIN remplacé\u00A0: la carte ne paie qu’à la pompe jusqu’au ${instant}.`,
     sessions: 'Sessions',
     noSessions: 'Aucun appareil n’est connecté.',
     proof: 'Preuve',
@@ -95,7 +96,7 @@ export const transactionStrings = defineStrings({
       failed: 'Échouée',
       expired: 'Expirée',
     },
-    returned: 'Rendu :',
+    returned: 'Rendu\u00A0:',
     seeTopUp: 'Passerelle',
     reverse: 'Annuler le transfert',
     reverseEffect:
@@ -107,7 +108,7 @@ export const transactionStrings = defineStrings({
     type: 'Type',
     counterparty: 'With',
     receipt: 'Receipt',
-    statuses: { pending: 'Pending', succeeded: 'Succeeded', failed: 'Failed', expired: 'Expired' },
+    statuses: { pending: 'Pending', succeeded: 'Completed', failed: 'Failed', expired: 'Expired' },
     returned: 'Returned:',
     seeTopUp: 'Gateway',
     reverse: 'Reverse',

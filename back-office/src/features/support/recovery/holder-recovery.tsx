@@ -4,7 +4,7 @@ import { useGetList } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { Section } from '../../../ui/page.tsx';
 import { ErrorState } from '../../../ui/query-state.tsx';
-import { RecordTable } from '../record-parts.tsx';
+import { RecordTable } from '../record-table.tsx';
 import { useRequestColumns } from './request-columns.tsx';
 import { recoveryStrings } from './strings.ts';
 

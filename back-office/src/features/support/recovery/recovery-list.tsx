@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { RowLink } from '../../../ui/fields.tsx';
-import { ListPage, SelectFilter } from '../../../ui/list-page.tsx';
-import { supportStrings } from '../strings.ts';
+import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { useRequestColumns } from './request-columns.tsx';
 import { recoveryStrings } from './strings.ts';
 
@@ -12,7 +13,7 @@ const Column = DataTable.Col<QueuedRecoveryRequest>;
 
 export function RecoveryList(): ReactElement {
   const { title, description, empty, statuses } = useStrings(recoveryStrings);
-  const { holder, status } = useStrings(supportStrings);
+  const { holder, status } = useStrings(labelStrings);
   const columns = useRequestColumns();
   return (
     <ListPage

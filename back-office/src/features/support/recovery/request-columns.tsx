@@ -6,6 +6,7 @@ import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Instant } from '../../../ui/fields.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import {
   IdentityCheckInputs,
   LoggedReasonInput,
@@ -69,14 +70,15 @@ function RequestActions({ id, status, holderName }: QueuedRecoveryRequest): Reac
 /** The cell renderers that the queue and a holder's page share, keyed by their headers. */
 export function useRequestColumns(): Record<string, (request: QueuedRecoveryRequest) => ReactNode> {
   const strings = useStrings(recoveryStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
+  const { device, unnamedDevice } = useStrings(supportStrings);
   return {
-    [common.date]: ({ createdAt }) => <Instant instant={createdAt} />,
-    [common.device]: ({ deviceName }) => deviceName ?? common.unnamedDevice,
-    [common.status]: ({ status }) => (
+    [labels.date]: ({ createdAt }) => <Instant instant={createdAt} />,
+    [device]: ({ deviceName }) => deviceName ?? unnamedDevice,
+    [labels.status]: ({ status }) => (
       <StatusBadge tone={STATUS_TONES[status]} label={strings.statuses[status]} />
     ),
     [strings.readyAt]: ({ readyAt }) => <Instant instant={readyAt} />,
-    [common.actions]: (request) => <RequestActions {...request} />,
+    [labels.actions]: (request) => <RequestActions {...request} />,
   };
 }

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { Amount, Instant, NO_VALUE, RowLink } from '../../../ui/fields.tsx';
-import { ListPage, SelectFilter } from '../../../ui/list-page.tsx';
-import { supportStrings } from '../strings.ts';
+import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListPage } from '../../../ui/list/list-page.tsx';
+import { labelStrings } from '../../../ui/strings.ts';
 import { ReportStatusBadge } from './report-status-badge.tsx';
 import { reportStrings } from './strings.ts';
 
@@ -12,7 +13,7 @@ const Column = DataTable.Col<QueuedReport>;
 
 export function ReportList(): ReactElement {
   const strings = useStrings(reportStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
   return (
     <ListPage
       title={strings.title}
@@ -21,15 +22,15 @@ export function ReportList(): ReactElement {
       rowClick={(id) => `/top-ups/${id}`}
       sort={{ field: 'createdAt', order: 'ASC' }}
       filterDefaultValues={{ status: 'open' }}
-      filters={<SelectFilter source="status" label={common.status} options={strings.statuses} />}
+      filters={<SelectFilter source="status" label={labels.status} options={strings.statuses} />}
     >
       <Column
-        label={common.holder}
+        label={labels.holder}
         render={({ id, holderName }) => <RowLink to={`/top-ups/${id}`}>{holderName}</RowLink>}
       />
       <Column
         source="createdAt"
-        label={common.date}
+        label={labels.date}
         render={({ createdAt }) => <Instant instant={createdAt} />}
       />
       <Column label={strings.operator} render={({ operatorName }) => operatorName} />
@@ -39,12 +40,12 @@ export function ReportList(): ReactElement {
       />
       <Column
         source="amount"
-        label={common.amount}
+        label={labels.amount}
         align="right"
         render={({ amount }) => <Amount amountUv={amount} />}
       />
       <Column
-        label={common.status}
+        label={labels.status}
         render={({ status }) => <ReportStatusBadge status={status} />}
       />
     </ListPage>

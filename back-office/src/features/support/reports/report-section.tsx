@@ -7,8 +7,8 @@ import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Instant } from '../../../ui/fields.tsx';
 import { Section } from '../../../ui/page.tsx';
-import { Facts } from '../record-parts.tsx';
-import { supportStrings } from '../strings.ts';
+import { labelStrings } from '../../../ui/strings.ts';
+import { Facts } from '../facts.tsx';
 import { ReportStatusBadge } from './report-status-badge.tsx';
 import { reportStrings } from './strings.ts';
 
@@ -20,7 +20,7 @@ export function ReportSection({
   report: TopUpReport;
 }): ReactElement {
   const strings = useStrings(reportStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
   const closeDialog = (
     <ActionDialog<{ answer: string }>
       label={strings.close}
@@ -41,8 +41,8 @@ export function ReportSection({
     <Section title={strings.report} actions={report.status === 'open' && closeDialog}>
       <Facts
         facts={{
-          [common.status]: <ReportStatusBadge status={report.status} />,
-          [common.date]: <Instant instant={report.createdAt} />,
+          [labels.status]: <ReportStatusBadge status={report.status} />,
+          [labels.date]: <Instant instant={report.createdAt} />,
           [strings.operatorReference]: report.operatorReference,
           [strings.answer]: report.answer,
         }}

@@ -17,8 +17,9 @@ import { Amount, Instant } from '../../../ui/fields.tsx';
 import { Page, Section } from '../../../ui/page.tsx';
 import { QueryState } from '../../../ui/query-state.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { Facts, RecordTable } from '../record-parts.tsx';
-import { supportStrings } from '../strings.ts';
+import { labelStrings } from '../../../ui/strings.ts';
+import { Facts } from '../facts.tsx';
+import { RecordTable } from '../record-table.tsx';
 import { ReportSection } from './report-section.tsx';
 import { reportStrings, topUpStrings } from './strings.ts';
 
@@ -31,7 +32,7 @@ const STATUS_TONES = {
 
 function GatewayEvents({ events }: Pick<TopUpRecord, 'events'>): ReactElement {
   const strings = useStrings(topUpStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
   const language = useLanguage();
   return (
     <Section title={strings.events}>
@@ -40,12 +41,12 @@ function GatewayEvents({ events }: Pick<TopUpRecord, 'events'>): ReactElement {
         emptyText={strings.noEvents}
         rows={events}
         columns={{
-          [common.date]: ({ createdAt }) => <Instant instant={createdAt} />,
+          [labels.date]: ({ createdAt }) => <Instant instant={createdAt} />,
           [strings.source]: ({ source }) => strings.sources[source],
           [strings.result]: ({ status }) => strings.results[status],
-          [common.amount]: ({ amount }) => amount && formatNumber(amount, language),
+          [labels.amount]: ({ amount }) => amount && formatNumber(amount, language),
           [strings.operatorTransactionId]: ({ operatorTransactionId }) => operatorTransactionId,
-          [common.reason]: ({ reason }) => reason,
+          [labels.reason]: ({ reason }) => reason,
           [strings.effect]: ({ effect }) => strings.effects[effect],
         }}
       />
@@ -55,7 +56,7 @@ function GatewayEvents({ events }: Pick<TopUpRecord, 'events'>): ReactElement {
 
 function TopUpDetails({ topUp }: { topUp: TopUpRecord }): ReactElement {
   const strings = useStrings(topUpStrings);
-  const common = useStrings(supportStrings);
+  const labels = useStrings(labelStrings);
   const { operator } = useStrings(reportStrings);
   const { country } = useSession().network;
   const describeError = useDescribeError();
@@ -68,7 +69,7 @@ function TopUpDetails({ topUp }: { topUp: TopUpRecord }): ReactElement {
   return (
     <Page
       title={`${strings.title} ${getReceiptNumber(id)}`}
-      backLink={{ path: `/holders/${topUp.cardId}`, label: topUp.holderName || common.holder }}
+      backLink={{ path: `/holders/${topUp.cardId}`, label: topUp.holderName || labels.holder }}
       actions={
         <Button
           variant="contained"
@@ -87,11 +88,11 @@ function TopUpDetails({ topUp }: { topUp: TopUpRecord }): ReactElement {
       <Section title={strings.title}>
         <Facts
           facts={{
-            [common.status]: (
+            [labels.status]: (
               <StatusBadge tone={STATUS_TONES[status]} label={strings.statuses[status]} />
             ),
-            [common.date]: <Instant instant={topUp.createdAt} />,
-            [common.amount]: <Amount amountUv={topUp.amount} />,
+            [labels.date]: <Instant instant={topUp.createdAt} />,
+            [labels.amount]: <Amount amountUv={topUp.amount} />,
             [strings.fee]: <Amount amountUv={topUp.feeUv} />,
             [operator]: topUp.operatorName,
             [strings.payer]: payerPhone && formatPhone(payerPhone, country),
