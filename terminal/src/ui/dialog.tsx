@@ -6,7 +6,8 @@ import { useCommonStrings } from './strings.ts';
 
 interface DialogProps {
   title: string;
-  closeLabel?: string;
+  /** The closing button then says Done instead of Back. */
+  isFinished?: boolean;
   /** While busy, the dialog cannot be dismissed. */
   isBusy?: boolean;
   onClose: () => void;
@@ -20,7 +21,7 @@ function showModal(dialog: HTMLDialogElement | null): void {
 /** A modal that is open for as long as it is mounted. */
 export function Dialog({
   title,
-  closeLabel,
+  isFinished = false,
   isBusy = false,
   onClose,
   children,
@@ -44,7 +45,7 @@ export function Dialog({
         </h2>
         {children}
         <Button variant="quiet" disabled={isBusy} onClick={onClose}>
-          {closeLabel ?? t('back')}
+          {t(isFinished ? 'done' : 'back')}
         </Button>
       </div>
     </dialog>

@@ -2,6 +2,7 @@ import { ArrowLeft } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { IconButton } from './button.tsx';
 import './page.css';
+import { Form } from './form.tsx';
 import { useCommonStrings } from './strings.ts';
 
 interface PageProps {
@@ -33,26 +34,5 @@ export function Page({ title, onBack, onSubmit, footer, children }: PageProps): 
     <Form className="page" onSubmit={onSubmit}>
       {content}
     </Form>
-  );
-}
-
-interface FormProps {
-  className?: string;
-  onSubmit: () => void;
-  children: ReactNode;
-}
-
-export function Form({ className = 'stack', onSubmit, children }: FormProps): ReactElement {
-  return (
-    <form
-      className={className}
-      noValidate
-      onSubmit={(event) => {
-        event.preventDefault();
-        onSubmit();
-      }}
-    >
-      {children}
-    </form>
   );
 }

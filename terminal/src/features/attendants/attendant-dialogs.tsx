@@ -6,7 +6,7 @@ import { api } from '../../platform/api.ts';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmDialog, Dialog } from '../../ui/dialog.tsx';
 import { useErrorText } from '../../ui/error-text.ts';
-import { Form } from '../../ui/page.tsx';
+import { Form } from '../../ui/form.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { useStrings } from './strings.ts';
 
@@ -19,7 +19,7 @@ interface TemporaryPinDialogProps {
 function TemporaryPinDialog({ name, pin, onClose }: TemporaryPinDialogProps): ReactElement {
   const t = useStrings();
   return (
-    <Dialog title={t('temporaryPinOf', { name })} closeLabel={t('done')} onClose={onClose}>
+    <Dialog title={t('temporaryPinOf', { name })} isFinished onClose={onClose}>
       <div className="brand-panel">
         <output className="big-amount">{pin}</output>
       </div>

@@ -18,7 +18,6 @@ export const useStrings = defineStrings('attendants', {
     temporaryPinOf: 'Code PIN provisoire de {{name}}',
     temporaryPinAdvice:
       'Il ne s’affiche qu’une fois. À sa première connexion, le pompiste choisira son propre code.',
-    done: 'Terminé',
   },
   en: {
     title: 'Team',
@@ -35,6 +34,5 @@ export const useStrings = defineStrings('attendants', {
     temporaryPinOf: 'Temporary PIN for {{name}}',
     temporaryPinAdvice:
       'It is shown only once. The attendant will choose their own PIN when they first sign in.',
-    done: 'Done',
   },
 });

@@ -6,7 +6,7 @@ import { runOperation } from '../../platform/operations.ts';
 import { Banner, ErrorBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
-import { Form } from '../../ui/page.tsx';
+import { Form } from '../../ui/form.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { OrderLines } from './order-lines.tsx';
 import { useStrings } from './strings.ts';
@@ -40,7 +40,7 @@ export function HandOverDialog({
   return (
     <Dialog
       title={t('handOverTitle', { receiptNumber: order.receiptNumber })}
-      closeLabel={collection.isSuccess ? t('done') : undefined}
+      isFinished={collection.isSuccess}
       isBusy={collection.isPending}
       onClose={onClose}
     >

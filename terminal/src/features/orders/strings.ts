@@ -15,7 +15,6 @@ export const useStrings = defineStrings('orders', {
     pickupCodeLength: 'Le code de retrait compte {{length}} chiffres.',
     checkCode: 'Vérifier le code',
     codeAccepted: 'Code correct. Remettez ces articles au client.',
-    done: 'Terminé',
   },
   en: {
     title: 'Orders',
@@ -31,6 +30,5 @@ export const useStrings = defineStrings('orders', {
     pickupCodeLength: 'A pickup code has {{length}} digits.',
     checkCode: 'Check the code',
     codeAccepted: 'The code is right. Give the customer these items.',
-    done: 'Done',
   },
 });

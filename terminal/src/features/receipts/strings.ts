@@ -31,7 +31,7 @@ export const useStrings = defineStrings('receipts', {
     voided: 'Annulée',
     inProgress: 'En cours',
     lapsed: 'Expirée',
-    inReview: 'À régler',
+    inReview: 'En examen',
     writtenOff: 'Réglée',
     unpaid: 'Non payée',
   },

@@ -1,6 +1,5 @@
 import type { FuelType } from '@fuel-card/domain/fuel';
 import { PASS_CODE_LENGTH, PASS_TOKEN_LENGTH } from '@fuel-card/domain/pass';
-import { formatShortCode } from '@fuel-card/domain/payment-request';
 import { isRefusal } from '@fuel-card/domain/refusal';
 import type { PassClaim } from '@fuel-card/server/features/passes/contract';
 import { useMutation } from '@tanstack/react-query';
@@ -12,7 +11,7 @@ import { Page } from '../../ui/page.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { showRequest } from './current-sale.ts';
 import { FuelChoice, useSelectedFuel } from './fuel-choice.tsx';
-import { parsePassCode } from './payment-code.ts';
+import { groupCodeDigits, parsePassCode } from './payment-code.ts';
 import { useStrings } from './strings.ts';
 
 interface PassStepProps {
@@ -26,7 +25,7 @@ export function PassStep({ scannedCode = '', onBack }: PassStepProps): ReactElem
   const t = useStrings();
   const [fuelType, setFuelType] = useState<FuelType>();
   const [phone, setPhone] = useState('');
-  const [codeText, setCodeText] = useState(formatShortCode(scannedCode));
+  const [codeText, setCodeText] = useState(groupCodeDigits(scannedCode));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const fuel = useSelectedFuel(fuelType);
   const { mutate, isPending, error } = useMutation({
@@ -79,7 +78,7 @@ export function PassStep({ scannedCode = '', onBack }: PassStepProps): ReactElem
             placeholder="0000 0000 0000"
             maxLength={40}
             value={codeText}
-            onChangeText={setCodeText}
+            onChangeText={(text) => setCodeText(groupCodeDigits(text))}
             error={
               isSubmitted && !code ? t('invalidPassCode', { length: PASS_CODE_LENGTH }) : undefined
             }

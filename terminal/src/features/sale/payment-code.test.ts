@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { isPassCode, parsePaymentCode } from './payment-code.ts';
+import { groupCodeDigits, isPassCode, parsePaymentCode } from './payment-code.ts';
 
 const TOKEN = '0123456789abcdef'.repeat(2);
 
@@ -34,3 +34,15 @@ test.each(['', '0482193', '048219377', TOKEN.slice(1), 'WIFI:S:Station;;'])(
     expect(parsePaymentCode(text)).toBeUndefined();
   },
 );
+
+function typeCode(code) {
+  return [...code].reduce((text, character) => groupCodeDigits(text + character), '');
+}
+
+test('typed digits are grouped in fours', () => {
+  expect(typeCode('0482193755')).toBe('0482 1937 55');
+});
+
+test('a token that a scanner types survives the grouping of its first digits', () => {
+  expect(parsePaymentCode(typeCode(TOKEN))).toBe(TOKEN);
+});

@@ -1,5 +1,5 @@
 import { PASS_CODE_LENGTH, PASS_TOKEN_LENGTH } from '@fuel-card/domain/pass';
-import { SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
+import { formatShortCode, SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
 
 const TOKEN_PATTERN = new RegExp(`^(?:[0-9a-f]{32}|[0-9a-f]{${PASS_TOKEN_LENGTH}})$`);
 
@@ -16,7 +16,7 @@ function undoLayoutMismatch(text: string, digitRow: string): string {
 
 /** Reads the token of a QR code, as a camera, a keyboard-style scanner or a paste gives it. */
 export function parseToken(text: string): string | undefined {
-  const scannedText = text.trim().toLowerCase();
+  const scannedText = text.replace(/\s/g, '').toLowerCase();
   const corrections = MISMATCHED_DIGIT_ROWS.map((row) => undoLayoutMismatch(scannedText, row));
   return [scannedText, ...corrections].find((candidate) => TOKEN_PATTERN.test(candidate));
 }
@@ -24,6 +24,12 @@ export function parseToken(text: string): string | undefined {
 function parseDigits(text: string, digitCount: number): string | undefined {
   const digits = text.replace(/[\s.-]/g, '');
   return /^\d+$/.test(digits) && digits.length === digitCount ? digits : undefined;
+}
+
+/** Groups a code's digits in fours as they are typed. Any other text stays as it is. */
+export function groupCodeDigits(text: string): string {
+  const digits = text.replace(/\s/g, '');
+  return /^\d+$/.test(digits) ? formatShortCode(digits) : text;
 }
 
 export function parsePassCode(text: string): string | undefined {

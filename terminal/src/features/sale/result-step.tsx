@@ -35,7 +35,7 @@ const useStrings = defineStrings('sale-result', {
     expiredAdvice: 'Rien n’a été payé. Le client n’a pas répondu à temps.',
     voided: 'Annulé',
     voidedAdvice: 'Rien n’a été payé. Le client garde la totalité du montant.',
-    in_review: 'À régler',
+    in_review: 'En examen',
     in_reviewAdvice: 'Pas encore payé. La vente est enregistrée et le réseau la traitera.',
     written_off: 'Réglé',
     written_offAdvice: 'Le réseau a payé cette vente à la station.',

@@ -9,7 +9,7 @@ import { useCommonStrings } from '../../ui/strings.ts';
 import { TextField } from '../../ui/text-field.tsx';
 import { CameraScanner } from './camera-scanner.tsx';
 import { startSale } from './current-sale.ts';
-import { parsePaymentCode } from './payment-code.ts';
+import { groupCodeDigits, parsePaymentCode } from './payment-code.ts';
 import { SalesInProgress } from './sales-in-progress.tsx';
 import { useStrings } from './strings.ts';
 
@@ -59,7 +59,7 @@ export function ScanStep({ error, onTypePass }: ScanStepProps): ReactElement {
         maxLength={100}
         value={text}
         onChangeText={(newText) => {
-          setText(newText);
+          setText(groupCodeDigits(newText));
           setIsUnreadable(false);
         }}
         error={isUnreadable ? t('unreadableCode', { length: SHORT_CODE_LENGTH }) : undefined}

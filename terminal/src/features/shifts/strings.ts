@@ -27,7 +27,7 @@ export const useStrings = defineStrings('shifts', {
     gross: 'Ventes encaissées',
     corrections: 'Corrections ({{correctionCount}})',
     net: 'Total net',
-    inReview: 'À régler par le réseau',
+    inReview: 'En examen par le réseau',
     notInTotal: 'Hors total',
   },
   en: {
