@@ -5,7 +5,7 @@ export const ACCOUNT_NAMES = {
   fr: {
     operator: 'Opérateur',
     bank: 'Banque (versements)',
-    card: 'Cartes des porteurs',
+    card: 'Cartes des titulaires',
     station: 'Stations',
     refunds_owed: 'Remboursements dus',
     fees: 'Frais de recharge',

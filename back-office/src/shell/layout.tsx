@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useNotify } from 'react-admin';
+import { useLocation } from 'react-router-dom';
 import { operations } from '../platform/operations.ts';
 import { SessionContext, sessionQuery, useSession } from '../platform/session.ts';
 import { useStrings } from '../platform/strings.ts';
@@ -32,6 +33,14 @@ function useOperationRecovery(): void {
     }
   });
   useEffect(() => void reportOutcomes(), []);
+}
+
+/** react-admin does this only for its own links. */
+function useScrollReset(): void {
+  const { pathname } = useLocation();
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [pathname]);
 }
 
 function TopBar(): ReactElement {
@@ -67,6 +76,7 @@ function TopBar(): ReactElement {
 function SignedInLayout({ children }: { children: ReactNode }): ReactElement {
   const isWide = useMediaQuery((theme) => theme.breakpoints.up('md'), { noSsr: true });
   useOperationRecovery();
+  useScrollReset();
   return (
     <Box sx={{ display: isWide ? 'flex' : 'block', alignItems: 'flex-start' }}>
       {isWide ? (

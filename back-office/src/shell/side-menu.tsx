@@ -2,7 +2,7 @@ import { alpha, Box, ButtonBase, IconButton, Tooltip, Typography } from '@mui/ma
 import { LogOut } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useLogout } from 'react-admin';
-import { NavLink } from 'react-router-dom';
+import { NavLink, useMatch } from 'react-router-dom';
 import { MENU_GROUPS, type MenuEntry } from '../feature.ts';
 import { menuEntries } from '../features.ts';
 import { useSession } from '../platform/session.ts';
@@ -19,11 +19,18 @@ interface SideMenuProps {
   onNavigate?: () => void;
 }
 
+/** An admin's menu is taller than a laptop's screen. */
+function scrollToLink(link: HTMLElement | null): void {
+  link?.scrollIntoView({ block: 'nearest' });
+}
+
 function MenuLink({ entry, onNavigate }: SideMenuProps & { entry: MenuEntry }): ReactElement {
   const colors = usePalette();
   const { title } = useStrings(entry.strings);
+  const isCurrent = useMatch({ path: entry.path, end: false }) !== null;
   return (
     <ButtonBase
+      ref={isCurrent ? scrollToLink : undefined}
       component={NavLink}
       to={entry.path}
       onClick={onNavigate}
@@ -31,7 +38,8 @@ function MenuLink({ entry, onNavigate }: SideMenuProps & { entry: MenuEntry }): 
         display: 'flex',
         justifyContent: 'flex-start',
         gap: 1.5,
-        minHeight: { xs: 48, md: 34 },
+        minHeight: { xs: 48, md: 30 },
+        scrollMarginBlock: 40,
         px: 1.5,
         borderRadius: 1,
         typography: 'body2',
@@ -90,7 +98,7 @@ export function SideMenu({ onNavigate }: SideMenuProps): ReactElement {
       stripeSize={64}
       sx={{ display: 'flex', flexDirection: 'column', width: MENU_WIDTH, height: '100dvh' }}
     >
-      <Box sx={{ pl: 3, pr: 7, pt: 2.5, pb: 0.5 }}>
+      <Box sx={{ pl: 3, pr: 7, pt: 2, pb: 1 }}>
         <BrandName networkName={network.name} />
       </Box>
       <Box

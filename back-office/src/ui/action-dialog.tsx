@@ -8,7 +8,7 @@ import {
   type ButtonProps,
 } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type MouseEvent, type ReactElement, type ReactNode } from 'react';
 import { useNotify, useRefresh } from 'react-admin';
 import { useFormState } from 'react-hook-form';
 import { useStrings } from '../platform/strings.ts';
@@ -21,10 +21,21 @@ interface ActionDialogProps<Values>
   label: string;
   icon?: LucideIcon;
   title?: string;
+  /** Names the record that the action applies to. */
+  subject?: string;
   description?: ReactNode;
   submitLabel?: string;
   successText?: string;
 }
+
+const BUTTON_ROW_STYLES = {
+  display: 'flex',
+  flexWrap: 'wrap-reverse',
+  justifyContent: 'flex-end',
+  gap: 1,
+  mt: 1,
+  '& > button': { flexGrow: { xs: 1, sm: 0 } },
+};
 
 function CancelButton({ onClick }: { onClick: () => void }): ReactElement {
   const strings = useStrings(uiStrings);
@@ -41,6 +52,7 @@ export function ActionDialog<Values = object>({
   label,
   icon: Icon,
   title = label,
+  subject,
   description,
   submitLabel = label,
   successText,
@@ -52,6 +64,12 @@ export function ActionDialog<Values = object>({
   const [isOpen, setIsOpen] = useState(false);
   const notify = useNotify();
   const refresh = useRefresh();
+
+  function openDialog(event: MouseEvent): void {
+    // The button may be in a clickable table row.
+    event.stopPropagation();
+    setIsOpen(true);
+  }
 
   async function submitAndClose(values: Values): Promise<void> {
     await onSubmit(values);
@@ -65,7 +83,7 @@ export function ActionDialog<Values = object>({
       <Button
         variant="outlined"
         startIcon={Icon && <Icon size={18} />}
-        onClick={() => setIsOpen(true)}
+        onClick={openDialog}
         {...buttonProps}
       >
         {label}
@@ -74,12 +92,19 @@ export function ActionDialog<Values = object>({
         open={isOpen}
         // A stray click outside the dialog must not discard what was typed.
         onClose={(_, reason) => setIsOpen(reason === 'backdropClick')}
-        // React bubbles a portal's clicks to its parent, which may be a clickable table row.
+        // React also bubbles a portal's clicks to that row.
         onClick={(event) => event.stopPropagation()}
         maxWidth="xs"
         fullWidth
       >
-        <DialogTitle>{title}</DialogTitle>
+        <DialogTitle>
+          {title}
+          {subject && (
+            <Typography component="span" sx={{ display: 'block', mt: 0.5, fontWeight: 600 }}>
+              {subject}
+            </Typography>
+          )}
+        </DialogTitle>
         <DialogContent>
           {description && (
             <Typography component="div" color="textSecondary" sx={{ mb: 2 }}>
@@ -88,9 +113,7 @@ export function ActionDialog<Values = object>({
           )}
           <RequestForm defaultValues={defaultValues} onSubmit={submitAndClose}>
             {children}
-            <Box
-              sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 1, mt: 1 }}
-            >
+            <Box sx={BUTTON_ROW_STYLES}>
               <CancelButton onClick={() => setIsOpen(false)} />
               <SubmitButton color={buttonProps.color}>{submitLabel}</SubmitButton>
             </Box>

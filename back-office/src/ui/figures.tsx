@@ -16,7 +16,7 @@ export function Figure({ label, value, unit, caption }: FigureProps): ReactEleme
   return (
     <Box
       sx={{
-        flex: '1 1 168px',
+        flex: { xs: '1 1 50%', sm: '1 1 168px' },
         p: 2,
         mr: '-1px',
         mb: '-1px',
@@ -28,7 +28,10 @@ export function Figure({ label, value, unit, caption }: FigureProps): ReactEleme
       <Typography component="dt" variant="body2" color="textSecondary">
         {label}
       </Typography>
-      <Typography component="dd" variant="h1" sx={{ mt: 0.5, whiteSpace: 'nowrap' }}>
+      <Typography
+        component="dd"
+        sx={{ mt: 0.5, whiteSpace: 'nowrap', typography: { xs: 'h2', sm: 'h1' } }}
+      >
         {formatNumber(value, language)}
         {unit && (
           <Typography

@@ -1,10 +1,14 @@
 import { Button, Skeleton, Stack, Typography } from '@mui/material';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { CircleAlert, Inbox, type LucideIcon } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { useDescribeError } from '../platform/errors.ts';
 import { useStrings } from '../platform/strings.ts';
 import { uiStrings } from './strings.ts';
+
+/** For a react-admin page that shows `ErrorState`. By default, a failed read is also notified. */
+export const INLINE_ERROR_OPTIONS = { onError: noop };
 
 export function LoadingState(): ReactElement {
   const strings = useStrings(uiStrings);

@@ -13,7 +13,7 @@ import {
 import { Link, Navigate } from 'react-router-dom';
 import { useStrings } from '../platform/strings.ts';
 import { Page } from './page.tsx';
-import { ErrorState, LoadingState } from './query-state.tsx';
+import { ErrorState, INLINE_ERROR_OPTIONS, LoadingState } from './query-state.tsx';
 import { SubmitButton } from './request-form.tsx';
 import { uiStrings } from './strings.ts';
 
@@ -126,7 +126,7 @@ export function EditPage<Item extends RaRecord>({
     <EditBase<Item>
       mutationMode="pessimistic"
       mutationOptions={{ onSuccess }}
-      redirectOnError={false}
+      queryOptions={INLINE_ERROR_OPTIONS}
       render={renderPage}
     />
   );

@@ -26,6 +26,7 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
         // Turns off hinting, which on Linux joins the dot of Barlow's "i" to its stem.
         '*': { textRendering: 'geometricPrecision' },
         body: { fontVariantNumeric: 'tabular-nums' },
+        '::-webkit-search-cancel-button': { filter: 'grayscale(1)' },
         '.lucide': { flexShrink: 0 },
       },
     },
@@ -80,8 +81,12 @@ function createComponentStyles(colors: Palette): ThemeOptions['components'] {
     MuiTableCell: {
       styleOverrides: {
         root: { borderBottom: hairline },
-        sizeSmall: { padding: '10px 16px' },
-        paddingCheckbox: { padding: '0 0 0 12px' },
+        sizeSmall: {
+          padding: 10,
+          '&:first-of-type': { paddingLeft: 16 },
+          '&:last-of-type': { paddingRight: 16 },
+        },
+        paddingCheckbox: { padding: 0 },
         head: { color: colors.textMuted, fontSize: '0.8125rem', whiteSpace: 'nowrap' },
       },
     },

@@ -28,7 +28,7 @@ export function Queues({ queues }: Dashboard): ReactElement {
           to={path}
           divider
           disableGutters
-          sx={{ gap: 1.5, py: 2 }}
+          sx={{ gap: 1.5, py: 2, '&:last-child': { border: 0 } }}
         >
           {queues[field] > 0 ? (
             <Clock size={20} color={colors.warning} />

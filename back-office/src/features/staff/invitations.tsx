@@ -79,7 +79,7 @@ export function ResetAccessButton({ member }: { member: StaffMember }): ReactEle
         label={strings.reset}
         icon={KeyRound}
         color="error"
-        title={member.fullName}
+        subject={member.fullName}
         description={strings.resetEffect}
         onSubmit={async () =>
           setInvitation(await api.request('POST /staff/members/:id/reset', { params }))

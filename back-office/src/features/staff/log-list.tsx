@@ -4,18 +4,19 @@ import { Box, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { isPlainObject } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { DataTable, useGetList, useTranslate } from 'react-admin';
+import { useGetList, useTranslate } from 'react-admin';
 import { api } from '../../platform/api.ts';
 import { useLanguage, useStrings } from '../../platform/strings.ts';
 import { Instant, NO_VALUE } from '../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../ui/list/filters.tsx';
+import { ListColumn } from '../../ui/list/list-column.tsx';
 import { ListPage } from '../../ui/list/list-page.tsx';
 import { labelStrings } from '../../ui/strings.ts';
 import { logStrings } from './strings.ts';
 
 const MAX_FILTER_MEMBERS = 1_000;
 
-const Column = DataTable.Col<StaffLogEntry>;
+const Column = ListColumn<StaffLogEntry>;
 
 function useDescribeAction(): (action: string) => string {
   const translate = useTranslate();
@@ -54,10 +55,11 @@ function LogFilters(): ReactElement {
   );
 }
 
-function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement {
+function EntryDetails({ details }: Pick<StaffLogEntry, 'details'>): ReactElement | null {
   const strings = useStrings(logStrings);
   const language = useLanguage();
   const translate = useTranslate();
+  if (Object.keys(details).length === 0) return null;
 
   function formatValue(field: string, value: unknown): string {
     if (value === null || value === undefined || value === '') return NO_VALUE;

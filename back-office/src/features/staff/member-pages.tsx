@@ -1,10 +1,11 @@
 import type { StaffMember } from '@fuel-card/server/features/staff/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { BooleanInput, DataTable, required, TextInput } from 'react-admin';
+import { BooleanInput, required, TextInput } from 'react-admin';
 import { useSession } from '../../platform/session.ts';
 import { useStrings } from '../../platform/strings.ts';
 import { Instant, RowLink } from '../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../ui/list/filters.tsx';
+import { ListColumn } from '../../ui/list/list-column.tsx';
 import { ListPage } from '../../ui/list/list-page.tsx';
 import { Section } from '../../ui/page.tsx';
 import { EditPage } from '../../ui/record-page.tsx';
@@ -20,7 +21,7 @@ const STATUS_TONES = {
   deactivated: 'neutral',
 } as const;
 
-const Column = DataTable.Col<StaffMember>;
+const Column = ListColumn<StaffMember>;
 
 export function MemberList(): ReactElement {
   const strings = useStrings(staffStrings);

@@ -4,7 +4,7 @@ import { NO_VALUE } from '../../ui/fields.tsx';
 
 /** Values keyed by their labels. */
 export function Facts({ facts }: { facts: Record<string, ReactNode> }): ReactElement {
-  const gridTemplateColumns = 'repeat(auto-fill, minmax(180px, 1fr))';
+  const gridTemplateColumns = 'repeat(auto-fill, minmax(min(180px, 45%), 1fr))';
   return (
     <Box component="dl" sx={{ display: 'grid', gridTemplateColumns, gap: 2, m: 0 }}>
       {Object.entries(facts).map(([label, value]) => (

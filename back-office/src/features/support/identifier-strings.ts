@@ -39,7 +39,7 @@ export const supportIdentifierStrings = defineStrings({
     logFields: {
       reason: 'Motif',
       identityMethod: 'Vérification',
-      revokesRecoveryCode: 'Code de secours annulé',
+      revokesRecoveryCode: 'Code de secours invalidé',
     },
   },
   en: {

@@ -1,6 +1,7 @@
-import { Box, Table, TableBody, TableCell, TableHead, TableRow, Typography } from '@mui/material';
+import { Table, TableBody, TableCell, TableHead, TableRow, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { NO_VALUE } from '../../ui/fields.tsx';
+import { TableFrame } from '../../ui/list/table-frame.tsx';
 
 interface RecordTableProps<Row> {
   title: string;
@@ -19,7 +20,7 @@ export function RecordTable<Row extends { id: string }>({
 }: RecordTableProps<Row>): ReactElement {
   if (rows.length === 0) return <Typography color="textSecondary">{emptyText}</Typography>;
   return (
-    <Box role="group" aria-label={title} tabIndex={0} sx={{ overflowX: 'auto' }}>
+    <TableFrame title={title}>
       <Table size="small">
         <TableHead>
           <TableRow>
@@ -32,12 +33,14 @@ export function RecordTable<Row extends { id: string }>({
           {rows.map((row) => (
             <TableRow key={row.id}>
               {Object.entries(columns).map(([header, renderCell]) => (
-                <TableCell key={header}>{renderCell(row) ?? NO_VALUE}</TableCell>
+                <TableCell key={header} data-label={header}>
+                  {renderCell(row) ?? NO_VALUE}
+                </TableCell>
               ))}
             </TableRow>
           ))}
         </TableBody>
       </Table>
-    </Box>
+    </TableFrame>
   );
 }

@@ -1,11 +1,12 @@
 import type { RowError } from '@fuel-card/server/documents/import/contract';
 import type { ReactElement } from 'react';
-import { DataTable, useTranslate } from 'react-admin';
+import { useTranslate } from 'react-admin';
 import { useStrings } from '../../platform/strings.ts';
+import { ListColumn } from '../list/list-column.tsx';
 import { LocalList } from '../list/local-list.tsx';
 import { importStrings } from './strings.ts';
 
-const Column = DataTable.Col<RowError>;
+const Column = ListColumn<RowError>;
 
 interface RowErrorsProps {
   errors: RowError[];

@@ -1,4 +1,4 @@
-import { Box } from '@mui/material';
+import { LinearProgress } from '@mui/material';
 import { isEqual } from 'es-toolkit';
 import { SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { DataTable, Pagination, useListContext, type DataTableProps } from 'reac
 import { useStrings } from '../../platform/strings.ts';
 import { EmptyState, ErrorState, LoadingState } from '../query-state.tsx';
 import { uiStrings } from '../strings.ts';
+import { TableFrame } from './table-frame.tsx';
 
 export const DEFAULT_PAGE_SIZE = 25;
 
@@ -19,7 +20,7 @@ export interface ListTableProps {
   rowClick?: DataTableProps['rowClick'];
   /** With these filter values, the list counts as unfiltered. */
   filterDefaultValues?: object;
-  /** `DataTable.Col` elements. */
+  /** `ListColumn` elements. */
   children: ReactNode;
 }
 
@@ -49,12 +50,8 @@ export function ListTable({
     list.page === 1 && !list.hasNextPage && list.data.length <= DEFAULT_PAGE_SIZE;
   return (
     <>
-      <Box
-        role="group"
-        aria-label={title}
-        tabIndex={0}
-        sx={{ overflowX: 'auto', outlineOffset: -2 }}
-      >
+      {list.isPlaceholderData && <LinearProgress aria-label={strings.loading} sx={{ mb: -0.5 }} />}
+      <TableFrame title={title}>
         <DataTable
           rowClick={rowClick}
           hover={rowClick !== false}
@@ -63,7 +60,7 @@ export function ListTable({
         >
           {children}
         </DataTable>
-      </Box>
+      </TableFrame>
       {!fitsSmallestPage && <Pagination rowsPerPageOptions={PAGE_SIZES} />}
     </>
   );

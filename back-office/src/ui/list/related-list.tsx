@@ -1,6 +1,7 @@
 import { Box } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { ListBase, type SortPayload } from 'react-admin';
+import { INLINE_ERROR_OPTIONS } from '../query-state.tsx';
 import { ListFilters } from './filters.tsx';
 import { DEFAULT_PAGE_SIZE, ListTable, type ListTableProps } from './list-table.tsx';
 
@@ -27,6 +28,7 @@ export function RelatedList({
       filter={parentFilter}
       sort={sort}
       perPage={DEFAULT_PAGE_SIZE}
+      queryOptions={INLINE_ERROR_OPTIONS}
       storeKey={false}
       disableSyncWithLocation
     >

@@ -1,10 +1,10 @@
 import type { Approval } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { approvalRequestStrings } from '../../../ui/approval/strings.ts';
 import { Amount, CellNote, Instant } from '../../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { HolderName } from '../table-cells.tsx';
@@ -13,7 +13,7 @@ import { ApprovalDecision } from './approval-decision.tsx';
 import { ApprovalSubject } from './approval-subject.tsx';
 import { approvalStrings } from './strings.ts';
 
-const Column = DataTable.Col<Approval>;
+const Column = ListColumn<Approval>;
 
 export function ApprovalList(): ReactElement {
   const strings = useStrings(approvalStrings);

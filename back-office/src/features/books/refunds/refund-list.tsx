@@ -1,9 +1,9 @@
 import type { StaffRefund } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { Amount, CellNote, Instant, NO_VALUE } from '../../../ui/fields.tsx';
 import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { booksStrings } from '../strings.ts';
@@ -11,7 +11,7 @@ import { HolderName } from '../table-cells.tsx';
 import { RefundActions } from './refund-actions.tsx';
 import { refundStrings } from './strings.ts';
 
-const Column = DataTable.Col<StaffRefund>;
+const Column = ListColumn<StaffRefund>;
 
 export function RefundList(): ReactElement {
   const { title, description, empty, columns } = useStrings(refundStrings);

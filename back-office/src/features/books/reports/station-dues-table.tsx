@@ -2,12 +2,12 @@ import { formatNumber } from '@fuel-card/domain/format';
 import type { StationDue } from '@fuel-card/server/features/books/contract';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
 import { CellNote } from '../../../ui/fields.tsx';
 import { Figure, FigureRow } from '../../../ui/figures.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { LocalList } from '../../../ui/list/local-list.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
@@ -25,7 +25,7 @@ const AMOUNT_FIELDS = [
 ] as const;
 const TOTAL_FIELDS = ['salesUv', 'payoutsUv', 'closingUv', 'payableUv'] as const;
 
-const Column = DataTable.Col<StationDue>;
+const Column = ListColumn<StationDue>;
 
 function PayoutAction({ due }: { due: StationDue }): ReactElement {
   const strings = useStrings(stationDuesStrings);
@@ -36,7 +36,7 @@ function PayoutAction({ due }: { due: StationDue }): ReactElement {
     <ApprovalDialog<{ amountUv: number }>
       label={strings.pay}
       size="small"
-      title={due.name}
+      subject={due.name}
       description={strings.payDescription}
       defaultValues={{ amountUv: due.payableUv }}
       onRequest={(justification, { amountUv }) =>

@@ -1,16 +1,16 @@
 import { formatNumber } from '@fuel-card/domain/format';
 import type { ReviewItem } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useSession } from '../../../platform/session.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { Amount, CellNote, Instant, NO_VALUE } from '../../../ui/fields.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { HolderName } from '../table-cells.tsx';
 import { ReviewActions } from './review-actions.tsx';
 import { reviewStrings } from './strings.ts';
 
-const Column = DataTable.Col<ReviewItem>;
+const Column = ListColumn<ReviewItem>;
 
 /** The columns of the review queue, and of a statement's exceptions. */
 export function ReviewColumns(): ReactElement {

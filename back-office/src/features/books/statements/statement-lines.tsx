@@ -1,15 +1,15 @@
 import type { StatementLine } from '@fuel-card/server/features/books/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { formatDay } from '../../../ui/calendar/format-days.ts';
 import { Amount, CellNote, NO_VALUE } from '../../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { OutcomeBadge } from './outcomes.tsx';
 import { statementStrings } from './strings.ts';
 
-const Column = DataTable.Col<StatementLine>;
+const Column = ListColumn<StatementLine>;
 
 export function StatementLines({ statementId }: { statementId: string }): ReactElement {
   const { tabs, noLines, columns, fields, outcomes } = useStrings(statementStrings);

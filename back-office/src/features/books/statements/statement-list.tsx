@@ -3,17 +3,17 @@ import type { Statement } from '@fuel-card/server/features/books/contract';
 import { Button } from '@mui/material';
 import { FileUp } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { formatPeriod } from '../../../ui/calendar/format-days.ts';
 import { CellNote, Instant, RowLink } from '../../../ui/fields.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { StatementStatus } from './outcomes.tsx';
 import { statementStrings } from './strings.ts';
 
-const Column = DataTable.Col<Statement>;
+const Column = ListColumn<Statement>;
 
 export function StatementList(): ReactElement {
   const strings = useStrings(statementStrings);

@@ -2,10 +2,11 @@ import type { Attendant, IssuedPin } from '@fuel-card/server/features/network/co
 import { Card } from '@mui/material';
 import { UserPlus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { DataTable, required, TextInput } from 'react-admin';
+import { required, TextInput } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
 import { SecretDialog } from '../../../ui/secret-dialog.tsx';
@@ -13,7 +14,7 @@ import { StatusBadge } from '../../../ui/status-badge.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { forecourtStrings } from './strings.ts';
 
-const Column = DataTable.Col<Attendant>;
+const Column = ListColumn<Attendant>;
 
 interface AttendantActionsProps {
   attendant: Attendant;
@@ -27,7 +28,7 @@ function AttendantActions({ attendant, onPinIssued }: AttendantActionsProps): Re
     <>
       <ActionDialog
         label={strings.resetPin}
-        title={attendant.name}
+        subject={attendant.name}
         description={strings.resetPinEffect}
         variant="text"
         size="small"
@@ -37,7 +38,7 @@ function AttendantActions({ attendant, onPinIssued }: AttendantActionsProps): Re
       />
       <ActionDialog
         label={strings.remove}
-        title={attendant.name}
+        subject={attendant.name}
         description={strings.removeEffect}
         variant="text"
         size="small"

@@ -2,12 +2,13 @@ import type { PairingCode, Terminal } from '@fuel-card/server/features/network/c
 import { Card } from '@mui/material';
 import { Link2 } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { DataTable, required, TextInput, useRefresh } from 'react-admin';
+import { required, TextInput, useRefresh } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Instant, RowLink, useFormatInstant } from '../../../ui/fields.tsx';
 import { SearchFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
@@ -16,14 +17,14 @@ import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge } from '../cells.tsx';
 import { forecourtStrings } from './strings.ts';
 
-const Column = DataTable.Col<Terminal>;
+const Column = ListColumn<Terminal>;
 
 function RevokeButton({ terminal: { id, name } }: { terminal: Terminal }): ReactElement {
   const strings = useStrings(forecourtStrings);
   return (
     <ActionDialog
       label={strings.revoke}
-      title={name}
+      subject={name}
       description={strings.revokeEffect}
       variant="text"
       size="small"

@@ -2,9 +2,10 @@ import { formatNumber } from '@fuel-card/domain/format';
 import { RATE_PERCENT_LIMITS } from '@fuel-card/domain/network-limits';
 import type { Operator } from '@fuel-card/server/features/network/contract';
 import type { ReactElement } from 'react';
-import { BooleanInput, DataTable, required, TextInput } from 'react-admin';
+import { BooleanInput, required, TextInput } from 'react-admin';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { Amount } from '../../../ui/fields.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput, DecimalInput } from '../../../ui/number-inputs.tsx';
 import { InputRow, Section } from '../../../ui/page.tsx';
@@ -16,7 +17,7 @@ import { operatorStrings } from './strings.ts';
 
 const NEW_OPERATOR = { active: true };
 
-const Column = DataTable.Col<Operator>;
+const Column = ListColumn<Operator>;
 
 export function OperatorList(): ReactElement {
   const strings = useStrings(operatorStrings);

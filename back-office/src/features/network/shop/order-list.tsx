@@ -2,13 +2,13 @@ import { isOrderOpen } from '@fuel-card/domain/shop';
 import type { Order } from '@fuel-card/server/features/network/contract';
 import { PackageCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
-import { Amount, Instant } from '../../../ui/fields.tsx';
+import { Amount, CellNote, Instant } from '../../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
@@ -21,7 +21,7 @@ const STATUS_BADGES = {
   cancelled: { tone: 'neutral' },
 } as const;
 
-const Column = DataTable.Col<Order>;
+const Column = ListColumn<Order>;
 
 function renderItems({ items }: Order): ReactElement[] {
   return items.map(({ itemId, qty, name }) => (
@@ -39,7 +39,7 @@ function OrderActions({ order }: { order: Order }): ReactElement {
       {order.status === 'placed' && (
         <ActionDialog
           label={strings.markReady}
-          title={order.receiptNumber}
+          subject={order.receiptNumber}
           description={strings.markReadyEffect}
           variant="text"
           size="small"
@@ -49,7 +49,7 @@ function OrderActions({ order }: { order: Order }): ReactElement {
       {isOrderOpen(order.status) && (
         <ApprovalDialog
           label={strings.refund}
-          title={order.receiptNumber}
+          subject={order.receiptNumber}
           description={strings.refundEffect}
           variant="text"
           size="small"
@@ -82,14 +82,17 @@ export function OrderList(): ReactElement {
       }
     >
       <Column
-        label={strings.receiptNumber}
-        render={({ receiptNumber }) => receiptNumber}
-        sx={{ fontWeight: 600, whiteSpace: 'nowrap' }}
-      />
-      <Column
         source="sequence"
-        label={labels.date}
-        render={({ createdAt }) => <Instant instant={createdAt} />}
+        label={strings.order}
+        sx={{ whiteSpace: 'nowrap' }}
+        render={({ receiptNumber, createdAt }) => (
+          <>
+            <strong>{receiptNumber}</strong>
+            <CellNote>
+              <Instant instant={createdAt} />
+            </CellNote>
+          </>
+        )}
       />
       <Column label={strings.items} render={renderItems} sx={{ minWidth: 180 }} />
       <Column label={strings.station} render={({ stationName }) => stationName} />

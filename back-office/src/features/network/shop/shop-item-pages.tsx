@@ -2,12 +2,13 @@ import { formatNumber } from '@fuel-card/domain/format';
 import type { ShopItem } from '@fuel-card/server/features/network/contract';
 import type { ButtonProps } from '@mui/material';
 import type { ReactElement } from 'react';
-import { BooleanInput, DataTable, RadioButtonGroupInput, required, TextInput } from 'react-admin';
+import { BooleanInput, RadioButtonGroupInput, required, TextInput } from 'react-admin';
 import { submitOperation } from '../../../platform/operations.ts';
 import { toChoices, useLanguage, useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Amount } from '../../../ui/fields.tsx';
 import { SearchFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { InputRow, Section } from '../../../ui/page.tsx';
@@ -20,7 +21,7 @@ import { shopItemStrings } from './strings.ts';
 
 const NEW_ITEM = { active: true };
 
-const Column = DataTable.Col<ShopItem>;
+const Column = ListColumn<ShopItem>;
 
 interface StockMovement {
   direction: 'add' | 'remove';
@@ -45,7 +46,7 @@ function AdjustStockButton({
     <ActionDialog<StockMovement>
       {...button}
       label={strings.adjustStock}
-      title={item.name}
+      subject={item.name}
       description={strings.describeStock(formatNumber(item.stock, language))}
       successText={strings.stockAdjusted}
       defaultValues={{ direction: 'add' }}

@@ -11,7 +11,7 @@ import { InputRow, Section } from '../../../ui/page.tsx';
 import { CreatePage, EditPage } from '../../../ui/record-page.tsx';
 import { StationAttendants } from '../forecourt/attendants.tsx';
 import { StationTerminals } from '../forecourt/terminals.tsx';
-import { OpeningHoursInput } from './opening-hours.tsx';
+import { OpeningHoursInput } from './opening-hours-input.tsx';
 import { stationStrings } from './strings.ts';
 
 const NEW_STATION = { openingHours: '', active: true };

@@ -8,15 +8,16 @@ import type {
 import { Typography } from '@mui/material';
 import { Pencil, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable, useNotify, useRedirect } from 'react-admin';
+import { useNotify, useRedirect } from 'react-admin';
 import { api } from '../../../platform/api.ts';
 import { useLanguage, useStrings } from '../../../platform/strings.ts';
 import { Amount } from '../../../ui/fields.tsx';
 import { ImportWizard } from '../../../ui/import/import-wizard.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { LocalList } from '../../../ui/list/local-list.tsx';
 import { Page } from '../../../ui/page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
-import { HoursText } from './opening-hours.tsx';
+import { HoursText } from './hours-text.tsx';
 import { stationImportStrings, stationStrings } from './strings.ts';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'] as const;
@@ -27,7 +28,7 @@ const OUTCOME_BADGES = {
   unchanged: { tone: 'neutral' },
 } as const;
 
-const Column = DataTable.Col<StationImportPreview['sampleRows'][number]>;
+const Column = ListColumn<StationImportPreview['sampleRows'][number]>;
 
 function SampleTable({ sampleRows }: Pick<StationImportPreview, 'sampleRows'>): ReactElement {
   const strings = useStrings(stationImportStrings);

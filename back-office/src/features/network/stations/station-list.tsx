@@ -5,7 +5,6 @@ import { FileUp, Tag } from 'lucide-react';
 import type { ReactElement } from 'react';
 import {
   BooleanInput,
-  DataTable,
   RadioButtonGroupInput,
   required,
   useListContext,
@@ -17,16 +16,17 @@ import { toChoices, useStrings } from '../../../platform/strings.ts';
 import { ActionDialog } from '../../../ui/action-dialog.tsx';
 import { Amount, RowLink } from '../../../ui/fields.tsx';
 import { SearchFilter, SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { AmountInput } from '../../../ui/number-inputs.tsx';
 import { CreateLink } from '../../../ui/record-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { ActiveBadge } from '../cells.tsx';
-import { HoursText } from './opening-hours.tsx';
+import { HoursText } from './hours-text.tsx';
 import { SelectionColumn } from './selection-column.tsx';
 import { stationImportStrings, stationStrings } from './strings.ts';
 
-const Column = DataTable.Col<Station>;
+const Column = ListColumn<Station>;
 
 function PriceChangeButton(): ReactElement {
   const { priceChange: strings } = useStrings(stationStrings);

@@ -5,8 +5,8 @@ export const actionStrings = defineStrings({
     freeze: 'Geler la carte',
     freezeEffect:
       'Les paiements s’arrêtent et tous les appareils sont déconnectés. La carte reçoit toujours de l’argent.',
-    revokesRecoveryCode: 'Annuler aussi le code de secours, s’il a pu être volé',
-    revokeCode: 'Annuler le code de secours',
+    revokesRecoveryCode: 'Invalider aussi le code de secours, s’il a pu être volé',
+    revokeCode: 'Invalider le code de secours',
     revokeCodeEffect:
       'À faire si le code a pu être volé. Seule l’assistance pourra alors dégeler la carte.',
     unfreeze: 'Dégeler la carte',

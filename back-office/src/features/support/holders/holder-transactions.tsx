@@ -5,13 +5,13 @@ import {
 } from '@fuel-card/domain/transaction';
 import { Button, Card } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { api } from '../../../platform/api.ts';
 import { useStrings } from '../../../platform/strings.ts';
 import { ApprovalDialog } from '../../../ui/approval/approval-dialog.tsx';
 import { Amount, CellNote, Instant, RowLink } from '../../../ui/fields.tsx';
 import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { RelatedList } from '../../../ui/list/related-list.tsx';
 import { Section } from '../../../ui/page.tsx';
 import { StatusBadge } from '../../../ui/status-badge.tsx';
@@ -25,7 +25,7 @@ const STATUS_TONES = {
   expired: 'neutral',
 } as const;
 
-const Column = DataTable.Col<Transaction>;
+const Column = ListColumn<Transaction>;
 
 function TransactionAction({
   id,
@@ -48,7 +48,7 @@ function TransactionAction({
   return (
     <ApprovalDialog
       label={strings.reverse}
-      title={receiptNumber}
+      subject={receiptNumber}
       description={strings.reverseEffect}
       variant="text"
       size="small"

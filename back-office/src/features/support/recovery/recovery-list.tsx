@@ -1,15 +1,15 @@
 import type { QueuedRecoveryRequest } from '@fuel-card/server/features/support/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { RowLink } from '../../../ui/fields.tsx';
 import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { useRequestColumns } from './request-columns.tsx';
 import { recoveryStrings } from './strings.ts';
 
-const Column = DataTable.Col<QueuedRecoveryRequest>;
+const Column = ListColumn<QueuedRecoveryRequest>;
 
 export function RecoveryList(): ReactElement {
   const { title, description, empty, statuses } = useStrings(recoveryStrings);

@@ -28,7 +28,7 @@ const STATUS_TONES = {
 function RequestActions({ id, status, holderName }: QueuedRecoveryRequest): ReactElement {
   const strings = useStrings(recoveryStrings);
   const params = { id };
-  const dialogProps = { title: holderName, variant: 'text', size: 'small' } as const;
+  const dialogProps = { subject: holderName, variant: 'text', size: 'small' } as const;
   return (
     <>
       {status === 'pending' && (

@@ -1,15 +1,15 @@
 import type { QueuedReport } from '@fuel-card/server/features/support/contract';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
 import { Amount, Instant, NO_VALUE, RowLink } from '../../../ui/fields.tsx';
 import { SelectFilter } from '../../../ui/list/filters.tsx';
+import { ListColumn } from '../../../ui/list/list-column.tsx';
 import { ListPage } from '../../../ui/list/list-page.tsx';
 import { labelStrings } from '../../../ui/strings.ts';
 import { ReportStatusBadge } from './report-status-badge.tsx';
 import { reportStrings } from './strings.ts';
 
-const Column = DataTable.Col<QueuedReport>;
+const Column = ListColumn<QueuedReport>;
 
 export function ReportList(): ReactElement {
   const strings = useStrings(reportStrings);

@@ -1,10 +1,8 @@
-import { DAY_CODES } from '@fuel-card/domain/opening-hours';
 import type { Station } from '@fuel-card/server/features/network/contract';
 import { FormControlLabel, FormHelperText, Radio, RadioGroup } from '@mui/material';
 import { useState, type ReactElement } from 'react';
 import { InputHelperText, useInput, useRecordContext } from 'react-admin';
 import { useStrings } from '../../../platform/strings.ts';
-import { NO_VALUE } from '../../../ui/fields.tsx';
 import { DayEditor } from './day-editor.tsx';
 import { hoursStrings, stationStrings } from './strings.ts';
 import {
@@ -13,23 +11,6 @@ import {
   INCOMPLETE_HOURS,
   type WeekDraft,
 } from './week-draft.ts';
-
-const SHORT_DAY_LENGTH = 3;
-
-/** Shows stored hours with the day names of the current language. */
-export function HoursText({ openingHours }: Pick<Station, 'openingHours'>): string {
-  const { modes, days, closed } = useStrings(hoursStrings);
-  if (openingHours === '') return NO_VALUE;
-  if (openingHours === '24/7') return modes.always;
-  return DAY_CODES.reduce(
-    (text, code, index) =>
-      text.replace(
-        new RegExp(`\\b${code}\\b`, 'g'),
-        days[index]?.slice(0, SHORT_DAY_LENGTH) ?? code,
-      ),
-    openingHours.replaceAll('off', closed),
-  );
-}
 
 export function OpeningHoursInput(): ReactElement {
   const strings = useStrings(hoursStrings);
