@@ -1,6 +1,5 @@
 import { LoaderCircle, WifiOff } from 'lucide-react';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { useLocation } from 'react-router';
 import { isCheckingStore } from '../platform/operations.ts';
 import { useStore } from '../platform/store.ts';
 import { isReachableStore } from '../platform/stores.ts';
@@ -29,7 +28,6 @@ interface AppFrameProps {
 export function AppFrame({ navigation, children }: AppFrameProps): ReactElement {
   const t = useCommonStrings();
   const state = use(TerminalStateContext);
-  const { pathname } = useLocation();
   const subtitleParts = state ? [state.terminalName, state.attendant?.name] : [t('appName')];
   return (
     <div className="app-frame">
@@ -43,8 +41,7 @@ export function AppFrame({ navigation, children }: AppFrameProps): ReactElement 
         </div>
         <ConnectionStatus />
       </header>
-      {/* The key resets the scroll position on each navigation. */}
-      <main key={pathname}>{children}</main>
+      <main>{children}</main>
       {navigation}
     </div>
   );

@@ -1,4 +1,5 @@
 import { useId, type ReactElement } from 'react';
+import { FieldError } from './field-error.tsx';
 import './choice-group.css';
 
 interface Choice<Value> {
@@ -42,11 +43,7 @@ export function ChoiceGroup<Value extends string>({
           </span>
         </label>
       ))}
-      {error && (
-        <p className="field-error" role="alert">
-          {error}
-        </p>
-      )}
+      {error && <FieldError text={error} />}
     </fieldset>
   );
 }

@@ -85,8 +85,8 @@ const useStrings = defineStrings('errors', {
   fr: {
     noAnswer: 'Le serveur n’a pas répondu. Vérifiez la connexion, puis réessayez.',
     unexpected: 'Cette action n’a pas abouti. Réessayez.',
-    attemptsLeft_one: 'Il reste {{count}} essai.',
-    attemptsLeft_other: 'Il reste {{count}} essais.',
+    attemptsLeft_one: 'Il reste {{count}}\u00A0essai.',
+    attemptsLeft_other: 'Il reste {{count}}\u00A0essais.',
     retryIn: 'Réessayez dans {{minutes}}\u00A0min.',
   },
   en: {

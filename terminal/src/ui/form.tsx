@@ -1,22 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-interface FormProps {
-  className?: string;
+interface FormProps extends ComponentProps<'form'> {
   onSubmit: () => void;
-  children: ReactNode;
 }
 
-export function Form({ className = 'stack', onSubmit, children }: FormProps): ReactElement {
+export function Form({ onSubmit, ...props }: FormProps): ReactElement {
   return (
     <form
-      className={className}
+      className="stack"
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
         onSubmit();
       }}
-    >
-      {children}
-    </form>
+      {...props}
+    />
   );
 }

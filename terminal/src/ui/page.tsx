@@ -15,6 +15,11 @@ interface PageProps {
   children: ReactNode;
 }
 
+/** The steps of a sale share one route, so the scroll position is reset by page, not by route. */
+function scrollToTop(page: HTMLElement | null): void {
+  page?.closest('main')?.scrollTo(0, 0);
+}
+
 export function Page({ title, onBack, onSubmit, footer, children }: PageProps): ReactElement {
   const t = useCommonStrings();
   const content = (
@@ -29,9 +34,14 @@ export function Page({ title, onBack, onSubmit, footer, children }: PageProps): 
       {footer && <div className="page-footer screen-only">{footer}</div>}
     </>
   );
-  if (!onSubmit) return <div className="page">{content}</div>;
+  if (!onSubmit)
+    return (
+      <div ref={scrollToTop} className="page">
+        {content}
+      </div>
+    );
   return (
-    <Form className="page" onSubmit={onSubmit}>
+    <Form ref={scrollToTop} className="page" onSubmit={onSubmit}>
       {content}
     </Form>
   );

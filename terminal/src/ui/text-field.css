@@ -32,6 +32,9 @@
     color: var(--color-border);
     font-weight: 400;
   }
+  > input::-webkit-search-cancel-button {
+    filter: grayscale(1);
+  }
   &:focus-within {
     outline: 3px solid var(--color-primary);
     outline-offset: -1px;
@@ -40,10 +43,4 @@
     border-color: var(--color-danger);
     outline-color: var(--color-danger);
   }
-}
-
-.field-error {
-  color: var(--color-danger);
-  font: var(--font-caption);
-  font-weight: 600;
 }

@@ -1,4 +1,5 @@
 import { useId, type ComponentProps, type ReactElement } from 'react';
+import { FieldError } from './field-error.tsx';
 import './text-field.css';
 
 interface TextFieldProps extends Omit<ComponentProps<'input'>, 'onChange'> {
@@ -36,11 +37,7 @@ export function TextField({
         />
         {unit && <span className="muted">{unit}</span>}
       </div>
-      {error && (
-        <p id={errorId} className="field-error" role="alert">
-          {error}
-        </p>
-      )}
+      {error && <FieldError id={errorId} text={error} />}
     </div>
   );
 }

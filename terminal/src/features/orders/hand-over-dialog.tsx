@@ -39,11 +39,12 @@ export function HandOverDialog({
 
   return (
     <Dialog
-      title={t('handOverTitle', { receiptNumber: order.receiptNumber })}
+      title={t('handOverTitle')}
       isFinished={collection.isSuccess}
       isBusy={collection.isPending}
       onClose={onClose}
     >
+      <p className="muted">{order.receiptNumber}</p>
       {collection.isSuccess ? (
         <>
           <Banner tone="success">{t('codeAccepted')}</Banner>

@@ -69,14 +69,20 @@ export function CameraScanner({ onToken }: { onToken: (token: string) => void })
           </>
         ) : (
           <>
-            <QrCode size={64} strokeWidth={1.5} />
+            {problem === 'cameraUnavailable' ? (
+              <p className="centered" role="status">
+                {t(problem)}
+              </p>
+            ) : (
+              <QrCode size={64} strokeWidth={1.5} />
+            )}
             <Button variant="accent" icon={Camera} onClick={() => switchCamera('on')}>
               {t('turnCameraOn')}
             </Button>
           </>
         )}
       </div>
-      {problem && <Banner tone="warning">{t(problem)}</Banner>}
+      {problem === 'foreignQrCode' && <Banner tone="warning">{t(problem)}</Banner>}
     </>
   );
 }

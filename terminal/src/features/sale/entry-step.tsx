@@ -7,6 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Page } from '../../ui/page.tsx';
 import { parseQuantity, type QuantityEntry } from '../../ui/quantity-entry.ts';
 import { QuantityFields } from '../../ui/quantity-fields.tsx';
+import { AmountChips } from './amount-chips.tsx';
 import { FuelChoice, useSelectedFuel } from './fuel-choice.tsx';
 import { useStrings } from './strings.ts';
 
@@ -79,18 +80,20 @@ export function EntryStep({
         priceUv={fuel?.priceUv}
         isSubmitted={submittedKind === 'fixed'}
       />
-      <div className="stack">
-        <p className="caption centered">{t('fillAdvice')}</p>
-        <Button
-          variant="secondary"
-          icon={Fuel}
-          disabled={isBusy}
-          isBusy={isBusy && submittedKind === 'fill'}
-          onClick={requestFill}
-        >
-          {t('fillTank')}
-        </Button>
-      </div>
+      <AmountChips
+        onSelect={(amountUv) =>
+          onChange({ ...draft, entry: { field: 'amount', text: String(amountUv) } })
+        }
+      />
+      <Button
+        variant="secondary"
+        icon={Fuel}
+        disabled={isBusy}
+        isBusy={isBusy && submittedKind === 'fill'}
+        onClick={requestFill}
+      >
+        {t('fillTank')}
+      </Button>
     </Page>
   );
 }

@@ -48,7 +48,12 @@ export function PourStep({ request }: { request: PaymentRequest }): ReactElement
     >
       {hasLapsed ? (
         <>
-          <h1>{t('holdLapsed')}</h1>
+          <div>
+            <h1>{t('holdLapsed')}</h1>
+            <p className="muted">
+              {formatFuel(fuelType)} · {t('upTo', { amount: formatUv(ceilingUv) })}
+            </p>
+          </div>
           <Banner tone="warning">{t('holdLapsedAdvice')}</Banner>
         </>
       ) : (

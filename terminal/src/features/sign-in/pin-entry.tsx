@@ -4,9 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { api } from '../../platform/api.ts';
 import { setTerminalState } from '../../platform/terminal-state.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { useErrorText } from '../../ui/error-text.ts';
+import { FieldError } from '../../ui/field-error.tsx';
 import { Page } from '../../ui/page.tsx';
 import { PinPad } from '../../ui/pin-pad.tsx';
 import { useStrings } from './strings.ts';
@@ -76,7 +76,7 @@ export function PinEntry({
       }
     >
       <p aria-live="polite">{t(step.name)}</p>
-      {step.error && <Banner tone="danger">{step.error}</Banner>}
+      {step.error && <FieldError text={step.error} />}
     </Page>
   );
 }

@@ -84,7 +84,6 @@ export function StationPage(): ReactElement {
   return (
     <Page title={t('title')}>
       <FuelStock />
-      <LanguageChoice />
       {attendant?.role === 'supervisor' && (
         <Button variant="secondary" icon={Users} onClick={() => void navigate('attendants')}>
           {t('team')}
@@ -99,6 +98,7 @@ export function StationPage(): ReactElement {
       >
         {t('signOut')}
       </Button>
+      <LanguageChoice />
     </Page>
   );
 }
