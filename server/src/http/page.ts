@@ -7,8 +7,6 @@ export interface PageQuery {
   order?: 'ASC' | 'DESC';
   /** Search text. */
   q?: string;
-  /** Comma-separated ids. */
-  ids?: string;
 }
 
 export interface Page<Item> {

@@ -4,14 +4,12 @@ import Joi from 'joi';
 import type { Knex } from 'knex';
 import type { Database } from '../platform/database/connection.ts';
 import type { Page, PageQuery } from './page.ts';
-import { createTextSchema, UUID_PATTERN } from './schemas.ts';
-import { reportProblem } from './validate.ts';
+import { createTextSchema } from './schemas.ts';
 
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 2_000;
 const MAX_PAGE_NUMBER = 10_000;
 const MAX_COUNTED_ROWS = 10_000;
-const MAX_IDS_LENGTH = 8_000;
 
 /** Without `sort`, the list is ordered by the first of `sortFields`. */
 export function createPageQuerySchema(
@@ -26,13 +24,6 @@ export function createPageQuerySchema(
       .default(sortFields[0]),
     order: Joi.string().valid('ASC', 'DESC').default(defaultOrder),
     q: createTextSchema(100, { isBlankAbsent: true }),
-    ids: Joi.string()
-      .max(MAX_IDS_LENGTH)
-      .custom((ids: string, helpers) =>
-        ids.split(',').every((id) => UUID_PATTERN.test(id))
-          ? ids
-          : reportProblem(helpers, 'not_a_uuid'),
-      ),
   };
 }
 
@@ -71,11 +62,10 @@ async function countMatches(
 export async function readPage<Item extends { id: string }>(
   database: Database,
   source: Knex.QueryBuilder,
-  { page = 1, perPage = DEFAULT_PAGE_SIZE, sort = 'id', order, q, ids }: PageQuery,
+  { page = 1, perPage = DEFAULT_PAGE_SIZE, sort = 'id', order, q }: PageQuery,
   { searchFields, filters = {}, sortColumns = {} }: PageOptions<Item> = {},
 ): Promise<Page<Item>> {
   const matches = database.from(source.as('items')).where(omitBy(filters, isUndefined));
-  if (ids) matches.whereIn('id', ids.split(','));
   if (q && searchFields) applySearch(matches, searchFields, q);
 
   const offset = (page - 1) * perPage;

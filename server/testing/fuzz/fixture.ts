@@ -28,7 +28,6 @@ const FIELD_EXAMPLES = {
   feeUv: [60],
   firstDay: ['2027-01-01'],
   fromAmountUv: [AMOUNT_UV],
-  ids: [undefined, randomUUID()],
   lastDay: ['2027-01-31'],
   litres: ['4'],
   lPer100km: ['6,4'],
