@@ -3,8 +3,9 @@ import type { Language, Localized } from '@fuel-card/domain/language';
 import { SMS_CODE_LENGTH } from '@fuel-card/domain/pin';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { toGsmText } from '@fuel-card/domain/sms-text';
-import { addSeconds, countSecondsUntil, DAY_SECONDS, MINUTE_SECONDS } from '@fuel-card/domain/time';
+import { addSeconds, DAY_SECONDS, MINUTE_SECONDS } from '@fuel-card/domain/time';
 import { queryRows } from '../platform/database/connection.ts';
+import { countQuotaDelaySeconds } from '../platform/quota-delay.ts';
 import { computeHmac, createRandomDigits } from '../platform/secrets.ts';
 import type { Services } from '../services.ts';
 
@@ -31,7 +32,7 @@ function enforceSendLimits(recentSends: Date[], now: Date): void {
     { reason: 'resend_delay', send: recentSends.at(-1), seconds: RESEND_DELAY_SECONDS },
   ];
   for (const { reason, send, seconds } of limits) {
-    const retryAfterSeconds = send && countSecondsUntil(addSeconds(send, seconds), now);
+    const retryAfterSeconds = countQuotaDelaySeconds(send, seconds, now);
     if (retryAfterSeconds)
       throw new RefusalError({ code: 'rate_limited', reason, retryAfterSeconds });
   }

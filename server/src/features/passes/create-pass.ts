@@ -5,7 +5,7 @@ import {
   PASS_LIFETIME_DAYS,
 } from '@fuel-card/domain/pass';
 import type { Refusal } from '@fuel-card/domain/refusal';
-import { addSeconds, countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
+import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
 import { authorizeDebit } from '../../card/debit.ts';
 import { placeHold } from '../../card/holds.ts';
 import type { PinAttempt } from '../../card/pin.ts';
@@ -20,6 +20,7 @@ import { lockRow, readRow, readRows, readWithQuery } from '../../operations/row-
 import type { Config } from '../../platform/config.ts';
 import type { Database } from '../../platform/database/connection.ts';
 import { insertRow } from '../../platform/database/row-writes.ts';
+import { countQuotaDelaySeconds } from '../../platform/quota-delay.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import { cardsTable, type CardRow } from '../../tables/cards.ts';
 import { activePassesByCard, passesTable, type PassRow } from '../../tables/passes.ts';
@@ -58,9 +59,9 @@ function findLimitRefusal(
   if (activePasses.length >= MAX_OPEN_PASSES) {
     return { code: 'limit_reached', reason: 'open_passes' };
   }
-  const blockingSendTime = sendTimes[MAX_PASS_SENDS_PER_DAY - 1];
-  if (!recipientPhone || !blockingSendTime) return undefined;
-  const retryAfterSeconds = countSecondsUntil(addSeconds(blockingSendTime, DAY_SECONDS), now);
+  if (!recipientPhone) return undefined;
+  const oldestCounted = sendTimes[MAX_PASS_SENDS_PER_DAY - 1];
+  const retryAfterSeconds = countQuotaDelaySeconds(oldestCounted, DAY_SECONDS, now);
   if (retryAfterSeconds === 0) return undefined;
   return { code: 'rate_limited', reason: 'daily_passes', retryAfterSeconds };
 }

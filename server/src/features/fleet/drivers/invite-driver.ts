@@ -1,7 +1,7 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { MAX_DRIVERS } from '@fuel-card/domain/driver-rules';
 import type { Refusal } from '@fuel-card/domain/refusal';
-import { addSeconds, countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
+import { DAY_SECONDS } from '@fuel-card/domain/time';
 import { findPumpOnlyRefusal } from '../../../card/debit.ts';
 import { checkPin, type PinAttempt } from '../../../card/pin.ts';
 import {
@@ -13,6 +13,7 @@ import {
 import { lockRow, readWithQuery } from '../../../operations/row-requests.ts';
 import type { Database } from '../../../platform/database/connection.ts';
 import { insertRow, writeWithQuery } from '../../../platform/database/row-writes.ts';
+import { countQuotaDelaySeconds } from '../../../platform/quota-delay.ts';
 import { cardsTable, type CardRow } from '../../../tables/cards.ts';
 import { driversTable, type DriverRow } from '../../../tables/drivers.ts';
 import type { InvitationInput } from '../contract.ts';
@@ -71,8 +72,7 @@ function findInvitationRefusal(
     drivers.filter((driver) => driver.phone === phone).at(-MAX_INVITATIONS_PER_NUMBER),
   ];
   for (const invitation of oldestCountedInvitations) {
-    const retryAfterSeconds =
-      invitation && countSecondsUntil(addSeconds(invitation.invitedAt, DAY_SECONDS), now);
+    const retryAfterSeconds = countQuotaDelaySeconds(invitation?.invitedAt, DAY_SECONDS, now);
     if (retryAfterSeconds)
       return { code: 'rate_limited', reason: 'invitations', retryAfterSeconds };
   }

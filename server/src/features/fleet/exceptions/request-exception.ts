@@ -1,4 +1,4 @@
-import { addSeconds, countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
+import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
 import { sendNotice } from '../../../notices/notice-writes.ts';
 import {
   acceptOperation,
@@ -9,6 +9,7 @@ import {
 import { readWithQuery } from '../../../operations/row-requests.ts';
 import type { Database } from '../../../platform/database/connection.ts';
 import { updateRow, writeWithQuery } from '../../../platform/database/row-writes.ts';
+import { countQuotaDelaySeconds } from '../../../platform/quota-delay.ts';
 import {
   driverExceptionsTable,
   type DriverExceptionRow,
@@ -53,8 +54,7 @@ export function requestException(ids: ExceptionWithDriver): Operation<DriverExce
         return acceptOperation(toDriverException(exception, now));
       }
       const oldestCounted = latestRequests[MAX_REQUESTS_PER_DAY - 1];
-      const retryAfterSeconds =
-        oldestCounted && countSecondsUntil(addSeconds(oldestCounted.createdAt, DAY_SECONDS), now);
+      const retryAfterSeconds = countQuotaDelaySeconds(oldestCounted?.createdAt, DAY_SECONDS, now);
       if (retryAfterSeconds) {
         return refuseOperation({ code: 'rate_limited', reason: 'exceptions', retryAfterSeconds });
       }

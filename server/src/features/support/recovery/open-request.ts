@@ -1,6 +1,6 @@
 import { randomUUIDv7 } from 'node:crypto';
 import { REQUEST_NUMBER_LENGTH } from '@fuel-card/domain/support';
-import { addSeconds, countSecondsUntil, DAY_SECONDS } from '@fuel-card/domain/time';
+import { addSeconds, DAY_SECONDS } from '@fuel-card/domain/time';
 import type { EmptyResponse } from '../../../http/endpoint.ts';
 import {
   acceptOperation,
@@ -10,6 +10,7 @@ import {
 } from '../../../operations/operation.ts';
 import { lockOwnedRows, lockRow, readWithQuery } from '../../../operations/row-requests.ts';
 import { writeWithQuery } from '../../../platform/database/row-writes.ts';
+import { countQuotaDelaySeconds } from '../../../platform/quota-delay.ts';
 import { createRandomDigits, hashToken } from '../../../platform/secrets.ts';
 import { cardsTable } from '../../../tables/cards.ts';
 import {
@@ -48,9 +49,8 @@ export function openRecoveryRequest(
     decide({ openRequests, latestRequests }, now) {
       if (openRequests.some((request) => isFromDevice(request, deviceKey)))
         return acceptOperation({});
-      const quotaStart = latestRequests[MAX_REQUESTS_PER_DAY - 1]?.createdAt;
-      const retryAfterSeconds =
-        quotaStart && countSecondsUntil(addSeconds(quotaStart, DAY_SECONDS), now);
+      const oldestCounted = latestRequests[MAX_REQUESTS_PER_DAY - 1];
+      const retryAfterSeconds = countQuotaDelaySeconds(oldestCounted?.createdAt, DAY_SECONDS, now);
       if (retryAfterSeconds) return refuseOperation({ code: 'rate_limited', retryAfterSeconds });
 
       const request = {
