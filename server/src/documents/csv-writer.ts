@@ -31,3 +31,13 @@ export function writeCsv(rows: CsvCell[][], language: Language): Buffer {
   const text = Papa.unparse(values, { delimiter, escapeFormulae: FORMULA_PATTERN });
   return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
 }
+
+/** One row for each record, in the order of `columns`. An absent field is an empty cell. */
+export function writeCsvRecords<Column extends string>(
+  columns: readonly Column[],
+  records: Partial<Record<NoInfer<Column>, CsvCell>>[],
+  language: Language,
+): Buffer {
+  const rows = records.map((record) => columns.map((column) => record[column] ?? null));
+  return writeCsv(rows, language);
+}

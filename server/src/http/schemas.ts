@@ -1,4 +1,5 @@
 import { FUEL_TYPES, LITRES_LIMITS } from '@fuel-card/domain/fuel';
+import { STATEMENT_FORMATS } from '@fuel-card/domain/history';
 import { LANGUAGES } from '@fuel-card/domain/language';
 import { parsePhone } from '@fuel-card/domain/phone';
 import { findPinWeakness, PIN_LENGTH } from '@fuel-card/domain/pin';
@@ -82,5 +83,7 @@ export const timeZoneSchema = Joi.string()
   );
 
 export const monthSchema = Joi.string().pattern(/^2\d{3}-(?:0[1-9]|1[0-2])$/);
+
+export const statementFormatSchema = Joi.string().valid(...STATEMENT_FORMATS);
 
 export const waitSchema = Joi.number().integer().min(0).max(MAX_WAIT_SECONDS);

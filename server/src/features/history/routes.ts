@@ -1,4 +1,4 @@
-import { STATEMENT_FORMATS, TYPES_BY_CATEGORY } from '@fuel-card/domain/history';
+import { TYPES_BY_CATEGORY } from '@fuel-card/domain/history';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { TRANSACTION_TYPES } from '@fuel-card/domain/transaction';
 import Joi from 'joi';
@@ -6,7 +6,7 @@ import { holderAccess } from '../../access/holder-access.ts';
 import type { Feature } from '../../feature.ts';
 import { createFileResponse } from '../../http/file-response.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
-import { monthSchema } from '../../http/schemas.ts';
+import { monthSchema, statementFormatSchema } from '../../http/schemas.ts';
 import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
 import type { HistoryApi } from './contract.ts';
 import { historyCursorSchema, listTransactions } from './list-transactions.ts';
@@ -59,12 +59,7 @@ const routes: Routes<HistoryApi> = {
   'GET /statement': defineRoute({
     summary: "Export a month's statement, with its opening and closing balance",
     access: holderAccess,
-    query: {
-      month: monthSchema.required(),
-      format: Joi.string()
-        .valid(...STATEMENT_FORMATS)
-        .required(),
-    },
+    query: { month: monthSchema.required(), format: statementFormatSchema.required() },
     async handle({ caller: { cardId }, query: { month, format } }, services) {
       await services.rateLimits.countDocumentRequest(cardId);
       const { maxLineCount, writeStatement } = STATEMENT_WRITERS[format];

@@ -2,7 +2,7 @@ import { FUEL_NAMES } from '@fuel-card/domain/fuel';
 import type { Language } from '@fuel-card/domain/language';
 import { getReceiptNumber, TRANSACTION_TYPE_NAMES } from '@fuel-card/domain/transaction';
 import { createCsvTimeFormat } from '../../documents/csv-time-format.ts';
-import { writeCsv, type CsvCell } from '../../documents/csv-writer.ts';
+import { writeCsvRecords, type CsvCell } from '../../documents/csv-writer.ts';
 import type { Statement, StatementLine } from './read-statement.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
 
@@ -55,6 +55,5 @@ export function writeStatementCsv(statement: Statement): Buffer {
     ...lines.map((line) => toRecord(line, language, timeFormat)),
     { operation: texts.closingBalance, balance: closingUv },
   ];
-  const rows = records.map((record) => COLUMNS.map((column) => record[column] ?? null));
-  return writeCsv(rows, language);
+  return writeCsvRecords(COLUMNS, records, language);
 }

@@ -2,14 +2,12 @@ import { formatLitres, formatNumber, formatUv } from '@fuel-card/domain/format';
 import { FUEL_NAMES } from '@fuel-card/domain/fuel';
 import type { Language } from '@fuel-card/domain/language';
 import { getReceiptNumber, TRANSACTION_TYPE_NAMES } from '@fuel-card/domain/transaction';
-import { compact, sumBy, upperFirst } from 'es-toolkit';
-import { DateTime } from 'luxon';
+import { compact, sumBy } from 'es-toolkit';
+import { createDateTimeCell, formatPdfDate, formatPdfMonth } from '../../documents/pdf-dates.ts';
 import type { PdfCell } from '../../documents/pdf-report.ts';
 import { writePdf } from '../../documents/pdf-writer.ts';
 import type { Statement, StatementLine } from './read-statement.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
-
-const DATE_FORMAT = 'dd/MM/yyyy';
 
 function describeLine(line: StatementLine, language: Language): string {
   const texts = STATEMENT_TEXTS[language];
@@ -25,9 +23,8 @@ function describeLine(line: StatementLine, language: Language): string {
 }
 
 function toRow(line: StatementLine, { language, timeZone }: Statement): PdfCell[] {
-  const postedAt = DateTime.fromJSDate(line.postedAt, { zone: timeZone });
   return [
-    { text: postedAt.toFormat(DATE_FORMAT), detail: postedAt.toFormat('HH:mm') },
+    createDateTimeCell(line.postedAt, timeZone),
     { text: TRANSACTION_TYPE_NAMES[language][line.type], detail: describeLine(line, language) },
     getReceiptNumber(line.id),
     (line.amountUv > 0 ? '+' : '') + formatNumber(line.amountUv, language),
@@ -36,17 +33,15 @@ function toRow(line: StatementLine, { language, timeZone }: Statement): PdfCell[
 }
 
 export function writeStatementPdf(statement: Statement): Promise<Buffer> {
-  const { language, networkName, lines } = statement;
+  const { language, networkName, month, timeZone, issuedAt, lines } = statement;
   const texts = STATEMENT_TEXTS[language];
   const moneyInUv = sumBy(lines, ({ amountUv }) => Math.max(0, amountUv));
   const moneyOutUv = sumBy(lines, ({ amountUv }) => Math.max(0, -amountUv));
-  const monthName = DateTime.fromISO(statement.month, { locale: language }).toFormat('LLLL yyyy');
-  const issuedAt = DateTime.fromJSDate(statement.issuedAt, { zone: statement.timeZone });
   return writePdf({
     language,
     networkName,
     title: texts.title,
-    subtitle: upperFirst(monthName),
+    subtitle: formatPdfMonth(month, language),
     addressLines: statement.holderDetails,
     figures: [
       { label: texts.openingBalance, value: formatUv(statement.openingUv, language) },
@@ -67,6 +62,6 @@ export function writeStatementPdf(statement: Statement): Promise<Buffer> {
         emptyText: texts.empty,
       },
     ],
-    footer: `${networkName} · ${texts.issuedOn} ${issuedAt.toFormat(DATE_FORMAT)}`,
+    footer: `${networkName} · ${texts.issuedOn} ${formatPdfDate(issuedAt, timeZone)}`,
   });
 }

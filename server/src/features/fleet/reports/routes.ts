@@ -1,10 +1,8 @@
-import { STATEMENT_FORMATS } from '@fuel-card/domain/history';
-import Joi from 'joi';
 import { holderAccess } from '../../../access/holder-access.ts';
 import { getCardMonth } from '../../../card/spend.ts';
 import { createFileResponse } from '../../../http/file-response.ts';
 import { defineRoute, type Routes } from '../../../http/route.ts';
-import { monthSchema } from '../../../http/schemas.ts';
+import { monthSchema, statementFormatSchema } from '../../../http/schemas.ts';
 import type { ReportsApi } from '../contract.ts';
 import { getCompany } from '../look-ups.ts';
 import { readOverview } from './read-overview.ts';
@@ -14,8 +12,6 @@ import { writeFleetStatementPdf } from './statement-pdf.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
 
 const STATEMENT_WRITERS = { csv: writeFleetStatementCsv, pdf: writeFleetStatementPdf };
-
-const formatSchema = Joi.string().valid(...STATEMENT_FORMATS);
 
 export const reportRoutes: Routes<ReportsApi> = {
   'GET /fleet/overview': defineRoute({
@@ -32,7 +28,7 @@ export const reportRoutes: Routes<ReportsApi> = {
   'GET /fleet/statement': defineRoute({
     summary: "Export a month's statement by vehicle",
     access: holderAccess,
-    query: { month: monthSchema.required(), format: formatSchema.required() },
+    query: { month: monthSchema.required(), format: statementFormatSchema.required() },
     async handle({ caller, query: { month, format } }, services) {
       const company = await getCompany(caller.cardId, services);
       await services.rateLimits.countDocumentRequest(caller.cardId);

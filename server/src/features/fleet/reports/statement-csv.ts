@@ -2,7 +2,7 @@ import { FUEL_NAMES } from '@fuel-card/domain/fuel';
 import { describeWarning } from '@fuel-card/domain/refuel-warnings';
 import { getReceiptNumber } from '@fuel-card/domain/transaction';
 import { createCsvTimeFormat } from '../../../documents/csv-time-format.ts';
-import { writeCsv, type CsvCell } from '../../../documents/csv-writer.ts';
+import { writeCsvRecords, type CsvCell } from '../../../documents/csv-writer.ts';
 import type { NamedRefuelRow } from '../refuels/list-refuels.ts';
 import type { FleetStatement, VehicleStatement } from './read-statement.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
@@ -65,6 +65,5 @@ export function writeFleetStatementCsv({ language, timeZone, vehicles }: FleetSt
       ...(line === vehicle.lines.at(-1) && toSummaryRecord(vehicle)),
     })),
   );
-  const rows = [texts, ...records].map((record) => COLUMNS.map((column) => record[column] ?? null));
-  return writeCsv(rows, language);
+  return writeCsvRecords(COLUMNS, [texts, ...records], language);
 }

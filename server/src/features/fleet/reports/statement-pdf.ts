@@ -2,15 +2,13 @@ import { formatLitres, formatNumber, formatUv } from '@fuel-card/domain/format';
 import { FUEL_NAMES } from '@fuel-card/domain/fuel';
 import { describeWarning } from '@fuel-card/domain/refuel-warnings';
 import { getReceiptNumber } from '@fuel-card/domain/transaction';
-import { upperFirst } from 'es-toolkit';
-import { DateTime } from 'luxon';
+import { createDateTimeCell, formatPdfDate, formatPdfMonth } from '../../../documents/pdf-dates.ts';
 import type { PdfCell, PdfTable } from '../../../documents/pdf-report.ts';
 import { writePdf } from '../../../documents/pdf-writer.ts';
 import type { NamedRefuelRow } from '../refuels/list-refuels.ts';
 import type { FleetStatement } from './read-statement.ts';
 import { STATEMENT_TEXTS } from './statement-texts.ts';
 
-const DATE_FORMAT = 'dd/MM/yyyy';
 /** A longer month gets only its summary, since layout takes seconds per thousand lines. */
 const MAX_LISTED_SALES = 1_000;
 
@@ -41,11 +39,10 @@ function createSummaryTable({ language, vehicles }: FleetStatement): PdfTable {
 
 function toSaleRow(line: NamedRefuelRow, { language, timeZone }: FleetStatement): PdfCell[] {
   const texts = STATEMENT_TEXTS[language];
-  const paidAt = DateTime.fromJSDate(line.createdAt, { zone: timeZone });
   const warnings = line.warnings.map((warning) => describeWarning(warning, language));
   const tankState = line.isTankFull ? texts.full : texts.partial;
   return [
-    { text: paidAt.toFormat(DATE_FORMAT), detail: paidAt.toFormat('HH:mm') },
+    createDateTimeCell(line.createdAt, timeZone),
     { text: line.driverName ?? texts.owner, detail: [line.stationName, ...warnings].join(' · ') },
     getReceiptNumber(line.id),
     line.odometerKm === null
@@ -77,15 +74,14 @@ function createSaleTables(statement: FleetStatement): PdfTable[] {
 }
 
 export function writeFleetStatementPdf(statement: FleetStatement): Promise<Buffer> {
-  const { language, networkName, month, timeZone, total, vehicles } = statement;
+  const { language, networkName, month, timeZone, issuedAt, total, vehicles } = statement;
   const texts = STATEMENT_TEXTS[language];
   const vehicleCount = vehicles.filter(({ plate }) => plate !== null).length;
-  const issuedOn = DateTime.fromJSDate(statement.issuedAt, { zone: timeZone });
   return writePdf({
     language,
     networkName,
     title: texts.title,
-    subtitle: upperFirst(DateTime.fromISO(month, { locale: language }).toFormat('LLLL yyyy')),
+    subtitle: formatPdfMonth(month, language),
     addressLines: statement.companyDetails,
     figures: [
       { label: texts.vehicleCount, value: formatNumber(vehicleCount, language) },
@@ -94,6 +90,6 @@ export function writeFleetStatementPdf(statement: FleetStatement): Promise<Buffe
       { label: texts.total, value: formatUv(total.amountUv, language) },
     ],
     tables: [createSummaryTable(statement), ...createSaleTables(statement)],
-    footer: `${networkName} · ${texts.issuedOn} ${issuedOn.toFormat(DATE_FORMAT)}`,
+    footer: `${networkName} · ${texts.issuedOn} ${formatPdfDate(issuedAt, timeZone)}`,
   });
 }
