@@ -1,6 +1,7 @@
 import { CORRECTION_WINDOW_HOURS } from '@fuel-card/domain/payment-request';
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { addSeconds, HOUR_SECONDS } from '@fuel-card/domain/time';
+import { CURSOR_PAGE_ROW_LIMIT, toCursorPage } from '../../http/cursor-page.ts';
 import type { List } from '../../http/endpoint.ts';
 import { queryRows } from '../../platform/database/connection.ts';
 import type { Services } from '../../services.ts';
@@ -9,8 +10,6 @@ import type { SaleCorrectionRow } from '../../tables/sale-corrections.ts';
 import { toPaymentRequest } from '../../wallet/sale.ts';
 import type { Sale, SalesQuery, SaleSummary } from './contract.ts';
 import { isWithinCorrectionWindow, toSaleCorrection } from './correct-sale.ts';
-
-const PAGE_SIZE = 30;
 
 interface SaleRow extends PaymentRequestRow {
   attendantName: string;
@@ -38,7 +37,7 @@ const SELECT_RECENT_SALES = `${SELECT_STATION_SALES}
   and (not :isInProgress or status in ('pending', 'authorized'))
   and (:cursor::uuid is null or sales.id < :cursor)
   and strpos(coalesce(right(transaction_id::text, 12), ''), :receiptNumber) > 0
-  order by sales.id desc limit ${PAGE_SIZE + 1}`;
+  order by sales.id desc limit ${CURSOR_PAGE_ROW_LIMIT}`;
 
 const SELECT_CORRECTIONS = `
   select corrections.*, attendants.name as supervisor_name,
@@ -70,8 +69,7 @@ export async function listRecentSales(
   const closedAfter = addSeconds(now, -CORRECTION_WINDOW_HOURS * HOUR_SECONDS);
   const bindings = { stationId, closedAfter, receiptNumber, isInProgress, cursor: cursor ?? null };
   const rows = await queryRows<SaleRow>(database, SELECT_RECENT_SALES, bindings);
-  const items = rows.slice(0, PAGE_SIZE).map((row) => toSaleSummary(row, now));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return toCursorPage(rows, { toItem: (row) => toSaleSummary(row, now), toCursor: ({ id }) => id });
 }
 
 export async function readSale(

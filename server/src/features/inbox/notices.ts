@@ -1,5 +1,5 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
-import { readCursorPage } from '../../http/cursor-page.ts';
+import { readCursorPage, toSequenceCursor } from '../../http/cursor-page.ts';
 import type { List } from '../../http/endpoint.ts';
 import { queryRows, type Database } from '../../platform/database/connection.ts';
 import type { CardRow } from '../../tables/cards.ts';
@@ -34,7 +34,7 @@ export function listNotices(
     .where('notices.cardId', cardId)
     .orderBy('sequence', 'desc');
   if (cursor) query.where('sequence', '<', cursor);
-  return readCursorPage(query, { toItem: toNotice, toCursor: (row) => String(row.sequence) });
+  return readCursorPage(query, { toItem: toNotice, toCursor: toSequenceCursor });
 }
 
 /** A notice that arrived after `noticeId` stays unread, and a read one never becomes unread. */

@@ -1,4 +1,3 @@
-import { RefusalError } from '@fuel-card/domain/refusal';
 import { getReceiptNumber } from '@fuel-card/domain/transaction';
 import { supportAccess } from '../../access/staff-access.ts';
 import { logStaffAction } from '../../access/staff-log.ts';
@@ -8,12 +7,12 @@ import { uuidSchema } from '../../http/schemas.ts';
 import { extendOperation } from '../../operations/extend-operation.ts';
 import { appendWrites } from '../../operations/operation.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import type { RowLoader } from '../../platform/database/row-loader.ts';
 import type { Services } from '../../services.ts';
-import { ordersTable, type OrderRow } from '../../tables/orders.ts';
+import { ordersTable } from '../../tables/orders.ts';
 import type { ApprovalKind } from '../../wallet/approvals/approval-kind.ts';
 import { cancelOrder } from '../../wallet/cancel-order.ts';
 import { markOrderReady } from '../../wallet/mark-order-ready.ts';
+import { getRequestedRow } from '../../wallet/requested-row.ts';
 import type { Order, OrderQuery } from './contract.ts';
 
 /** Folds each station's name once. `searchFields` would fold it again for every order. */
@@ -44,18 +43,12 @@ export async function listOrders(
   return { ...page, items };
 }
 
-async function requireOrder(orderId: string, loader: RowLoader): Promise<OrderRow> {
-  const order = await loader.findRow(ordersTable.byId, orderId);
-  if (!order) throw new RefusalError({ code: 'not_found' });
-  return order;
-}
-
 export async function markOrderReadyAsStaff(
   staffId: string,
   orderId: string,
   { loader, runner }: Services,
 ): Promise<void> {
-  const order = await requireOrder(orderId, loader);
+  const order = await getRequestedRow(loader, ordersTable, orderId);
   const action = { staffId, action: 'order_prepared', subjectId: orderId, cardId: order.cardId };
   const operation = extendOperation(markOrderReady(order), {
     rows: {},
@@ -75,7 +68,7 @@ export const orderCancellationKind: ApprovalKind<'order-cancellation'> = {
   requesterAccess: supportAccess,
   detailSchemas: { orderId: uuidSchema.required() },
   async createOperation({ orderId }, _, { loader }) {
-    const order = await requireOrder(orderId, loader);
+    const order = await getRequestedRow(loader, ordersTable, orderId);
     return extendOperation(cancelOrder(order), {
       rows: {},
       decide(_, decideCancellation) {

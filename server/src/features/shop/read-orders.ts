@@ -1,7 +1,7 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { isOrderOpen, OPEN_ORDER_STATUSES } from '@fuel-card/domain/shop';
 import type { Knex } from 'knex';
-import { readCursorPage } from '../../http/cursor-page.ts';
+import { readCursorPage, toSequenceCursor } from '../../http/cursor-page.ts';
 import type { List } from '../../http/endpoint.ts';
 import type { Config } from '../../platform/config.ts';
 import type { Database } from '../../platform/database/connection.ts';
@@ -13,10 +13,6 @@ import { computePickupCode, toOrderSummary } from './order.ts';
 type ListedOrderRow = OrderRow & { sequence: number };
 
 type HolderOrderRow = ListedOrderRow & Pick<Order, 'pickupStationName' | 'pickupStationCity'>;
-
-function toCursor({ sequence }: ListedOrderRow): string {
-  return String(sequence);
-}
 
 function selectHolderOrders(database: Database, cardId: string): Knex.QueryBuilder {
   return database('orders')
@@ -42,7 +38,10 @@ export function listHolderOrders(
 ): Promise<List<Order>> {
   const query = selectHolderOrders(database, cardId).orderBy('sequence', 'desc');
   if (cursor) query.where('sequence', '<', cursor);
-  return readCursorPage(query, { toItem: (row: HolderOrderRow) => toOrder(row, config), toCursor });
+  return readCursorPage(query, {
+    toItem: (row: HolderOrderRow) => toOrder(row, config),
+    toCursor: toSequenceCursor,
+  });
 }
 
 export async function getHolderOrder(
@@ -68,7 +67,10 @@ export function listStationOrders(
     .whereIn('status', OPEN_ORDER_STATUSES)
     .orderBy('sequence');
   if (cursor) query.where('sequence', '>', cursor);
-  return readCursorPage(query, { toItem: toOrderSummary, toCursor });
+  return readCursorPage<ListedOrderRow, OrderSummary>(query, {
+    toItem: toOrderSummary,
+    toCursor: toSequenceCursor,
+  });
 }
 
 export async function getStationOrder(
