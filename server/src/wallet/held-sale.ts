@@ -21,7 +21,7 @@ import type { RowRequest } from '../operations/row-requests.ts';
 import type { HoldRow } from '../tables/holds.ts';
 import type { NoticeText } from '../tables/notices.ts';
 import { recordDriverSale } from './fleet/record-driver-sale.ts';
-import { keepLateCharge } from './late-charge.ts';
+import { recordLateCharge } from './late-charge.ts';
 import {
   endPassClaim,
   findActivePass,
@@ -111,10 +111,10 @@ export function chargeHeldSale(
     });
   }
   const poured = { amountUv, litres };
-  if (request.status === 'lapsed') return keepLateCharge(request, poured, now);
+  if (request.status === 'lapsed') return recordLateCharge(request, poured, now);
   if (request.expiresAt <= now) {
     return appendWrites(
-      keepLateCharge(request, poured, now),
+      recordLateCharge(request, poured, now),
       releaseUnchargedHold(rows, 'lapsed', now),
     );
   }

@@ -22,12 +22,10 @@ import {
   type SaleRows,
 } from './sale.ts';
 
-export const LATE_CHARGE_RESOLUTIONS = ['charge_holder', 'write_off', 'reject'] as const;
-
-export type LateChargeResolution = (typeof LATE_CHARGE_RESOLUTIONS)[number];
+export type LateChargeResolution = 'charge_holder' | 'write_off' | 'reject';
 
 /** Records a charge whose hold has lapsed. It moves no money until staff settle it. */
-export function keepLateCharge(
+export function recordLateCharge(
   request: PaymentRequestRow,
   poured: FuelQuantity,
   now: Date,

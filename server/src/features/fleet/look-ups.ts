@@ -5,23 +5,26 @@ import { driversTable, type DriverRow } from '../../tables/drivers.ts';
 import { usersTable, type UserRow } from '../../tables/users.ts';
 import { vehiclesTable, type VehicleRow } from '../../tables/vehicles.ts';
 
-export interface Account {
+export interface HolderAccount {
   card: CardRow;
   user: UserRow;
 }
 
-export interface Company extends Account {
+export interface Company extends HolderAccount {
   companyName: string;
 }
 
-export async function getAccount(cardId: string, { loader }: Services): Promise<Account> {
+export async function getHolderAccount(
+  cardId: string,
+  { loader }: Services,
+): Promise<HolderAccount> {
   const card = await loader.getRow(cardsTable.byId, cardId);
   return { card, user: await loader.getRow(usersTable.byId, card.userId) };
 }
 
 /** Refuses an individual. */
 export async function getCompany(cardId: string, services: Services): Promise<Company> {
-  const account = await getAccount(cardId, services);
+  const account = await getHolderAccount(cardId, services);
   const { accountType, companyName } = account.user;
   if (accountType !== 'pro' || companyName === null) {
     throw new RefusalError({ code: 'forbidden', reason: 'pro_required' });

@@ -15,7 +15,8 @@ import { cardsTable } from '../../tables/cards.ts';
 import { ordersTable, type OrderRow } from '../../tables/orders.ts';
 import { findClosedOrderRefusal } from '../../wallet/order-rows.ts';
 import type { OrderSummary } from './contract.ts';
-import { computePickupCode, toOrderSummary } from './order.ts';
+import { computePickupCode } from './pickup-code.ts';
+import { toOrderSummary } from './read-orders.ts';
 
 const MAX_CODE_ATTEMPTS = 5;
 const CODE_LOCKOUT_SECONDS = 30 * MINUTE_SECONDS;

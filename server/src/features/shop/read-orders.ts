@@ -1,5 +1,6 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { isOrderOpen, OPEN_ORDER_STATUSES } from '@fuel-card/domain/shop';
+import { getReceiptNumber } from '@fuel-card/domain/transaction';
 import type { Knex } from 'knex';
 import { readCursorPage, toSequenceCursor } from '../../http/cursor-page.ts';
 import type { List } from '../../http/endpoint.ts';
@@ -8,7 +9,7 @@ import type { Database } from '../../platform/database/connection.ts';
 import type { Services } from '../../services.ts';
 import { ordersTable, type OrderRow } from '../../tables/orders.ts';
 import type { Order, OrderSummary } from './contract.ts';
-import { computePickupCode, toOrderSummary } from './order.ts';
+import { computePickupCode } from './pickup-code.ts';
 
 type ListedOrderRow = OrderRow & { sequence: number };
 
@@ -19,6 +20,19 @@ function selectHolderOrders(database: Database, cardId: string): Knex.QueryBuild
     .select('orders.*', { pickupStationName: 'name', pickupStationCity: 'city' })
     .join('stations', 'stations.id', 'pickupStationId')
     .where({ cardId });
+}
+
+export function toOrderSummary(row: OrderRow): OrderSummary {
+  return {
+    id: row.id,
+    receiptNumber: getReceiptNumber(row.id),
+    status: row.status,
+    items: row.items,
+    totalUv: row.totalUv,
+    createdAt: row.createdAt.toISOString(),
+    readyAt: row.readyAt?.toISOString(),
+    closedAt: row.closedAt?.toISOString(),
+  };
 }
 
 function toOrder(row: HolderOrderRow, config: Config): Order {

@@ -5,8 +5,7 @@ import { typedCodeSchema } from '../../http/schemas.ts';
 import { markOrderReady } from '../../wallet/mark-order-ready.ts';
 import { collectOrder } from './collect-order.ts';
 import type { TerminalShopApi } from './contract.ts';
-import { toOrderSummary } from './order.ts';
-import { getStationOrder, listStationOrders } from './read-orders.ts';
+import { getStationOrder, listStationOrders, toOrderSummary } from './read-orders.ts';
 
 export const terminalRoutes: Routes<TerminalShopApi> = {
   'GET /terminal/orders': defineRoute({

@@ -39,6 +39,7 @@ export function issueRecoveryCode(
     decide({ card }, now) {
       const pinCheck = checkPin(card, pinAttempt, now);
       if (pinCheck.outcome === 'refused') return pinCheck;
+      // Digit by digit, because the range of `randomInt` ends at 2^48.
       const recoveryCode = Array.from({ length: RECOVERY_CODE_LENGTH }, () =>
         createRandomDigits(1),
       ).join('');

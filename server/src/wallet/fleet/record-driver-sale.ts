@@ -11,7 +11,7 @@ import type { SaleRows } from '../sale.ts';
 import type { DriverSale } from './driver-sale.ts';
 import { createRefuel, saveRefuel } from './refuel-writes.ts';
 
-function notifyDriver(holderCard: CardRow, refuel: RefuelRow): Write[] {
+function sendDriverReceipt(holderCard: CardRow, refuel: RefuelRow): Write[] {
   if (holderCard.status === 'closed') return [];
   const createBody = (language: Language): string =>
     `${formatUv(refuel.amountUv, language)} · ${refuel.stationName}`;
@@ -49,7 +49,7 @@ export function recordDriverSale(
   const refuel = { ...entry, warnings };
   return [
     writeWithQuery((database) => saveRefuel(database, refuel)),
-    ...notifyDriver(holderCard, refuel),
+    ...sendDriverReceipt(holderCard, refuel),
     ...warnOwner(driverSale, refuel),
   ];
 }

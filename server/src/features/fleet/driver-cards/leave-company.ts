@@ -11,13 +11,13 @@ import { updateRow } from '../../../platform/database/row-writes.ts';
 import { cardsTable } from '../../../tables/cards.ts';
 import { driversTable, type DriverRow } from '../../../tables/drivers.ts';
 import { isInvitationFor } from '../driver-status.ts';
-import type { Account } from '../look-ups.ts';
+import type { HolderAccount } from '../look-ups.ts';
 import { createCardReturnedTexts } from '../notice-texts.ts';
 
 /** Declines an invitation, of which the owner is not told, or gives an accepted card back. */
 export function leaveCompany(
   { id, ownerCardId }: Pick<DriverRow, 'id' | 'ownerCardId'>,
-  { card, user }: Account,
+  { card, user }: HolderAccount,
 ): Operation<EmptyResponse> {
   return defineOperation({
     name: 'leave-company',

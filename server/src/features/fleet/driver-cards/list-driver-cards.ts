@@ -7,7 +7,7 @@ import type { DriverRow } from '../../../tables/drivers.ts';
 import { readDriverUsage } from '../../../wallet/fleet/driver-usage.ts';
 import type { DriverCard } from '../contract.ts';
 import { toDriverException } from '../exceptions/exception.ts';
-import { getAccount } from '../look-ups.ts';
+import { getHolderAccount } from '../look-ups.ts';
 
 /** Accepted cards come first, so that invitations cannot push one out of the list. */
 const MAX_LISTED_CARDS = 10;
@@ -51,7 +51,7 @@ async function readDriverCard(
 
 /** The holder's company cards, and the open invitations to the holder's number. */
 export async function listDriverCards(cardId: string, services: Services): Promise<DriverCard[]> {
-  const { user } = await getAccount(cardId, services);
+  const { user } = await getHolderAccount(cardId, services);
   const bindings = { cardId, phone: user.phone, cutoff: getInvitationCutoff(services.clock.now()) };
   const rows = await queryRows<DriverCardRow>(services.database, SELECT_CARDS, bindings);
   return Promise.all(rows.map((row) => readDriverCard(row, services)));

@@ -6,7 +6,7 @@ import { driversTable, type DriverRow } from '../../../tables/drivers.ts';
 import type { RefuelRow } from '../../../tables/refuels.ts';
 import { selectCompanyVehicles } from '../../../tables/vehicles.ts';
 import type { DriverCardsApi } from '../contract.ts';
-import { getAccount, getDriverOfHolder, type Account } from '../look-ups.ts';
+import { getHolderAccount, getDriverOfHolder, type HolderAccount } from '../look-ups.ts';
 import { toVehicleChoice } from '../vehicles/read-vehicle.ts';
 import { acceptInvitation } from './accept-invitation.ts';
 import { leaveCompany } from './leave-company.ts';
@@ -15,7 +15,7 @@ import { listDriverCards } from './list-driver-cards.ts';
 /** Keeps a stranger from taking the owner's lock. The operation checks again under it. */
 async function getAddressedDriver(
   driverId: string,
-  { card, user }: Account,
+  { card, user }: HolderAccount,
   { loader }: Services,
 ): Promise<DriverRow> {
   const driver = await loader.findRow(driversTable.byId, driverId);
@@ -38,7 +38,7 @@ export const driverCardRoutes: Routes<DriverCardsApi> = {
     summary: "Accept a company's invitation",
     access: holderAccess,
     async handle({ caller, params }, services) {
-      const account = await getAccount(caller.cardId, services);
+      const account = await getHolderAccount(caller.cardId, services);
       const driver = await getAddressedDriver(params.id, account, services);
       return services.runner.run(acceptInvitation(driver, account.card));
     },
@@ -48,7 +48,7 @@ export const driverCardRoutes: Routes<DriverCardsApi> = {
     summary: 'Decline an invitation, or give a company card back',
     access: holderAccess,
     async handle({ caller, params }, services) {
-      const account = await getAccount(caller.cardId, services);
+      const account = await getHolderAccount(caller.cardId, services);
       const driver = await getAddressedDriver(params.id, account, services);
       return services.runner.run(leaveCompany(driver, account));
     },

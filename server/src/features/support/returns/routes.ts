@@ -7,7 +7,7 @@ import { createApprovalRoutes } from '../../../wallet/approvals/approval-routes.
 import type { ApprovalApi } from '../../../wallet/approvals/contract.ts';
 import type { SupportRoutes } from '../schemas.ts';
 import { transferReversalKind } from './reverse-transfer.ts';
-import { sendTransferBack } from './send-back.ts';
+import { sendTransferBack } from './send-transfer-back.ts';
 import { getTransfer } from './transfer-return.ts';
 
 export const returnRoutes: SupportRoutes<
