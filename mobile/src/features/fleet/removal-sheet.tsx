@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { goBack } from '../../platform/navigation.ts';
-import { Button } from '../../ui/button.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ConnectionGate } from '../../wallet/connection-gate.tsx';
-import { ErrorBanner } from './error-banner.tsx';
+import { ConfirmSheet } from '../../wallet/confirm-sheet.tsx';
 import { useRefreshFleet } from './queries.ts';
+import { useDescribeFleetRefusal } from './refusal-strings.ts';
 
 interface RemovalSheetProps {
   title: string;
@@ -25,21 +23,18 @@ export function RemovalSheet({
   onClose,
 }: RemovalSheetProps): ReactElement {
   const refreshFleet = useRefreshFleet();
+  const describeRefusal = useDescribeFleetRefusal();
   const removal = useMutation({ mutationFn: sendRemoval, onSuccess: () => void refreshFleet() });
-  const footer = (
-    <ConnectionGate>
-      <Button
-        variant="danger"
-        label={confirmLabel}
-        isBusy={removal.isPending}
-        onPress={() => removal.mutate(undefined, { onSuccess: goBack })}
-      />
-    </ConnectionGate>
-  );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <ConfirmSheet
+      title={title}
+      confirmLabel={confirmLabel}
+      mutation={removal}
+      describeRefusal={describeRefusal}
+      onConfirm={() => removal.mutate(undefined, { onSuccess: goBack })}
+      onClose={onClose}
+    >
       <Text color="textMuted">{message}</Text>
-      <ErrorBanner error={removal.error} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

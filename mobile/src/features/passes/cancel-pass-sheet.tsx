@@ -3,12 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
-import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ConnectionGate } from '../../wallet/connection-gate.tsx';
-import { useErrorMessages } from '../../wallet/error-messages.ts';
+import { ConfirmSheet } from '../../wallet/confirm-sheet.tsx';
 import { cachePass } from './pass-queries.ts';
 import { useStrings } from './strings.ts';
 
@@ -21,9 +17,8 @@ interface CancelPassSheetProps {
 export function CancelPassSheet({ pass, onClose }: CancelPassSheetProps): ReactElement {
   const t = useStrings();
   const { formatUv } = useFormatters();
-  const { describeError } = useErrorMessages();
   const { api, queryClient } = useHolder();
-  const { mutate, isPending, error } = useMutation({
+  const cancellation = useMutation({
     mutationFn: () => api.request('POST /passes/:id/cancel', { params: { id: pass.id } }),
     onSuccess(updatedPass) {
       cachePass(queryClient, updatedPass);
@@ -31,23 +26,18 @@ export function CancelPassSheet({ pass, onClose }: CancelPassSheetProps): ReactE
     },
   });
 
-  const footer = (
-    <ConnectionGate>
-      <Button
-        variant="danger"
-        label={t('confirmCancel')}
-        isBusy={isPending}
-        onPress={() => mutate()}
-      />
-    </ConnectionGate>
-  );
   return (
-    <Sheet title={t('cancelTitle')} onClose={onClose} footer={footer}>
+    <ConfirmSheet
+      title={t('cancelTitle')}
+      confirmLabel={t('confirmCancel')}
+      mutation={cancellation}
+      onConfirm={cancellation.mutate}
+      onClose={onClose}
+    >
       <Text color="textMuted">
         {t('cancelAdvice', { amount: formatUv(pass.amountUv) })}
         {pass.smsStatus && ` ${t('cancelSmsAdvice')}`}
       </Text>
-      {error && <Banner tone="danger" message={describeError(error)} />}
-    </Sheet>
+    </ConfirmSheet>
   );
 }

@@ -6,15 +6,12 @@ import { useState, type ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { IconBadge } from '../../ui/icon.tsx';
 import { List, ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { QueryState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { ConnectionGate } from '../../wallet/connection-gate.tsx';
-import { useErrorMessages } from '../../wallet/error-messages.ts';
+import { ConfirmSheet } from '../../wallet/confirm-sheet.tsx';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
 import { useStrings } from './strings.ts';
 
@@ -52,29 +49,23 @@ function SignOutDeviceSheet({
   onClose: () => void;
 }): ReactElement {
   const t = useStrings();
-  const { describeError } = useErrorMessages();
   const { api, queryClient } = useHolder();
   const signOut = useMutation({
     mutationFn: () => api.request('POST /devices/:id/sign-out', { params: { id: device.id } }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }),
   });
 
-  const footer = (
-    <ConnectionGate>
-      <Button
-        variant="danger"
-        label={t('signOutDevice')}
-        isBusy={signOut.isPending}
-        onPress={() => signOut.mutate(undefined, { onSuccess: onClose })}
-      />
-    </ConnectionGate>
-  );
   return (
-    <Sheet title={t('signOutDeviceTitle')} onClose={onClose} footer={footer}>
+    <ConfirmSheet
+      title={t('signOutDeviceTitle')}
+      confirmLabel={t('signOutDevice')}
+      mutation={signOut}
+      onConfirm={() => signOut.mutate(undefined, { onSuccess: onClose })}
+      onClose={onClose}
+    >
       <DeviceRow device={device} />
       <Text color="textMuted">{t('signOutDeviceAdvice')}</Text>
-      {signOut.error && <Banner tone="danger" message={describeError(signOut.error)} />}
-    </Sheet>
+    </ConfirmSheet>
   );
 }
 

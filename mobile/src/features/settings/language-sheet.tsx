@@ -4,19 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';
 import { useLanguage } from '../../platform/i18n.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { List, RadioRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ConnectionGate } from '../../wallet/connection-gate.tsx';
-import { useErrorMessages } from '../../wallet/error-messages.ts';
+import { RequestErrorBanner } from '../../wallet/request-error-banner.tsx';
 import { updateHome } from '../../wallet/update-home.ts';
 import { useStrings } from './strings.ts';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const t = useStrings();
   const currentLanguage = useLanguage();
-  const { describeError } = useErrorMessages();
   const { api, queryClient } = useHolder();
 
   const change = useMutation({
@@ -45,7 +43,7 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
             />
           ))}
         </List>
-        {change.error && <Banner tone="danger" message={describeError(change.error)} />}
+        <RequestErrorBanner error={change.error} />
       </ConnectionGate>
     </Sheet>
   );

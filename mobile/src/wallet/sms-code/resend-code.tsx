@@ -3,10 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useDevice } from '../../platform/services.tsx';
 import { useCountdown } from '../../platform/use-countdown.ts';
-import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useErrorMessages } from '../error-messages.ts';
+import { RequestErrorBanner } from '../request-error-banner.tsx';
 import type { CodeDelivery } from './request-code.ts';
 import { useSmsCodeStrings } from './strings.ts';
 
@@ -23,7 +22,6 @@ function ResendDelay({ seconds, children }: { seconds: number; children: ReactNo
 
 export function ResendCode({ sendCode, resendAfterSeconds }: CodeDelivery): ReactElement {
   const t = useSmsCodeStrings();
-  const { describeError } = useErrorMessages();
   const device = useDevice();
   const resend = useMutation({
     mutationFn: sendCode,
@@ -32,7 +30,7 @@ export function ResendCode({ sendCode, resendAfterSeconds }: CodeDelivery): Reac
   const delaySeconds = resend.isIdle ? resendAfterSeconds : (resend.data?.resendAfterSeconds ?? 0);
   return (
     <ResendDelay key={resend.status} seconds={delaySeconds}>
-      {resend.error && <Banner tone="danger" message={describeError(resend.error)} />}
+      <RequestErrorBanner error={resend.error} />
       <Button
         variant="text"
         label={t('resendCode')}
