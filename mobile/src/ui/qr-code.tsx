@@ -1,21 +1,26 @@
-import { QR_COLORS, RADII } from '@fuel-card/client/design-tokens';
+import { QR_COLORS, RADII, SPACING } from '@fuel-card/client/design-tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QrCodeSvg from 'react-native-qrcode-svg';
 
 /** The standard's 4 modules, for the smallest symbol: 4 / (4 + 21 + 4). */
 const QUIET_ZONE_RATIO = 4 / 29;
+const MAX_SIZE = 320;
+/** The padding of the screen and of the card around the code, on both sides. */
+const HORIZONTAL_PADDING = 4 * SPACING.lg;
 
 interface QrCodeProps {
   value: string;
   /** Read by screen readers. */
   label: string;
-  /** Includes the quiet zone. */
-  size: number;
+  /** The fraction of the window's height that the code and its quiet zone may take. */
+  maxHeightRatio: number;
 }
 
 /** Black on white with its quiet zone, in both colour schemes. */
-export function QrCode({ value, label, size }: QrCodeProps): ReactElement {
+export function QrCode({ value, label, maxHeightRatio }: QrCodeProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, width - HORIZONTAL_PADDING, Math.round(height * maxHeightRatio));
   const padding = Math.ceil(size * QUIET_ZONE_RATIO);
   return (
     <View

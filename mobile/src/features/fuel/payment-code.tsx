@@ -3,7 +3,7 @@ import { RADII, SPACING } from '@fuel-card/client/design-tokens';
 import { formatShortCode } from '@fuel-card/domain/payment-request';
 import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BrandSurface, Wordmark } from '../../ui/brand-surface.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
@@ -13,7 +13,6 @@ import { useCompanyPayment } from '../../wallet/company-payment.ts';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
 
-const MAX_CODE_SIZE = 320;
 /** Leaves room for the short code and the countdown on a short screen. */
 const CODE_HEIGHT_RATIO = 0.38;
 
@@ -27,18 +26,12 @@ export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElem
   const t = useStrings();
   const network = useNetwork().data;
   const company = useCompanyPayment();
-  const { width, height } = useWindowDimensions();
-  const codeSize = Math.min(
-    MAX_CODE_SIZE,
-    width - 4 * SPACING.lg,
-    Math.round(height * CODE_HEIGHT_RATIO),
-  );
 
   return (
     <Column gap="md" justify="center" style={styles.content}>
       <BrandSurface stripeSize={56} style={styles.card}>
         <Wordmark name={company?.companyName ?? network?.name} />
-        <QrCode value={token.token} label={t('qrCode')} size={codeSize} />
+        <QrCode value={token.token} label={t('qrCode')} maxHeightRatio={CODE_HEIGHT_RATIO} />
         <Row gap="md" justify="space-between">
           <Column accessible>
             <Text variant="caption" color="textMuted">

@@ -2,7 +2,7 @@ import { SPACING } from '@fuel-card/client/design-tokens';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/button.tsx';
+import { HeaderButton } from '../../ui/header-button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
@@ -24,12 +24,10 @@ export function HistoryScreen(): ReactElement {
   const [isStatementOpen, setIsStatementOpen] = useState(false);
 
   const statementButton = currentMonth && (
-    <Button
-      variant="text"
+    <HeaderButton
       icon={FileText}
       label={t('openStatement')}
       onPress={() => setIsStatementOpen(true)}
-      style={styles.statementButton}
     />
   );
   return (
@@ -70,5 +68,4 @@ export function HistoryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  statementButton: { paddingHorizontal: SPACING.md },
 });

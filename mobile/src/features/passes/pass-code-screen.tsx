@@ -1,7 +1,7 @@
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
 import { formatShortCode } from '@fuel-card/domain/payment-request';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../platform/services.tsx';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { BrandSurface } from '../../ui/brand-surface.tsx';
@@ -13,7 +13,6 @@ import { useFormatPhone } from '../../wallet/use-format-phone.ts';
 import type { KeptPass } from './kept-passes.ts';
 import { useStrings } from './strings.ts';
 
-const MAX_QR_SIZE = 320;
 /** Leaves room for the number and the digits on a short screen. */
 const QR_HEIGHT_RATIO = 0.4;
 
@@ -27,14 +26,8 @@ export function PassCodeScreen({ pass, onHide }: PassCodeScreenProps): ReactElem
   const device = useDevice();
   const { formatUv } = useFormatters();
   const formatPhone = useFormatPhone();
-  const { width, height } = useWindowDimensions();
   useEffect(() => device.preventScreenCapture(), [device]);
 
-  const qrSize = Math.min(
-    MAX_QR_SIZE,
-    width - 4 * SPACING.lg,
-    Math.round(height * QR_HEIGHT_RATIO),
-  );
   const typedFields = [
     { label: t('number'), value: formatPhone(pass.secret.phone) },
     { label: t('code'), value: formatShortCode(pass.secret.code) },
@@ -44,7 +37,7 @@ export function PassCodeScreen({ pass, onHide }: PassCodeScreenProps): ReactElem
       <Column gap="md" justify="center" style={styles.content}>
         <BrandSurface stripeSize={56} style={styles.ticket}>
           <Text variant="title">{formatUv(pass.amountUv)}</Text>
-          <QrCode value={pass.secret.token} label={t('qrCode')} size={qrSize} />
+          <QrCode value={pass.secret.token} label={t('qrCode')} maxHeightRatio={QR_HEIGHT_RATIO} />
           {typedFields.map(({ label, value }) => (
             <Column key={label} accessible>
               <Text variant="caption" color="textMuted">

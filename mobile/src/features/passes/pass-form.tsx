@@ -4,10 +4,10 @@ import { parseAmount } from '@fuel-card/domain/typed-numbers';
 import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { useFormatters } from '../../platform/use-formatters.ts';
+import { AmountChips } from '../../ui/amount-chips.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { bindField } from '../../ui/bind-field.ts';
 import { Button } from '../../ui/button.tsx';
-import { Chip, ChipRow } from '../../ui/chips.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { AmountField, PhoneField } from '../../ui/number-fields.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -112,15 +112,10 @@ export function PassForm({ country, maxAmountUv }: PassFormProps): ReactElement 
               />
             )}
           </form.Field>
-          <ChipRow>
-            {COMMON_AMOUNTS_UV.filter((amountUv) => amountUv <= maxAmountUv).map((amountUv) => (
-              <Chip
-                key={amountUv}
-                label={formatNumber(amountUv)}
-                onPress={() => form.setFieldValue('amount', String(amountUv))}
-              />
-            ))}
-          </ChipRow>
+          <AmountChips
+            amountsUv={COMMON_AMOUNTS_UV.filter((amountUv) => amountUv <= maxAmountUv)}
+            onSelect={(amountText) => form.setFieldValue('amount', amountText)}
+          />
         </Column>
         <Text color="textMuted">{t('rules', { days: PASS_LIFETIME_DAYS })}</Text>
         <Banner tone="warning" message={t('bearerWarning')} />

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../platform/connection.ts';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { Button } from '../../ui/button.tsx';
+import { HeaderButton } from '../../ui/header-button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MessageState, QueryState } from '../../ui/states.tsx';
@@ -60,13 +61,7 @@ export function ShopScreen(): ReactElement {
   const quantity = cart.items.reduce((sum, { qty }) => sum + qty, 0);
 
   const ordersButton = (
-    <Button
-      variant="text"
-      icon={Package}
-      label={t('orders')}
-      onPress={() => router.navigate('/orders')}
-      style={styles.ordersButton}
-    />
+    <HeaderButton icon={Package} label={t('orders')} onPress={() => router.navigate('/orders')} />
   );
   const footer = query.data && (quantity > 0 || !isOnline) && (
     <ConnectionGate>
@@ -88,5 +83,4 @@ const styles = StyleSheet.create({
   grid: { paddingHorizontal: SPACING.sm },
   tile: { flexGrow: 1, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
   description: { flexGrow: 1 },
-  ordersButton: { paddingHorizontal: SPACING.md },
 });

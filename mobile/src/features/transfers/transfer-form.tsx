@@ -5,9 +5,9 @@ import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactElement } from 'react';
 import { useFormatters } from '../../platform/use-formatters.ts';
+import { AmountChips } from '../../ui/amount-chips.tsx';
 import { bindField } from '../../ui/bind-field.ts';
 import { Button } from '../../ui/button.tsx';
-import { Chip, ChipRow } from '../../ui/chips.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { AmountField, PhoneField } from '../../ui/number-fields.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -28,7 +28,7 @@ export function TransferForm({ region }: { region: PhoneRegion }): ReactElement 
   const t = useStrings();
   const tCommon = useCommonStrings();
   const tProblem = useInputProblemStrings();
-  const { formatNumber, formatUv } = useFormatters();
+  const { formatUv } = useFormatters();
   const home = useHome().data;
   const [transfer, setTransfer] = useState<Transfer>();
 
@@ -114,15 +114,7 @@ export function TransferForm({ region }: { region: PhoneRegion }): ReactElement 
                 hint={home && t('available', { amount: formatUv(home.availableUv) })}
                 {...bindField(field)}
               />
-              <ChipRow>
-                {COMMON_AMOUNTS_UV.map((amountUv) => (
-                  <Chip
-                    key={amountUv}
-                    label={formatNumber(amountUv)}
-                    onPress={() => field.handleChange(String(amountUv))}
-                  />
-                ))}
-              </ChipRow>
+              <AmountChips amountsUv={COMMON_AMOUNTS_UV} onSelect={field.handleChange} />
             </Column>
           )}
         </form.Field>

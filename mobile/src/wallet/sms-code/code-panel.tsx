@@ -1,4 +1,3 @@
-import { formatPhone } from '@fuel-card/domain/phone';
 import { SMS_CODE_LENGTH } from '@fuel-card/domain/pin';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { useCommonStrings } from '../../ui/strings.ts';
 import { TextField, type TextFieldProps } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useErrorMessages } from '../error-messages.ts';
-import { useNetwork } from '../network-query.ts';
+import { useFormatPhone } from '../use-format-phone.ts';
 import type { CodeDelivery } from './request-code.ts';
 import { ResendCode } from './resend-code.tsx';
 import { useSmsCodeStrings } from './strings.ts';
@@ -34,7 +33,7 @@ export function CodePanel({
   const t = useSmsCodeStrings();
   const tCommon = useCommonStrings();
   const { describeError } = useErrorMessages();
-  const country = useNetwork().data?.country;
+  const formatPhone = useFormatPhone();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(initialError);
 
@@ -56,10 +55,7 @@ export function CodePanel({
     else setErrorMessage(t('codeIncomplete'));
   }
 
-  const phone =
-    delivery.phone && country
-      ? formatPhone(delivery.phone, country).replaceAll(' ', '\u00A0')
-      : delivery.phone;
+  const phone = delivery.phone && formatPhone(delivery.phone);
   return (
     <SheetPanel
       title={t('codeTitle')}

@@ -1,12 +1,11 @@
-import { SPACING } from '@fuel-card/client/design-tokens';
 import type { Month } from '@fuel-card/domain/month';
 import type { FleetOverview } from '@fuel-card/server/features/fleet/contract';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button.tsx';
+import { HeaderButton } from '../../../ui/header-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { MessageState, QueryState } from '../../../ui/states.tsx';
 import { useHome } from '../../../wallet/home-query.ts';
@@ -59,12 +58,10 @@ function Overview({ currentMonth }: { currentMonth: Month }): ReactElement {
   const query = useOverview(month);
 
   const statementButton = (
-    <Button
-      variant="text"
+    <HeaderButton
       icon={FileText}
       label={t('openStatement')}
       onPress={() => setDialog('statement')}
-      style={styles.statementButton}
     />
   );
   return (
@@ -113,7 +110,3 @@ export function OverviewScreen(): ReactElement {
   if (!homeQuery.data) return <PendingScreen title={t('title')} query={homeQuery} />;
   return <Overview currentMonth={homeQuery.data.month} />;
 }
-
-const styles = StyleSheet.create({
-  statementButton: { paddingHorizontal: SPACING.md },
-});
