@@ -4,9 +4,10 @@ import { useHolder } from '../platform/holder.ts';
 import { Button } from '../ui/button.tsx';
 import { Overlay, SheetPanel } from '../ui/sheet.tsx';
 import { Text } from '../ui/text.tsx';
+import { CheckingScreen } from './checking-screen.tsx';
 import { ConnectionGate } from './connection-gate.tsx';
 import type { DescribeRefusal } from './error-messages.ts';
-import { CheckingScreen, OutcomeScreen } from './outcome-screen.tsx';
+import { OutcomeScreen } from './outcome-screen.tsx';
 import { useOperation, type SubmitOptions } from './use-operation.ts';
 
 interface ConfirmSequenceProps {

@@ -29,9 +29,9 @@ interface Recovery {
 
 const RecoveryContext = createContext<Recovery | undefined>(undefined);
 
-export function useRecovery(): Recovery {
+export function useOperationRecovery(): Recovery {
   const recovery = use(RecoveryContext);
-  if (!recovery) throw new Error('useRecovery must be called inside OperationRecovery');
+  if (!recovery) throw new Error('useOperationRecovery must be called inside OperationRecovery');
   return recovery;
 }
 
@@ -97,6 +97,6 @@ export function OperationRecovery({ children }: { children: ReactNode }): ReactE
 
 export function CheckingBanner(): ReactElement | null {
   const t = useWalletStrings();
-  if (!useRecovery().isChecking) return null;
+  if (!useOperationRecovery().isChecking) return null;
   return <Banner icon={Clock} title={t('checking')} message={t('checkingAdvice')} />;
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../ui/button.tsx';
 import { Column } from '../ui/layout.tsx';
 import { Screen } from '../ui/screen.tsx';
-import { LoadingState, MessageState } from '../ui/states.tsx';
+import { MessageState } from '../ui/states.tsx';
 import { useCommonStrings } from '../ui/strings.ts';
 import { useErrorMessages, type DescribeRefusal } from './error-messages.ts';
 import { Receipt } from './receipt.tsx';
@@ -61,17 +61,6 @@ export function OutcomeScreen({
         {children}
         <OutcomeSummary {...summary} />
       </Column>
-    </Screen>
-  );
-}
-
-/** Shown while an operation's result is unknown. */
-export function CheckingScreen({ onLeave }: { onLeave: () => void }): ReactElement {
-  const t = useWalletStrings();
-  const tCommon = useCommonStrings();
-  return (
-    <Screen footer={<Button variant="text" label={tCommon('backToHome')} onPress={onLeave} />}>
-      <LoadingState title={t('checking')} message={t('checkingAdvice')} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useHolder } from '../platform/holder.ts';
 import { goHome } from '../platform/navigation.ts';
 import { cacheTransaction } from './home-query.ts';
-import { useRecovery } from './operation-recovery.tsx';
+import { useOperationRecovery } from './operation-recovery.tsx';
 
 /** To be passed on to `operations.submit`. */
 export interface SubmitOptions {
@@ -26,7 +26,7 @@ export interface OperationRunner<Result> {
 /** Runs an idempotent operation. A debit uses `DebitSequence` instead. */
 export function useOperation<Result>(): OperationRunner<Result> {
   const { queryClient } = useHolder();
-  const { followOutcomes } = useRecovery();
+  const { followOutcomes } = useOperationRecovery();
   const [status, setStatus] = useState<OperationStatus>('idle');
   const pendingOutcomeRef = useRef<Promise<OperationOutcome<Result>>>(undefined);
 

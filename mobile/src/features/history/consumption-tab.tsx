@@ -12,9 +12,9 @@ import { List, ListRow } from '../../ui/list-row.tsx';
 import { ScrollBody } from '../../ui/screen.tsx';
 import { MessageState, QueryState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useFormatMonthTitle } from '../../wallet/reports/use-format-month-title.ts';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
 import { ChartPanel } from '../../wallet/reports/chart-panel.tsx';
-import { useFormatMonthTitle } from '../../wallet/reports/month-list.tsx';
 import { useStrings } from './strings.ts';
 
 const SHORT_MONTH_COUNT = 6;

@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow } from '../../ui/chips.tsx';
 import { RadioRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { MonthList, useFormatMonthTitle } from '../../wallet/reports/month-list.tsx';
+import { MonthList } from '../../wallet/reports/month-list.tsx';
+import { useFormatMonthTitle } from '../../wallet/reports/use-format-month-title.ts';
 import { useStrings } from './strings.ts';
 import type { HistoryFilter } from './transaction-queries.ts';
 

@@ -9,9 +9,9 @@ import { Divider } from '../../ui/layout.tsx';
 import { PagedList, type SeparatorProps } from '../../ui/paged-list.tsx';
 import { MessageState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useFormatMonthTitle } from '../../wallet/reports/use-format-month-title.ts';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
 import { TransactionRow } from '../../wallet/transaction-row.tsx';
-import { useFormatMonthTitle } from '../../wallet/reports/month-list.tsx';
 import { useStrings } from './strings.ts';
 import { isFiltered, useTransactions, type HistoryFilter } from './transaction-queries.ts';
 

@@ -13,7 +13,8 @@ import { DebitSequence } from '../../wallet/debit-sequence.tsx';
 import { useHome } from '../../wallet/home-query.ts';
 import { useWalletStrings } from '../../wallet/strings.ts';
 import { useFormatPhone } from '../../wallet/use-format-phone.ts';
-import { RefundCancellation, RefundList } from './refund-list.tsx';
+import { RefundCancellation } from './refund-cancellation.tsx';
+import { RefundList } from './refund-list.tsx';
 import { useStrings } from './strings.ts';
 
 export function RefundScreen(): ReactElement {

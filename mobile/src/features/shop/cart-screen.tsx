@@ -24,7 +24,8 @@ import {
 import { ItemPicture, StockText } from './item-parts.tsx';
 import { QuantityStepper } from './quantity-stepper.tsx';
 import { useStrings } from './strings.ts';
-import { useCart, useShopItems, type Cart, type CartItem } from './use-cart.ts';
+import { useCart, type Cart, type CartItem } from './use-cart.ts';
+import { useShopItems } from './use-shop-items.ts';
 
 function CartRow({ item, cart }: { item: CartItem; cart: Cart }): ReactElement {
   const { formatUv } = useFormatters();

@@ -18,7 +18,8 @@ import { ConnectionGate } from '../../wallet/connection-gate.tsx';
 import { ItemPicture, StockText } from './item-parts.tsx';
 import { QuantityStepper } from './quantity-stepper.tsx';
 import { useStrings } from './strings.ts';
-import { useCart, useShopItems, type Cart } from './use-cart.ts';
+import { useCart, type Cart } from './use-cart.ts';
+import { useShopItems } from './use-shop-items.ts';
 
 function ItemTile({ item, cart }: { item: ShopItem; cart: Cart }): ReactElement {
   const { formatUv } = useFormatters();

@@ -1,7 +1,5 @@
 import { calculateTotalUv, MAX_CART_LINES, type CartLine } from '@fuel-card/domain/shop';
 import type { ShopItem } from '@fuel-card/server/features/shop/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useHolder } from '../../platform/holder.ts';
 import { useStoredValue } from '../../platform/use-stored-value.ts';
 import { STORED_CART_NAME } from '../../wallet/stored-cart.ts';
 
@@ -19,14 +17,6 @@ export interface Cart {
   setQuantity: (item: ShopItem, qty: number) => void;
   fitToStock: () => void;
   clearCart: () => void;
-}
-
-export function useShopItems(): UseQueryResult<ShopItem[]> {
-  const { api } = useHolder();
-  return useQuery({
-    queryKey: ['shop-items'],
-    queryFn: async () => (await api.request('GET /shop/items')).items,
-  });
 }
 
 /** Only ids and quantities are stored. Prices and stock always come from `catalogue`. */

@@ -1,10 +1,10 @@
 import { addMonths, getMonth, type Month } from '@fuel-card/domain/month';
 import type { Home } from '@fuel-card/server/features/home/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useFormatters } from '../../platform/use-formatters.ts';
 import { List, RadioRow } from '../../ui/list-row.tsx';
 import { useHome } from '../home-query.ts';
 import { useReportStrings } from './strings.ts';
+import { useFormatMonthTitle } from './use-format-month-title.ts';
 
 /** From the current month back to the one in which the account was opened. */
 function listAccountMonths({ month: currentMonth, profile }: Home): Month[] {
@@ -14,12 +14,6 @@ function listAccountMonths({ month: currentMonth, profile }: Home): Month[] {
     months.push(month);
   }
   return months;
-}
-
-/** Formats a month that stands alone, so with a capital in French too. */
-export function useFormatMonthTitle(): (month: Month) => string {
-  const { formatMonth } = useFormatters();
-  return (month) => formatMonth(month).replace(/^./, (initial) => initial.toUpperCase());
 }
 
 interface MonthListProps {

@@ -1,49 +1,13 @@
-import { addMonths, type Month } from '@fuel-card/domain/month';
 import type { FleetOverview } from '@fuel-card/server/features/fleet/contract';
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../../platform/use-formatters.ts';
-import { IconButton } from '../../../ui/icon-button.tsx';
 import { IconBadge, TONE_ICONS } from '../../../ui/icon.tsx';
-import { Row } from '../../../ui/layout.tsx';
 import { ListRow } from '../../../ui/list-row.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { ChartPanel } from '../../../wallet/reports/chart-panel.tsx';
-import { useFormatMonthTitle } from '../../../wallet/reports/month-list.tsx';
 import { useOverviewStrings } from './strings.ts';
 
 const CHART_MONTH_COUNT = 6;
-
-interface MonthStepperProps {
-  month: Month;
-  currentMonth: Month;
-  onChange: (month: Month) => void;
-}
-
-export function MonthStepper({ month, currentMonth, onChange }: MonthStepperProps): ReactElement {
-  const t = useOverviewStrings();
-  const formatMonthTitle = useFormatMonthTitle();
-  return (
-    <Row justify="space-between">
-      <IconButton
-        icon={ChevronLeft}
-        label={t('previousMonth')}
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Text variant="label" aria-live="polite">
-        {formatMonthTitle(month)}
-      </Text>
-      <IconButton
-        icon={ChevronRight}
-        label={t('nextMonth')}
-        isDisabled={month >= currentMonth}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-    </Row>
-  );
-}
 
 /** The month's total beside those of the months before it, and its warnings. */
 export function MonthReport({ overview }: { overview: FleetOverview }): ReactElement {

@@ -17,7 +17,8 @@ import { PendingScreen } from '../pending-screen.tsx';
 import { useOverview } from '../queries.ts';
 import { useVehicleStrings } from '../vehicles/strings.ts';
 import { VehicleSheet } from '../vehicles/vehicle-sheet.tsx';
-import { MonthReport, MonthStepper } from './month-report.tsx';
+import { MonthReport } from './month-report.tsx';
+import { MonthStepper } from './month-stepper.tsx';
 import { SpendSection } from './spend-section.tsx';
 import { useOverviewStrings } from './strings.ts';
 
