@@ -12,6 +12,9 @@ export const TYPES_BY_CATEGORY = {
 
 export type HistoryCategory = keyof typeof TYPES_BY_CATEGORY;
 
+/** How many transactions Home lists. */
+export const RECENT_TRANSACTION_COUNT = 5;
+
 export const STATEMENT_FORMATS = ['pdf', 'csv'] as const;
 
 export type StatementFormat = (typeof STATEMENT_FORMATS)[number];

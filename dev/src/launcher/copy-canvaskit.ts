@@ -1,7 +1,6 @@
 import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
-
-const PHONE_DIRECTORY = new URL('../../phone/', import.meta.url);
+import { PHONE_DIRECTORY } from './phone-directory.ts';
 
 /** Copies Skia's WebAssembly build, which draws the charts in a browser, to where Expo serves it. */
 export function copyCanvasKit(): void {

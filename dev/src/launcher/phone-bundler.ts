@@ -3,9 +3,8 @@ import { ConfigError } from '@fuel-card/server/platform/config';
 import { getLocalUrl, LOOPBACK_ADDRESS } from '../local-url.ts';
 import { copyCanvasKit } from './copy-canvaskit.ts';
 import { startNodeProcess } from './node-process.ts';
+import { PHONE_DIRECTORY } from './phone-directory.ts';
 import { waitForResponse } from './wait-for-response.ts';
-
-const PHONE_DIRECTORY = new URL('../../phone/', import.meta.url);
 
 // Expo's banner would print a second address to open.
 const BANNER_PATTERN =

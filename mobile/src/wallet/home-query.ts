@@ -1,3 +1,4 @@
+import { RECENT_TRANSACTION_COUNT } from '@fuel-card/domain/history';
 import type { Transaction, TransactionType } from '@fuel-card/domain/transaction';
 import type { Home } from '@fuel-card/server/features/home/contract';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
@@ -5,7 +6,6 @@ import { useHolder } from '../platform/holder.ts';
 
 export const HOME_QUERY_KEY = ['home'];
 
-const RECENT_TRANSACTION_COUNT = 5;
 const STALE_AFTER_MS = 5000;
 const SPEND_TYPES: readonly TransactionType[] = ['fuel', 'transfer_out', 'purchase'];
 

@@ -1,4 +1,5 @@
 import { getInvitationCutoff } from '@fuel-card/domain/driver-rules';
+import { RECENT_TRANSACTION_COUNT } from '@fuel-card/domain/history';
 import { countDaysLeftInMonth } from '@fuel-card/domain/month';
 import { areSignInsClosed } from '../../card/pin-limits.ts';
 import { getBudget, getCardMonth, getMonthSpendUv } from '../../card/spend.ts';
@@ -10,7 +11,6 @@ import { toTransaction, transactionsTable } from '../../tables/transactions.ts';
 import { usersTable } from '../../tables/users.ts';
 import type { Home } from './contract.ts';
 
-const RECENT_TRANSACTION_COUNT = 5;
 const MAX_UNREAD_COUNT = 100;
 
 type JsonRow = Record<string, unknown>;
