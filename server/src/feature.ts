@@ -9,6 +9,4 @@ export interface Feature {
   routes: Record<string, Route>;
   dueTasks?: DueTask<Services>[];
   auditChecks?: AuditCheck[];
-  /** Registers pg-boss queues and workers. */
-  startWorkers?: (services: Services) => Promise<void>;
 }

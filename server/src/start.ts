@@ -125,7 +125,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const services = await startServices(options, cleanup);
     await startPushDelivery({ ...services, push: options.push });
     await startMonitoring(services, cleanup);
-    for (const feature of features) await feature.startWorkers?.(services);
     const dueTasks = features.flatMap((feature) => feature.dueTasks ?? []);
     const dueWork = startDueWork([...dueTasks, relayPushOutbox], services);
     cleanup.defer(dueWork.stop);
