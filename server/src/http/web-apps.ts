@@ -15,8 +15,7 @@ function createSecurityHeaders(basePath: string): MiddlewareHandler {
       scriptSrc: isTerminal ? ["'self'", "'wasm-unsafe-eval'"] : ["'self'"],
       // The back office's component library inserts style elements.
       styleSrc: isTerminal ? ["'self'"] : ["'self'", "'unsafe-inline'"],
-      // Staff may give a logo or a picture as an HTTPS address.
-      imgSrc: isTerminal ? ["'self'", 'data:'] : ["'self'", 'data:', 'blob:', 'https:'],
+      imgSrc: isTerminal ? ["'self'", 'data:'] : ["'self'", 'data:', 'blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],
