@@ -9,7 +9,7 @@ import type { HomeApi } from './features/home/contract.ts';
 import type { InboxApi } from './features/inbox/contract.ts';
 import type { NetworkApi } from './features/network/contract.ts';
 import type { OperationsApi } from './features/operations/contract.ts';
-import type { PassesApi, TerminalPassesApi } from './features/passes/contract.ts';
+import type { PassesApi, TerminalPassesApi } from './features/fuel-pass/contract.ts';
 import type { PointsApi } from './features/points/contract.ts';
 import type { SettingsApi } from './features/settings/contract.ts';
 import type { ShopApi, TerminalShopApi } from './features/shop/contract.ts';

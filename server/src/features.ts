@@ -10,7 +10,7 @@ import { homeFeature } from './features/home/routes.ts';
 import { inboxFeature } from './features/inbox/routes.ts';
 import { networkFeature } from './features/network/routes.ts';
 import { operationsFeature } from './features/operations/routes.ts';
-import { passesFeature } from './features/passes/routes.ts';
+import { passesFeature } from './features/fuel-pass/routes.ts';
 import { pointsFeature } from './features/points/routes.ts';
 import { settingsFeature } from './features/settings/routes.ts';
 import { shopFeature } from './features/shop/routes.ts';

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { HOLDER_PIN as pin } from '@fuel-card/dev/signed-in-holders';
 import { isRefusal } from '@fuel-card/domain/refusal';
-import type { PassSecret } from '@fuel-card/server/features/passes/contract';
+import type { PassSecret } from '@fuel-card/server/features/fuel-pass/contract';
 import type { IdParams } from '@fuel-card/server/http/endpoint';
 import type { ActionContext } from './action-context.ts';
 import { chargeSale } from './fuel-actions.ts';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FleetHomeSection } from '../../features/fleet/home-section.tsx';
 import { HomeScreen } from '../../features/home/home-screen.tsx';
-import { OfflinePassBanner, PassShortcut } from '../../features/passes/home-entries.tsx';
+import { OfflinePassBanner, PassShortcut } from '../../features/fuel-pass/home-entries.tsx';
 import { RecoveryCodeOffer, SecurityBanners } from '../../features/support/home-banners.tsx';
 
 export default function HomeRoute(): ReactElement {

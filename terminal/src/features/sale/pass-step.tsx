@@ -1,7 +1,7 @@
 import type { FuelType } from '@fuel-card/domain/fuel';
 import { PASS_CODE_LENGTH, PASS_TOKEN_LENGTH } from '@fuel-card/domain/pass';
 import { isRefusal } from '@fuel-card/domain/refusal';
-import type { PassClaim } from '@fuel-card/server/features/passes/contract';
+import type { PassClaim } from '@fuel-card/server/features/fuel-pass/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { runOperation } from '../../platform/operations.ts';

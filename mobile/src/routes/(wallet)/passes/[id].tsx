@@ -1,1 +1,1 @@
-export { PassScreen as default } from '../../../features/passes/pass-screen.tsx';
+export { PassScreen as default } from '../../../features/fuel-pass/pass-screen.tsx';

@@ -1,1 +1,1 @@
-export { PassesScreen as default } from '../../../features/passes/passes-screen.tsx';
+export { PassesScreen as default } from '../../../features/fuel-pass/passes-screen.tsx';

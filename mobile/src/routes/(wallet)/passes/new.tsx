@@ -1,1 +1,1 @@
-export { NewPassScreen as default } from '../../../features/passes/new-pass-screen.tsx';
+export { NewPassScreen as default } from '../../../features/fuel-pass/new-pass-screen.tsx';

@@ -1,4 +1,4 @@
-import type { Pass } from '@fuel-card/server/features/passes/contract';
+import type { Pass } from '@fuel-card/server/features/fuel-pass/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';

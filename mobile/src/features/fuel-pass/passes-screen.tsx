@@ -1,5 +1,5 @@
 import { isPassActive, MAX_OPEN_PASSES } from '@fuel-card/domain/pass';
-import type { Pass } from '@fuel-card/server/features/passes/contract';
+import type { Pass } from '@fuel-card/server/features/fuel-pass/contract';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';

@@ -1,4 +1,4 @@
-import type { Pass, PassList } from '@fuel-card/server/features/passes/contract';
+import type { Pass, PassList } from '@fuel-card/server/features/fuel-pass/contract';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useHolder } from '../../platform/holder.ts';
 import { useServices } from '../../platform/services.tsx';

@@ -1,4 +1,4 @@
-import type { Pass } from '@fuel-card/server/features/passes/contract';
+import type { Pass } from '@fuel-card/server/features/fuel-pass/contract';
 import type { ReactElement } from 'react';
 import { useFormatters } from '../../platform/use-formatters.ts';
 import { Amount } from '../../ui/amount.tsx';

@@ -1,7 +1,7 @@
 import { MAX_OPEN_PASSES, PASS_LIFETIME_DAYS } from '@fuel-card/domain/pass';
 import type { Refusal } from '@fuel-card/domain/refusal';
 import type { OperationOutcome } from '@fuel-card/client/operation-client';
-import type { CreatedPass } from '@fuel-card/server/features/passes/contract';
+import type { CreatedPass } from '@fuel-card/server/features/fuel-pass/contract';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';

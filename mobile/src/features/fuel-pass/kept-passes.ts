@@ -1,4 +1,4 @@
-import type { CreatedPass } from '@fuel-card/server/features/passes/contract';
+import type { CreatedPass } from '@fuel-card/server/features/fuel-pass/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useHolder, type Holder } from '../../platform/holder.ts';
 
