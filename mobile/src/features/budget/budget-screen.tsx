@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/screen.tsx';
-import { QueryState } from '../../ui/states.tsx';
+import { QueryStateScreen } from '../../ui/query-state-screen.tsx';
 import { useHome } from '../../wallet/home-query.ts';
 import { BudgetForm } from './budget-form.tsx';
 import { useStrings } from './strings.ts';
@@ -9,9 +8,5 @@ export function BudgetScreen(): ReactElement {
   const t = useStrings();
   const homeQuery = useHome();
   if (homeQuery.data) return <BudgetForm home={homeQuery.data} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryState query={homeQuery} />
-    </Screen>
-  );
+  return <QueryStateScreen title={t('title')} query={homeQuery} />;
 }

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';
-import { Screen } from '../../ui/screen.tsx';
-import { QueryState } from '../../ui/states.tsx';
+import { QueryStateScreen } from '../../ui/query-state-screen.tsx';
 import { StaleDataBanner } from '../../wallet/stale-data-banner.tsx';
 import { ConversionForm } from './conversion-form.tsx';
 import { useStrings } from './strings.ts';
@@ -17,9 +16,5 @@ export function PointsScreen(): ReactElement {
   });
   if (query.data)
     return <ConversionForm account={query.data} banner={<StaleDataBanner query={query} />} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryStateScreen title={t('title')} query={query} />;
 }

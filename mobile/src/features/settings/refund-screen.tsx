@@ -5,6 +5,7 @@ import { useHolder } from '../../platform/holder.ts';
 import { Amount } from '../../ui/amount.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Column, Panel } from '../../ui/layout.tsx';
+import { QueryStateScreen } from '../../ui/query-state-screen.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -31,11 +32,7 @@ export function RefundScreen(): ReactElement {
   const [refundToCancel, setRefundToCancel] = useState<RefundRequest>();
 
   if (!homeQuery.data) {
-    return (
-      <Screen title={t('refund')}>
-        <QueryState query={homeQuery} />
-      </Screen>
-    );
+    return <QueryStateScreen title={t('refund')} query={homeQuery} />;
   }
 
   const { availableUv, profile } = homeQuery.data;

@@ -5,8 +5,7 @@ import { useHolder } from '../../platform/holder.ts';
 import { goHome } from '../../platform/navigation.ts';
 import { LONG_POLL_SECONDS, useLongPoll } from '../../platform/use-long-poll.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { QueryState } from '../../ui/states.tsx';
+import { QueryStateScreen } from '../../ui/query-state-screen.tsx';
 import { cacheTransaction } from '../../wallet/home-query.ts';
 import { OutcomeScreen } from '../../wallet/outcome-screen.tsx';
 import { PayerInstructions } from './payer-instructions.tsx';
@@ -35,11 +34,7 @@ export function PendingScreen(): ReactElement {
 
   const progress = progressQuery.data;
   if (!progress) {
-    return (
-      <Screen title={t('pendingTitle')}>
-        <QueryState query={progressQuery} />
-      </Screen>
-    );
+    return <QueryStateScreen title={t('pendingTitle')} query={progressQuery} />;
   }
   if (!isFinal(progress)) return <PayerInstructions progress={progress} />;
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/screen.tsx';
-import { QueryState } from '../../ui/states.tsx';
+import { QueryStateScreen } from '../../ui/query-state-screen.tsx';
 import { useNetwork } from '../../wallet/network-query.ts';
 import { useStrings } from './strings.ts';
 import { TransferForm } from './transfer-form.tsx';
@@ -9,9 +8,5 @@ export function TransferScreen(): ReactElement {
   const t = useStrings();
   const networkQuery = useNetwork();
   if (networkQuery.data) return <TransferForm region={networkQuery.data} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryState query={networkQuery} />
-    </Screen>
-  );
+  return <QueryStateScreen title={t('title')} query={networkQuery} />;
 }

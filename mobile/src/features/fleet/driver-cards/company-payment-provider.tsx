@@ -8,7 +8,7 @@ import { useHolder } from '../../../platform/holder.ts';
 import { useCommonStrings } from '../../../ui/strings.ts';
 import { CompanyPaymentContext, type CompanyPayment } from '../../../wallet/company-payment.ts';
 import { RefusalScreen } from '../exceptions/refusal-screen.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { FLEET_KEY } from '../queries.ts';
 import { ReadingForm } from '../refuels/reading-form.tsx';
 import { useDescribeFleetRefusal } from '../refusal-strings.ts';
@@ -47,7 +47,7 @@ export function CompanyPaymentProvider({
     staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: 0,
   });
-  if (!query.data) return <PendingScreen title={companyName} query={query} onBack={onBack} />;
+  if (!query.data) return <QueryStateScreen title={companyName} query={query} onBack={onBack} />;
   if (query.data.items.length > 0 && !reading) {
     return (
       <ReadingForm

@@ -8,7 +8,7 @@ import { LoadingState, MessageState } from '../../../ui/states.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { ErrorBanner } from '../error-banner.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { useDriverCards, useRefreshFleet } from '../queries.ts';
 import { RemovalSheet } from '../removal-sheet.tsx';
 import { CardDetails } from './card-details.tsx';
@@ -27,7 +27,7 @@ export function DriverCardScreen(): ReactElement {
     // Home changes too: it tells Pay to offer the choice of card.
     onSuccess: () => queryClient.invalidateQueries(),
   });
-  if (!query.data) return <PendingScreen title={t('title')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
 
   const card = query.data.find((candidate) => candidate.id === id);
   if (!card) {

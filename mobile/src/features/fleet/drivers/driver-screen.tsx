@@ -13,7 +13,7 @@ import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { useFormatPhone } from '../../../wallet/use-format-phone.ts';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { useDriver, useRefreshFleet } from '../queries.ts';
 import { RecentRefuels } from '../refuels/refuel-lists.tsx';
 import { RemovalSheet } from '../removal-sheet.tsx';
@@ -64,7 +64,7 @@ export function DriverScreen(): ReactElement {
   const query = useDriver(id);
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const driver = query.data;
-  if (!driver) return <PendingScreen title={t('title')} query={query} />;
+  if (!driver) return <QueryStateScreen title={t('title')} query={query} />;
 
   const removeButton = driver.status !== 'removed' && (
     <IconButton icon={Trash} label={t('remove')} onPress={() => setIsRemovalOpen(true)} />

@@ -13,7 +13,7 @@ import { TextField } from '../../../ui/text-field.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { useNetwork } from '../../../wallet/network-query.ts';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { parseLimitUv } from '../rules/rule-values.ts';
 import { useRuleStrings } from '../rules/strings.ts';
 import { useFindLimitError } from '../rules/use-limit-error.ts';
@@ -105,6 +105,6 @@ function InviteForm({ region }: { region: PhoneRegion }): ReactElement {
 export function InviteScreen(): ReactElement {
   const t = useDriverStrings();
   const query = useNetwork();
-  if (!query.data) return <PendingScreen title={t('invite')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('invite')} query={query} />;
   return <InviteForm region={query.data} />;
 }

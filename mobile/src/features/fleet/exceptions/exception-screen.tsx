@@ -10,7 +10,7 @@ import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
 import { PinSheet } from '../../../wallet/pin-prompt.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { ErrorBanner } from '../error-banner.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { FLEET_KEY, useRefreshFleet } from '../queries.ts';
 import { ExceptionTicket } from './exception-ticket.tsx';
 import { useExceptionStrings } from './strings.ts';
@@ -38,7 +38,7 @@ export function ExceptionScreen(): ReactElement {
     setIsPinOpen(false);
   }
 
-  if (!query.data) return <PendingScreen title={t('title')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
   const { status, driverName, amountUv } = query.data;
   const footer = (status === 'requested' || status === 'allowed') && (
     <ConnectionGate>

@@ -13,7 +13,7 @@ import { StatementSheet } from '../../../wallet/reports/statement-sheet.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
 import { useDriverStrings } from '../drivers/strings.ts';
 import { ExceptionBanner } from '../exceptions/exception-banner.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { useOverview } from '../queries.ts';
 import { useVehicleStrings } from '../vehicles/strings.ts';
 import { VehicleSheet } from '../vehicles/vehicle-sheet.tsx';
@@ -108,6 +108,6 @@ function Overview({ currentMonth }: { currentMonth: Month }): ReactElement {
 export function OverviewScreen(): ReactElement {
   const t = useOverviewStrings();
   const homeQuery = useHome();
-  if (!homeQuery.data) return <PendingScreen title={t('title')} query={homeQuery} />;
+  if (!homeQuery.data) return <QueryStateScreen title={t('title')} query={homeQuery} />;
   return <Overview currentMonth={homeQuery.data.month} />;
 }

@@ -10,7 +10,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { FLEET_KEY } from '../queries.ts';
 import { ReadingForm } from './reading-form.tsx';
 import { RefuelTicket } from './refuel-ticket.tsx';
@@ -35,7 +35,7 @@ export function RefuelScreen(): ReactElement {
   const t = useRefuelStrings();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRefuel(id);
-  if (!query.data) return <PendingScreen title={t('title')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
 
   const { reading, driverName, vehicleChoices } = query.data;
   const hasVehicle = vehicleChoices !== undefined && vehicleChoices.length > 0;
@@ -66,7 +66,7 @@ export function ReadingScreen(): ReactElement {
     // The simulator's measured figure changes too.
     onSuccess: () => queryClient.invalidateQueries(),
   });
-  if (!query.data) return <PendingScreen title={t('readingTitle')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('readingTitle')} query={query} />;
   return (
     <ReadingForm
       vehicles={query.data.vehicleChoices ?? []}

@@ -5,7 +5,7 @@ import { useHolder } from '../../../platform/holder.ts';
 import { goBack } from '../../../platform/navigation.ts';
 import { useDevice } from '../../../platform/services.tsx';
 import { PinSheet } from '../../../wallet/pin-prompt.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { useDriver, useRefreshFleet } from '../queries.ts';
 import { useDescribeFleetRefusal } from '../refusal-strings.ts';
 import { RulesForm } from './rules-form.tsx';
@@ -28,7 +28,7 @@ export function RulesScreen(): ReactElement {
     goBack();
   }
 
-  if (!query.data) return <PendingScreen title={t('title')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
   const { name, rules } = query.data;
   return (
     <>

@@ -8,7 +8,7 @@ import { Banner } from '../../../ui/banner.tsx';
 import { IconButton } from '../../../ui/icon-button.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { StaleDataBanner } from '../../../wallet/stale-data-banner.tsx';
-import { PendingScreen } from '../pending-screen.tsx';
+import { QueryStateScreen } from '../../../ui/query-state-screen.tsx';
 import { FLEET_KEY, useRefreshFleet } from '../queries.ts';
 import { RecentRefuels } from '../refuels/refuel-lists.tsx';
 import { RemovalSheet } from '../removal-sheet.tsx';
@@ -27,7 +27,7 @@ export function VehicleScreen(): ReactElement {
     queryKey: [FLEET_KEY, 'vehicle', id],
     queryFn: () => api.request('GET /vehicles/:id', { params: { id } }),
   });
-  if (!query.data) return <PendingScreen title={t('title')} query={query} />;
+  if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
 
   const { label: plate, fuelType, tankLitres, isRemoved } = query.data;
   const companyVehicle = tankLitres === undefined ? undefined : { id, plate, fuelType, tankLitres };

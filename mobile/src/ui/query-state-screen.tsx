@@ -1,16 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Screen } from '../../ui/screen.tsx';
-import { QueryState } from '../../ui/states.tsx';
+import { Screen } from './screen.tsx';
+import { QueryState } from './states.tsx';
 
-interface PendingScreenProps {
+interface QueryStateScreenProps {
   title: string;
   query: UseQueryResult;
   onBack?: () => void;
 }
 
 /** The loading, error or offline state of a screen whose query has no data. */
-export function PendingScreen({ query, ...header }: PendingScreenProps): ReactElement {
+export function QueryStateScreen({ query, ...header }: QueryStateScreenProps): ReactElement {
   return (
     <Screen {...header}>
       <QueryState query={query} />
