@@ -24,3 +24,8 @@ export function formatUv(amountUv: number, language: Language): string {
 export function formatLitres(litres: string, language: Language): string {
   return `${formatNumber(litres, language)}${NO_BREAK_SPACE}L`;
 }
+
+/** Keeps the digits of a code, in groups of four for reading aloud. */
+export function formatDigitGroups(text: string): string {
+  return text.replace(/\D/g, '').replace(/(\d{4})(?=\d)/g, '$1 ');
+}

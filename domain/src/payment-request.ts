@@ -51,8 +51,3 @@ export interface PaymentRequest extends FuelQuantity {
   /** Present once paid. */
   receiptNumber?: string;
 }
-
-/** Groups the digits by four, for reading aloud. */
-export function formatShortCode(shortCode: string): string {
-  return shortCode.replace(/(\d{4})(?=\d)/g, '$1 ');
-}

@@ -31,11 +31,6 @@ export const REPORT_STATUSES = ['open', 'credited', 'closed'] as const;
 
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
-/** Keeps the digits of a recovery code or a request number, in groups of four. */
-export function formatDigitGroups(text: string): string {
-  return text.replace(/\D/g, '').replace(/(\d{4})(?=\d)/g, '$1 ');
-}
-
 /** What can go back of a received transfer: its unreturned part, up to the available balance. */
 export function calculateReturnableUv(
   { amountUv, reversedUv = 0 }: Pick<Transaction, 'amountUv' | 'reversedUv'>,

@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { readFileSync } from 'node:fs';
-import { formatShortCode } from '@fuel-card/domain/payment-request';
+import { formatDigitGroups } from '@fuel-card/domain/format';
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { renderHook, screen } from '@testing-library/react-native';
 import { waitForever } from '../testing/api-stub.ts';
@@ -61,7 +61,7 @@ describe.each(listReleaseNames())('a phone that ran %s', (releaseName) => {
     await pressButton('Show the code');
     await typePin(recording.pin);
 
-    expect(await screen.findByText(formatShortCode(secret.code))).toBeOnTheScreen();
+    expect(await screen.findByText(formatDigitGroups(secret.code))).toBeOnTheScreen();
   });
 
   test.each(Object.entries(recording.textsByPath))(

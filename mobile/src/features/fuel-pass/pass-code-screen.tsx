@@ -1,5 +1,5 @@
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
-import { formatShortCode } from '@fuel-card/domain/payment-request';
+import { formatDigitGroups } from '@fuel-card/domain/format';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../platform/services.tsx';
@@ -30,7 +30,7 @@ export function PassCodeScreen({ pass, onHide }: PassCodeScreenProps): ReactElem
 
   const typedFields = [
     { label: t('number'), value: formatPhone(pass.secret.phone) },
-    { label: t('code'), value: formatShortCode(pass.secret.code) },
+    { label: t('code'), value: formatDigitGroups(pass.secret.code) },
   ];
   return (
     <Screen title={t('title')} onBack={onHide}>

@@ -1,6 +1,6 @@
 import { formatCountdown } from '@fuel-card/client/dates';
 import { RADII, SPACING } from '@fuel-card/client/design-tokens';
-import { formatShortCode } from '@fuel-card/domain/payment-request';
+import { formatDigitGroups } from '@fuel-card/domain/format';
 import type { PaymentToken } from '@fuel-card/server/features/fuel/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -38,7 +38,7 @@ export function PaymentCode({ token, secondsLeft }: PaymentCodeProps): ReactElem
               {t('shortCode')}
             </Text>
             <Text variant="title" testID="short-code">
-              {formatShortCode(token.shortCode)}
+              {formatDigitGroups(token.shortCode)}
             </Text>
           </Column>
           <Column align="flex-end" accessible>

@@ -1,4 +1,4 @@
-import { formatDigitGroups } from '@fuel-card/domain/support';
+import { formatDigitGroups } from '@fuel-card/domain/format';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useHolder } from '../../platform/holder.ts';

@@ -1,4 +1,5 @@
-import { formatDigitGroups, RECOVERY_CODE_LENGTH } from '@fuel-card/domain/support';
+import { formatDigitGroups } from '@fuel-card/domain/format';
+import { RECOVERY_CODE_LENGTH } from '@fuel-card/domain/support';
 import { useState } from 'react';
 import type { TextFieldProps } from '../../ui/text-field.tsx';
 import { useStrings } from './strings.ts';

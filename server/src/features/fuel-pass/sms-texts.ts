@@ -1,6 +1,5 @@
-import { formatLitres, formatUv } from '@fuel-card/domain/format';
+import { formatDigitGroups, formatLitres, formatUv } from '@fuel-card/domain/format';
 import type { Language } from '@fuel-card/domain/language';
-import { formatShortCode } from '@fuel-card/domain/payment-request';
 import { formatPhone } from '@fuel-card/domain/phone';
 import { toGsmText } from '@fuel-card/domain/sms-text';
 import { getReceiptNumber } from '@fuel-card/domain/transaction';
@@ -33,7 +32,7 @@ export function createCodeSms(fields: PassSmsFields, senderPhone: string): strin
   const { network, language } = fields;
   const sender = formatPhone(senderPhone, network.country).replace(/[^\d+]/g, '');
   const amount = formatUv(fields.amountUv, language);
-  const code = formatShortCode(fields.code);
+  const code = formatDigitGroups(fields.code);
   const expiry = DateTime.fromJSDate(fields.expiresAt, { zone: network.timeZone });
   const deadline = expiry.toFormat('dd/MM HH:mm');
   const texts = {

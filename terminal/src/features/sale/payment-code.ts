@@ -1,5 +1,6 @@
 import { PASS_CODE_LENGTH, PASS_TOKEN_LENGTH } from '@fuel-card/domain/pass';
-import { formatShortCode, SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
+import { formatDigitGroups } from '@fuel-card/domain/format';
+import { SHORT_CODE_LENGTH } from '@fuel-card/domain/payment-request';
 
 const TOKEN_PATTERN = new RegExp(`^(?:[0-9a-f]{32}|[0-9a-f]{${PASS_TOKEN_LENGTH}})$`);
 
@@ -29,7 +30,7 @@ function parseDigits(text: string, digitCount: number): string | undefined {
 /** Groups a code's digits in fours as they are typed. Any other text stays as it is. */
 export function groupCodeDigits(text: string): string {
   const digits = text.replace(/\s/g, '');
-  return /^\d+$/.test(digits) ? formatShortCode(digits) : text;
+  return /^\d+$/.test(digits) ? formatDigitGroups(digits) : text;
 }
 
 export function parsePassCode(text: string): string | undefined {

@@ -1,4 +1,5 @@
-import { formatDigitGroups, RECOVERY_WAIT_HOURS } from '@fuel-card/domain/support';
+import { formatDigitGroups } from '@fuel-card/domain/format';
+import { RECOVERY_WAIT_HOURS } from '@fuel-card/domain/support';
 import type { OwnRecoveryRequest } from '@fuel-card/server/features/support/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
