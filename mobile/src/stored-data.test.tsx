@@ -2,7 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import { readFileSync } from 'node:fs';
 import { formatDigitGroups } from '@fuel-card/domain/format';
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { renderHook, screen } from '@testing-library/react-native';
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
 import { waitForever } from '../testing/api-stub.ts';
 import { pressButton, renderApp, typePin, typeText } from '../testing/render-app.tsx';
 import { readDeviceKey } from '../testing/stored-data/read-device-key.tsx';
@@ -15,6 +15,7 @@ const SILENT_HANDLERS = {
   'GET /network': waitForever,
   'GET /home': waitForever,
   'POST /pin/verify': waitForever,
+  'POST /auth/sign-out': waitForever,
 };
 
 describe.each(listReleaseNames())('a phone that ran %s', (releaseName) => {
@@ -44,6 +45,12 @@ describe.each(listReleaseNames())('a phone that ran %s', (releaseName) => {
 
     const [, { headers }] = fetchSpy.mock.calls.find(([url]) => url.endsWith('/pin/verify'));
     expect(headers.authorization).toBe(recording.authorization);
+  });
+
+  test('sends its pending sign-out', async () => {
+    const { listBodies } = await renderApp(SILENT_HANDLERS, { device });
+
+    await waitFor(() => expect(listBodies('POST /auth/sign-out')).toHaveLength(1));
   });
 
   test('resolves its pending operation', async () => {

@@ -50,13 +50,18 @@ export async function renderApp(handlers = {}, { device = createTestDevice(), pa
   };
 }
 
+export async function signInOnDevice(device, token: string) {
+  const session = createSession(device, createConnection(device), createAnalytics(device.settings));
+  await session.completeSignIn(token, PIN);
+  return session;
+}
+
 /** As `renderApp`, for a holder who is signed in and has entered the PIN. */
 export async function renderWallet(
   handlers = {},
   { device = createTestDevice(), path = '/' } = {},
 ) {
-  const session = createSession(device, createConnection(device), createAnalytics(device.settings));
-  await session.completeSignIn('token', PIN);
+  await signInOnDevice(device, 'token');
   const app = await renderApp(handlers, { device, path });
   await typePin();
   return app;

@@ -4,9 +4,9 @@ import { formatUv } from '@fuel-card/domain/format';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { waitForever } from '../api-stub.ts';
+import { stubApi, waitForever } from '../api-stub.ts';
 import { PIN } from '../fixtures.ts';
-import { pressButton, renderWallet, typeText } from '../render-app.tsx';
+import { pressButton, renderWallet, signInOnDevice, typeText } from '../render-app.tsx';
 import { createTestDevice } from '../test-device.ts';
 import { readDeviceKey } from './read-device-key.tsx';
 import { getRecordingPath } from './release-files.ts';
@@ -26,6 +26,12 @@ function advanceTimers() {
 async function openScreen(path) {
   await act(() => router.navigate(path));
   await advanceTimers();
+}
+
+async function signOutUnanswered(device) {
+  stubApi({ 'POST /auth/sign-out': waitForever });
+  const session = await signInOnDevice(device, 'previous-token');
+  await session.signOut();
 }
 
 async function fillCart(itemName) {
@@ -49,6 +55,7 @@ async function sendTopUp(operatorName) {
 test(`records what the app of ${RELEASE_NAME} stores`, async () => {
   jest.useFakeTimers({ now: new Date(now) });
   const device = createTestDevice();
+  await signOutUnanswered(device);
   const deviceKey = await readDeviceKey(device);
   const [shopItem] = answers['/shop/items'].items;
   const operator = answers['/operators'].items.at(-1);
