@@ -112,6 +112,16 @@ test('an uploaded picture is scaled down and served', async ({ page, server, bac
   await expect(picture).toHaveJSProperty('naturalWidth', 600);
 });
 
+test("a row's Adjust stock button opens its dialog", async ({ page, server, backOfficeUrl }) => {
+  await createShopItem(server, { name: 'Brake fluid', stock: 10 });
+  await openBackOffice(page, backOfficeUrl, admin, '/shop-items');
+  const row = page.getByRole('row', { name: 'Brake fluid' });
+  await row.getByRole('button', { name: 'Adjust stock' }).click();
+  await fillForm(page, { Quantity: '4' });
+  await page.keyboard.press('Enter');
+  await expect(row.getByRole('cell', { name: '14', exact: true })).toBeVisible();
+});
+
 test('a stock adjustment shows in the log with both figures', async ({
   page,
   server,
