@@ -8,7 +8,7 @@ import type { Clock } from '../ports/clock.ts';
 import { createConflictQueue, type QueueItem } from './conflict-queue.ts';
 import type { IdempotencyKey } from './idempotency.ts';
 import type { Decision, Operation } from './operation.ts';
-import { runBatch, type BatchLockMode, type Submission } from './run-batch.ts';
+import { runBatch, type Submission } from './run-batch.ts';
 
 /** A batch lane never waits for a row that an operation names. A single lane does. */
 const BATCH_LANE_COUNT = 2;

@@ -1,13 +1,23 @@
 import { ConfigError, readDatabaseUrl } from './config.ts';
 import { connectDatabase, type Database } from './database/connection.ts';
+import { isDatabaseUnavailable, isLoginFailure } from './database/errors.ts';
 
-/** Runs an entry point. A `ConfigError` is printed without a stack, and exits with status 1. */
+/** Undefined for an error that the operator cannot fix, whose stack is then needed. */
+function describeSetupError(error: unknown): string | undefined {
+  if (error instanceof ConfigError) return error.message;
+  if (!isLoginFailure(error) && !isDatabaseUnavailable(error)) return undefined;
+  const { message, code = '' } = error as NodeJS.ErrnoException;
+  return `Cannot use the database at DATABASE_URL: ${message || code}`;
+}
+
+/** Runs an entry point. A setup error is printed without a stack, and exits with status 1. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof ConfigError)) throw error;
-    console.error(error.message);
+    const description = describeSetupError(error);
+    if (!description) throw error;
+    console.error(description);
     process.exit(1);
   }
 }

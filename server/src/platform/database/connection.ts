@@ -15,7 +15,7 @@ const COMMON_SETTINGS = ['jit=off'];
 export interface PoolOptions {
   poolSize: number;
   statementTimeoutMs?: number;
-  /** Without it, knex prints its warnings as plain text. */
+  /** Receives the pool's warnings. A query that they affect also rejects. */
   logger?: Logger;
 }
 
@@ -68,9 +68,8 @@ export function createClientConfig(
 }
 
 export function connectDatabase(url: string, options: PoolOptions): Database {
-  const { logger } = options;
-  const logWarning =
-    logger && ((message: string): void => logger.warn({ error: new Error(message) }, 'knex'));
+  const logWarning = (message: string): void =>
+    options.logger?.warn({ error: new Error(message) }, 'knex');
   return knex({
     ...KNEX_CONFIG,
     log: { warn: logWarning, error: logWarning },

@@ -18,6 +18,13 @@ const NETWORK_ERROR_CODE = /^E(?:CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)/
 const CONNECTION_ERROR_MESSAGE =
   /Connection terminated|is not queryable|timeout (?:expired|exceeded)|Timeout acquiring a connection|Transaction query already complete/;
 
+// SQLSTATE class 28 (an unknown role or a wrong password), and an unknown database.
+const LOGIN_FAILURE_STATE = /^(?:28|3D000)/;
+
+export function isLoginFailure(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && LOGIN_FAILURE_STATE.test(error.code ?? '');
+}
+
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_STATE.test(error.code ?? '');
   const { code = '', message = '' } = (error ?? {}) as { code?: string; message?: string };
