@@ -113,9 +113,9 @@ test('an uploaded picture is scaled down and served', async ({ page, server, bac
 });
 
 test("a row's Adjust stock button opens its dialog", async ({ page, server, backOfficeUrl }) => {
-  await createShopItem(server, { name: 'Brake fluid', stock: 10 });
+  await createShopItem(server, { name: 'Tow rope', stock: 10 });
   await openBackOffice(page, backOfficeUrl, admin, '/shop-items');
-  const row = page.getByRole('row', { name: 'Brake fluid' });
+  const row = page.getByRole('row', { name: 'Tow rope' });
   await row.getByRole('button', { name: 'Adjust stock' }).click();
   await fillForm(page, { Quantity: '4' });
   await page.keyboard.press('Enter');
