@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { createHolder, creditCard, readHome } from '../../testing/fixtures.ts';
 import { confirmRequest, createTerminal, openRequest } from '../../testing/fuel-fixtures.ts';
 import { useTestServer } from '../../testing/test-server.ts';
+import { writeWithQuery } from '../platform/database/row-writes.ts';
 import { cardsTable, updateCard } from '../tables/cards.ts';
 import { acceptOperation, defineOperation } from './operation.ts';
 import { lockRow } from './row-requests.ts';
@@ -82,6 +83,21 @@ describe('the runner', () => {
     expect((await confirmRequest(otherHolder, otherRequest)).status).toBe(200);
     await lockTransaction.commit();
     expect((await blockedConfirmation).status).toBe(200);
+  });
+
+  test('commits other cards while a batch is slow', async () => {
+    const queryStart = Promise.withResolvers();
+    const queryEnd = Promise.withResolvers();
+    const slowWrite = writeWithQuery(() => {
+      queryStart.resolve();
+      return queryEnd.promise;
+    });
+    const slowRun = runWrites(holder.cardId, [slowWrite]);
+    await queryStart.promise;
+
+    expect(await runWrites(otherHolder.cardId, [])).toBe('done');
+    queryEnd.resolve();
+    await slowRun;
   });
 
   test('commits the rest of a batch in which one operation violates a constraint', async () => {
