@@ -15,8 +15,6 @@ const BATCH_LANE_COUNT = 2;
 const SINGLE_LANE_COUNT = 4;
 export const RUNNER_CONNECTION_COUNT = BATCH_LANE_COUNT + SINGLE_LANE_COUNT;
 
-/** One large batch costs less than two small ones, so another starts only beside a slow one. */
-const SLOW_BATCH_MS = 20;
 const MAX_BATCH_SIZE = 128;
 export const MAX_UNFINISHED_OPERATIONS = 2_000;
 const MAX_ATTEMPT_COUNT = 3;
@@ -49,7 +47,7 @@ function listConflictKeys({ operation, key }: Submission): string[] {
 export function createRunner(dependencies: RunnerDependencies): Runner {
   const queue = createConflictQueue<QueuedSubmission>();
   const singleLanes = new Semaphore(SINGLE_LANE_COUNT);
-  const busyLanes = new Set<{ isSlow: boolean }>();
+  let freeBatchLaneCount = BATCH_LANE_COUNT;
   let unfinishedCount = 0;
   let isDispatchScheduled = false;
 
@@ -72,12 +70,7 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
   }
 
   async function runBatchLane(batch: QueuedSubmission[]): Promise<void> {
-    const lane = { isSlow: false };
-    busyLanes.add(lane);
-    const slowTimer = setTimeout(() => {
-      lane.isSlow = true;
-      scheduleDispatch();
-    }, SLOW_BATCH_MS);
+    freeBatchLaneCount -= 1;
     try {
       const decisions = await runBatch(batch, 'skip_locked', dependencies);
       for (const item of batch) item.decision.resolve(decisions.get(item) ?? runAlone(item));
@@ -88,14 +81,9 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
         else item.decision.resolve(runAlone(item));
       }
     } finally {
-      clearTimeout(slowTimer);
-      busyLanes.delete(lane);
+      freeBatchLaneCount += 1;
       scheduleDispatch();
     }
-  }
-
-  function canStartBatch(): boolean {
-    return busyLanes.size < BATCH_LANE_COUNT && busyLanes.values().every(({ isSlow }) => isSlow);
   }
 
   function scheduleDispatch(): void {
@@ -104,8 +92,11 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
     // Lets the requests of this turn of the event loop join the batch.
     setImmediate(() => {
       isDispatchScheduled = false;
-      const batch = canStartBatch() ? queue.take(MAX_BATCH_SIZE) : [];
-      if (batch.length > 0) void runBatchLane(batch);
+      while (freeBatchLaneCount > 0) {
+        const batch = queue.take(MAX_BATCH_SIZE);
+        if (batch.length === 0) return;
+        void runBatchLane(batch);
+      }
     });
   }
 
