@@ -20,6 +20,21 @@ export const SMALL_FRENCH_DARK_PHONE = {
 
 export type Phone = ReturnType<typeof createPhoneDriver>;
 
+/** Runs in the page. An answer that arrived after `offline` would put the app back online. */
+function abortRequestsWhenOffline(apiUrl: string) {
+  const sendRequest = window.fetch;
+  let connection = new AbortController();
+  addEventListener('offline', () => {
+    connection.abort(new TypeError('Failed to fetch'));
+    connection = new AbortController();
+  });
+  window.fetch = (url, options) => {
+    if (!String(url).startsWith(`${apiUrl}/`)) return sendRequest(url, options);
+    const signal = AbortSignal.any([connection.signal, options?.signal].filter(Boolean));
+    return sendRequest(url, { ...options, signal });
+  };
+}
+
 /** Drives the phone app in `page`, in either language. A second phone needs its own context. */
 export function createPhoneDriver(page: Page, { server, phoneUrl }) {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -43,7 +58,9 @@ export function createPhoneDriver(page: Page, { server, phoneUrl }) {
       for (const [name, value] of Object.entries({ apiUrl: server.url, ...settings })) {
         url.searchParams.set(name, value);
       }
+      const initScript = await page.addInitScript(abortRequestsWhenOffline, server.url);
       await page.goto(url.href);
+      await initScript.dispose();
     },
 
     /** The click on the first digit of each PIN waits for the pad. The keyboard types the rest. */
