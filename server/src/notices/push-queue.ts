@@ -3,7 +3,7 @@ import { fromKnex } from 'pg-boss';
 import type { Database } from '../platform/database/connection.ts';
 import { insertRow, type RowWrite } from '../platform/database/row-writes.ts';
 import { defineTable } from '../platform/database/table.ts';
-import { selectDueRows } from '../platform/due-work.ts';
+import { matchDueRows, selectDueRows } from '../platform/due-work.ts';
 import type { Jobs } from '../platform/jobs.ts';
 
 export const PUSH_QUEUE = 'push';
@@ -47,7 +47,7 @@ export async function relayPushOutbox(
   return database.transaction(async (transaction) => {
     const dueRows = selectDueRows(transaction, 'pushOutbox', 'createdAt', now);
     const rows = await transaction<OutboxRow>('pushOutbox')
-      .whereIn('id', dueRows.select('id'))
+      .where(matchDueRows(dueRows))
       .delete('noticeIds');
     const targets = rows.flatMap(({ noticeIds }) => noticeIds.map((noticeId) => ({ noticeId })));
     if (targets.length > 0) {

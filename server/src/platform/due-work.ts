@@ -43,6 +43,15 @@ export function selectDueRows<Row extends object>(
     .skipLocked();
 }
 
+/**
+ * The condition with which an UPDATE or a DELETE takes `dueRows`. `array` evaluates them once:
+ * with `in`, PostgreSQL may do so again for every row of the table, and pass the limit.
+ */
+export function matchDueRows(dueRows: Knex.QueryBuilder, keyField = 'id'): Knex.QueryCallback {
+  const dueKeys = dueRows.select(keyField);
+  return (query) => void query.whereRaw('?? = any(array?)', [keyField, dueKeys]);
+}
+
 export interface DueWork {
   /** Runs each task, in order, until nothing is due at `now`. */
   runDueWork: (now: Date) => Promise<void>;

@@ -1,5 +1,5 @@
 import { addSeconds, MINUTE_SECONDS } from '@fuel-card/domain/time';
-import { selectDueRows } from '../../platform/due-work.ts';
+import { matchDueRows, selectDueRows } from '../../platform/due-work.ts';
 import type { SmsResult } from '../../ports/sms-sender.ts';
 import type { Services } from '../../services.ts';
 import { cardsTable } from '../../tables/cards.ts';
@@ -51,7 +51,7 @@ export async function sendDueMessages(services: Services, now: Date): Promise<nu
   const { database } = services;
   const dueMessages = selectDueRows<PassMessageRow>(database, 'passMessages', 'dueAt', now);
   const messages = await database<PassMessageRow>('passMessages')
-    .whereIn('id', dueMessages.select('id'))
+    .where(matchDueRows(dueMessages))
     .update(
       { attemptCount: database.raw('attempt_count + 1'), dueAt: addSeconds(now, LEASE_SECONDS) },
       '*',

@@ -6,7 +6,7 @@ import { insertStaffLog } from '../../access/staff-log.ts';
 import { decryptTotpSecret, findTotpStep } from '../../access/staff-totp.ts';
 import type { Config } from '../../platform/config.ts';
 import type { Database } from '../../platform/database/connection.ts';
-import { selectDueRows } from '../../platform/due-work.ts';
+import { matchDueRows, selectDueRows } from '../../platform/due-work.ts';
 import { createScryptHash, recomputeScryptHash } from '../../platform/scrypt-hash.ts';
 import { areDigestsEqual } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
@@ -98,5 +98,5 @@ export async function signIn(
 
 export function purgeExpiredStaffSessions({ database }: Services, now: Date): Promise<number> {
   const dueRows = selectDueRows(database, 'staffSessions', 'expiresAt', now);
-  return database('staffSessions').whereIn('id', dueRows.select('id')).delete();
+  return database('staffSessions').where(matchDueRows(dueRows)).delete();
 }

@@ -1,5 +1,5 @@
 import { DAY_SECONDS } from '@fuel-card/domain/time';
-import { selectDueRows } from '../../../platform/due-work.ts';
+import { matchDueRows, selectDueRows } from '../../../platform/due-work.ts';
 import type { Services } from '../../../services.ts';
 
 /** Counted from the request, and again from the end of its wait. */
@@ -10,6 +10,6 @@ export function expireRecoveryRequests({ database }: Services, now: Date): Promi
     'closedAt',
   );
   return database('recoveryRequests')
-    .whereIn('id', dueRows.select('id'))
+    .where(matchDueRows(dueRows))
     .update({ status: 'expired', closedAt: now });
 }
