@@ -45,6 +45,12 @@ function throwUnavailable(cause: unknown): never {
   throw new UnavailableError('The transaction failed to begin or to commit', { cause });
 }
 
+/** The statements that the caller sends before its next `await` leave in one socket write. */
+function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  queueMicrotask(() => stream.uncork());
+}
+
 /** Unlike `Promise.all`, it never settles while one of the two still uses the connection. */
 async function waitForBoth(
   first: Promise<unknown>,
@@ -62,6 +68,7 @@ export async function runBatchTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect().catch(throwUnavailable);
   try {
+    coalesceWrites(client);
     const begin = client.query('BEGIN;').catch((error: unknown) => {
       // Otherwise the writes that follow would each commit alone.
       void client.end();
@@ -71,6 +78,7 @@ export async function runBatchTransaction<Result>(
     await waitForBoth(begin, statements);
     const { result, finalStatement } = await statements;
 
+    coalesceWrites(client);
     const finalQuery = finalStatement && client.query(finalStatement);
     const commit = client.query('COMMIT;').catch(throwUnavailable);
     await waitForBoth(commit, finalQuery);

@@ -1,7 +1,7 @@
 import type pg from 'pg';
-import { toArrayLiteral } from './array-literal.ts';
+import { encodeArray } from './array-parameter.ts';
 import { getStatement } from './statement-cache.ts';
-import { buildSelectSql, type AnyRow, type Selector } from './table.ts';
+import { buildSelectSql, getColumnType, type AnyRow, type Selector } from './table.ts';
 
 // NO KEY UPDATE lets other transactions insert rows that reference a locked one.
 const LOCK_CLAUSES = {
@@ -37,6 +37,10 @@ function describeShape({ selector, lockMode }: Selection): string {
   return `${selectorIndex} ${lockMode}`;
 }
 
+function encodeValues({ selector: { table, field }, values }: Selection): Buffer {
+  return encodeArray(values, getColumnType(table, field));
+}
+
 /** Runs all `selections` in one statement, in order, and groups each one's rows by value. */
 export async function selectRows(
   client: pg.Pool | pg.ClientBase,
@@ -46,7 +50,7 @@ export async function selectRows(
   const { text, name } = getStatement(selections.map(describeShape).join(), () =>
     buildSql(selections),
   );
-  const values = selections.map((selection) => toArrayLiteral(selection.values, 'text'));
+  const values = selections.map(encodeValues);
   const result = await client.query<{ rowSets: Record<string, unknown>[][] }>({
     text,
     name,

@@ -1,17 +1,8 @@
+import { buildArrayPlaceholder } from './array-parameter.ts';
 import { toColumnName } from './connection.ts';
 
 type ColumnType =
-  | 'uuid'
-  | 'text'
-  | 'integer'
-  | 'bigint'
-  | 'numeric'
-  | 'double precision'
-  | 'boolean'
-  | 'date'
-  | 'timestamptz'
-  | 'json'
-  | 'jsonb';
+  'uuid' | 'text' | 'integer' | 'bigint' | 'numeric' | 'boolean' | 'timestamptz' | 'json' | 'jsonb';
 
 export interface AnyRow {
   id: string;
@@ -72,6 +63,12 @@ export function defineSelector<Row extends AnyRow>(
   return { table, field, condition };
 }
 
+export function getColumnType(table: Table<object>, field: string): ColumnType {
+  const columnType = table.columns[field];
+  if (!columnType) throw new Error(`Table ${table.name} has no field ${field}`);
+  return columnType;
+}
+
 /** A select list whose rows, converted to JSON, are what `parseRow` expects. */
 export function buildColumnList(table: Table): string {
   const columns = Object.entries(table.columns).map(([name, type]) => {
@@ -84,6 +81,7 @@ export function buildColumnList(table: Table): string {
 
 /** SQL that takes an array of values as its one binding. */
 export function buildSelectSql({ table, field, condition = 'true' }: Selector): string {
+  const placeholder = buildArrayPlaceholder(getColumnType(table, field));
   return `select ${buildColumnList(table)} from ${table.name}
-    where "${toColumnName(field)}" = any(?::${table.columns[field] ?? 'text'}[]) and ${condition}`;
+    where "${toColumnName(field)}" = any(${placeholder}) and ${condition}`;
 }

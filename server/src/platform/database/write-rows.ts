@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 import type pg from 'pg';
-import { toArrayLiteral, type ColumnValue } from './array-literal.ts';
+import { buildArrayPlaceholder, encodeArray, type ColumnValue } from './array-parameter.ts';
 import { toColumnName, type Database } from './connection.ts';
 import { getStatement } from './statement-cache.ts';
-import type { Table } from './table.ts';
+import { getColumnType, type Table } from './table.ts';
 
 export interface Query {
   sql: string;
@@ -20,23 +20,24 @@ function listFields(change: TableChange): string[] {
 
 /** Each column travels as one array, and `unnest` turns the arrays back into rows. */
 function buildChangeSql(change: TableChange): string {
-  const { name, columns: columnTypes } = change.table;
+  const { table } = change;
   const fields = listFields(change);
   const columns = fields.map((field) => `"${toColumnName(field)}"`);
-  const source = `unnest(${fields.map((field) => `?::${columnTypes[field] ?? 'text'}[]`).join()})`;
+  const placeholders = fields.map((field) => buildArrayPlaceholder(getColumnType(table, field)));
+  const source = `unnest(${placeholders.join()})`;
   if (change.kind === 'insert')
-    return `insert into ${name} (${columns.join()}) select * from ${source}`;
+    return `insert into ${table.name} (${columns.join()}) select * from ${source}`;
   const assignments = columns.slice(1).map((column) => `${column} = source.${column}`);
-  return `update ${name} target set ${assignments.join()}
+  return `update ${table.name} target set ${assignments.join()}
     from ${source} as source(${columns.join()}) where target.id = source.id`;
 }
 
-function listColumnValues(change: TableChange): string[] {
+function encodeColumns(change: TableChange): Buffer[] {
   const rows = change.rows as Record<string, ColumnValue>[];
   return listFields(change).map((field) => {
     // `unnest` pads a shorter array with nulls, so a column without values needs no elements.
     const values = rows.every((row) => row[field] === null) ? [] : rows.map((row) => row[field]);
-    return toArrayLiteral(values, change.table.columns[field] ?? 'text');
+    return encodeArray(values, getColumnType(change.table, field));
   });
 }
 
@@ -51,7 +52,7 @@ export async function insertRows<Row extends object>(
   rows: Row[],
 ): Promise<void> {
   const change: TableChange = { kind: 'insert', table, rows };
-  await database.raw(buildChangeSql(change), listColumnValues(change));
+  await database.raw(buildChangeSql(change), encodeColumns(change));
 }
 
 /** All `changes` and `finalSelect` as one statement. Foreign keys are checked at its end. */
@@ -68,6 +69,6 @@ export function buildWriteStatement(
     );
     return `with ${clauses.join()} ${finalSelect.sql}`;
   });
-  const values = [...sortedChanges.flatMap(listColumnValues), ...finalSelect.bindings];
+  const values = [...sortedChanges.flatMap(encodeColumns), ...finalSelect.bindings];
   return { text, name, values };
 }

@@ -4,13 +4,13 @@ import { queryRows, type Database } from '../../../platform/database/connection.
 import type { OutcomeTotals, StatementRequest } from '../contract.ts';
 import { buildIdKeySql } from '../operator-ids.ts';
 
-/** An array literal for each column of `file_lines`. As objects, lines would bloat the heap. */
+/** An encoded text array for each column of `file_lines`. As objects, lines would bloat the heap. */
 export type LineBatch = Buffer[];
 
 const BATCHES_PER_STATEMENT = 10;
 
-const SELECT_BATCH_SQL = `select unnest(?::integer[]), unnest(?::text[]), unnest(?::uuid[]),
-  unnest(?::text[]), unnest(?::date[]), unnest(?::bigint[])`;
+const SELECT_BATCH_SQL = `select unnest(?::text[])::integer, unnest(?::text[]), unnest(?::text[])::uuid,
+  unnest(?::text[]), unnest(?::text[])::date, unnest(?::text[])::bigint`;
 
 /** Finds each line's top-up: by our reference, then by the id that the gateway reported. */
 const IDENTIFY_SQL = `
@@ -117,7 +117,7 @@ async function loadLines(transaction: Database, lineBatches: LineBatch[]): Promi
   ) on commit drop`);
   for (const batches of chunk(lineBatches, BATCHES_PER_STATEMENT)) {
     const selectSql = batches.map(() => SELECT_BATCH_SQL).join(' union all ');
-    await transaction.raw(`insert into file_lines ${selectSql}`, batches.flat().map(String));
+    await transaction.raw(`insert into file_lines ${selectSql}`, batches.flat());
   }
 }
 

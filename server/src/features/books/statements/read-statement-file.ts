@@ -13,7 +13,7 @@ import {
   type ImportDefinition,
   type ImportedRow,
 } from '../../../documents/import/read-import.ts';
-import { toArrayLiteral } from '../../../platform/database/array-literal.ts';
+import { encodeArray } from '../../../platform/database/array-parameter.ts';
 import type { Services } from '../../../services.ts';
 import type { StatementField, StatementRequest } from '../contract.ts';
 import { CFA_NAMES, EMPTY_MARKERS, HEADERS, STATUS_KEYWORDS, TYPE_KEYWORDS } from './keywords.ts';
@@ -61,7 +61,7 @@ function encodeLines(lines: ImportedRow<FileLine>[]): LineBatch {
     lines.map((line) => line.day),
     lines.map((line) => line.amount),
   ];
-  return columns.map((values) => Buffer.from(toArrayLiteral(values, 'text')));
+  return columns.map((values) => encodeArray(values, 'text'));
 }
 
 /** Reads the lines that say that the operator collected money. */
