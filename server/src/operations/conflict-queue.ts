@@ -5,6 +5,7 @@ export interface QueueItem {
 
 export interface ConflictQueue<Item extends QueueItem> {
   add: (item: Item) => void;
+  countQueuedItems: () => number;
   /** Takes the oldest items that conflict neither with each other nor with a running item. */
   take: (maxCount: number) => Item[];
   /** Marks a taken item as finished. */
@@ -18,6 +19,7 @@ export function createConflictQueue<Item extends QueueItem>(): ConflictQueue<Ite
     add(item) {
       queuedItems.push(item);
     },
+    countQueuedItems: () => queuedItems.length,
     take(maxCount) {
       const takenItems: Item[] = [];
       const remainingItems: Item[] = [];

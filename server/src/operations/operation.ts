@@ -29,6 +29,17 @@ export interface Operation<Result> {
   decide: (rows: Record<string, unknown>, now: Date) => Decision<Result>;
 }
 
+/** Writes nothing and uses no key: the runner runs `operation` instead. */
+export interface Replaced<Result> {
+  outcome: 'replaced';
+  operation: Operation<Result>;
+}
+
+/** Assumes an id, to save a look-up. If its rows show another, it names its replacement. */
+export interface SpeculativeOperation<Result> extends Omit<Operation<Result>, 'decide'> {
+  decide: (rows: Record<string, unknown>, now: Date) => Decision<Result> | Replaced<Result>;
+}
+
 export function defineOperation<Rows, Result>(operation: {
   name: string;
   rows: { [Name in keyof Rows]: RowRequest<Rows[Name]> };
@@ -44,6 +55,10 @@ export function acceptOperation<Result>(result: Result, writes: Write[] = []): A
 
 export function refuseOperation(refusal: Refusal, writes: Write[] = []): Refused {
   return { outcome: 'refused', refusal, writes };
+}
+
+export function replaceOperation<Result>(operation: Operation<Result>): Replaced<Result> {
+  return { outcome: 'replaced', operation };
 }
 
 export function appendWrites<Original extends Decision<unknown>>(

@@ -11,12 +11,19 @@ import {
   type IdempotencyKey,
   type StoredOperation,
 } from './idempotency.ts';
-import { refuseOperation, type Decision, type Operation } from './operation.ts';
+import {
+  refuseOperation,
+  type Decision,
+  type Replaced,
+  type SpeculativeOperation,
+} from './operation.ts';
 
 export interface Submission {
-  operation: Operation<unknown>;
+  operation: SpeculativeOperation<unknown>;
   key: IdempotencyKey | undefined;
 }
+
+export type BatchDecision = Decision<unknown> | Replaced<unknown>;
 
 export type BatchLockMode = 'skip_locked' | 'wait';
 
@@ -72,9 +79,9 @@ function holdsAllLocks({ operation }: Submission, locks: BatchReads): boolean {
 }
 
 async function decideOperation(
-  operation: Operation<unknown>,
+  operation: SpeculativeOperation<unknown>,
   { database, locks, reads, ownedRows, writes, now }: Batch,
-): Promise<Decision<unknown>> {
+): Promise<BatchDecision> {
   const values: Record<string, unknown> = {};
   for (const [name, request] of Object.entries(operation.rows)) {
     if (request.kind === 'lock') {
@@ -97,11 +104,12 @@ async function decideOperation(
 async function replayOrDecide(
   { operation, key }: Submission,
   batch: Batch,
-): Promise<Decision<unknown>> {
+): Promise<BatchDecision> {
   if (!key) return decideOperation(operation, batch);
   const [stored] = batch.reads.getRows(operationsTable.byId, key.id) as StoredOperation[];
   if (stored) return replayOperation(stored, key);
-  return storeAnswer(await decideOperation(operation, batch), key, batch.now);
+  const decision = await decideOperation(operation, batch);
+  return decision.outcome === 'replaced' ? decision : storeAnswer(decision, key, batch.now);
 }
 
 /**
@@ -112,7 +120,7 @@ export function runBatch(
   submissions: Submission[],
   lockMode: BatchLockMode,
   { pool, clock }: { pool: pg.Pool; clock: Clock },
-): Promise<Map<Submission, Decision<unknown>>> {
+): Promise<Map<Submission, BatchDecision>> {
   return runBatchTransaction(pool, async (transaction) => {
     const { client, database } = transaction;
     const locks = collectLocks(submissions, lockMode);
@@ -127,11 +135,12 @@ export function runBatch(
 
     const now = clock.now();
     const batch = { database, locks, reads, ownedRows, writes: createBatchWrites(now), now };
-    const decisions = new Map<Submission, Decision<unknown>>();
+    const decisions = new Map<Submission, BatchDecision>();
     for (const submission of lockedSubmissions) {
       const decision = await replayOrDecide(submission, batch);
-      for (const write of decision.writes) batch.writes.apply(write);
       decisions.set(submission, decision);
+      if (decision.outcome === 'replaced') continue;
+      for (const write of decision.writes) batch.writes.apply(write);
     }
     return { result: decisions, finalStatement: await batch.writes.flush(transaction) };
   });

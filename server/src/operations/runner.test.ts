@@ -5,7 +5,7 @@ import { confirmRequest, createTerminal, openRequest } from '../../testing/fuel-
 import { useTestServer } from '../../testing/test-server.ts';
 import { writeWithQuery } from '../platform/database/row-writes.ts';
 import { cardsTable, updateCard } from '../tables/cards.ts';
-import { acceptOperation, defineOperation } from './operation.ts';
+import { acceptOperation, defineOperation, replaceOperation } from './operation.ts';
 import { lockRow } from './row-requests.ts';
 import { MAX_UNFINISHED_OPERATIONS } from './runner.ts';
 
@@ -33,6 +33,26 @@ function runWrites(lockedCardId, writes) {
     decide: () => acceptOperation('done', writes),
   });
   return server.services.runner.run(operation);
+}
+
+function runEmptyOperations(operationCount) {
+  return Promise.all(Array.from({ length: operationCount }, () => runWrites(undefined, [])));
+}
+
+/** The batch stays open until the returned function is called. */
+async function startSlowBatch(batchSize) {
+  const queryStart = Promise.withResolvers();
+  const queryEnd = Promise.withResolvers();
+  const slowWrite = writeWithQuery(() => {
+    queryStart.resolve();
+    return queryEnd.promise;
+  });
+  const runs = [runWrites(holder.cardId, [slowWrite]), runEmptyOperations(batchSize - 1)];
+  await queryStart.promise;
+  return () => {
+    queryEnd.resolve();
+    return Promise.all(runs);
+  };
 }
 
 describe('an idempotency key', () => {
@@ -86,18 +106,33 @@ describe('the runner', () => {
   });
 
   test('commits other cards while a batch is slow', async () => {
-    const queryStart = Promise.withResolvers();
-    const queryEnd = Promise.withResolvers();
-    const slowWrite = writeWithQuery(() => {
-      queryStart.resolve();
-      return queryEnd.promise;
-    });
-    const slowRun = runWrites(holder.cardId, [slowWrite]);
-    await queryStart.promise;
-
+    const finishBatch = await startSlowBatch(1);
     expect(await runWrites(otherHolder.cardId, [])).toBe('done');
-    queryEnd.resolve();
-    await slowRun;
+    await finishBatch();
+  });
+
+  test('commits 16 operations while a larger batch is slow', async () => {
+    const finishBatch = await startSlowBatch(40);
+    expect(await runEmptyOperations(16)).toEqual(Array(16).fill('done'));
+    await finishBatch();
+  });
+
+  test('commits one operation once the larger batch beside it ends', async () => {
+    const finishBatch = await startSlowBatch(3);
+    const queuedRun = runWrites(otherHolder.cardId, []);
+    await finishBatch();
+    expect(await queuedRun).toBe('done');
+  });
+
+  test("stores a replacement's answer under the key of the operation that it replaces", async () => {
+    const createOperation = (decision) => ({ name: 'test', rows: {}, decide: () => decision });
+    const runReplaced = (result) =>
+      server.services.runner.run(
+        createOperation(replaceOperation(createOperation(acceptOperation(result)))),
+        { id: key, fingerprint: 'same' },
+      );
+    expect(await runReplaced('first')).toBe('first');
+    expect(await runReplaced('second')).toBe('first');
   });
 
   test('commits the rest of a batch in which one operation violates a constraint', async () => {

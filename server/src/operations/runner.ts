@@ -7,21 +7,23 @@ import { UnavailableError } from '../platform/unavailable-error.ts';
 import type { Clock } from '../ports/clock.ts';
 import { createConflictQueue, type QueueItem } from './conflict-queue.ts';
 import type { IdempotencyKey } from './idempotency.ts';
-import type { Decision, Operation } from './operation.ts';
-import { runBatch, type Submission } from './run-batch.ts';
+import type { SpeculativeOperation } from './operation.ts';
+import { runBatch, type BatchDecision, type Submission } from './run-batch.ts';
 
 /** A batch lane never waits for a row that an operation names. A single lane does. */
 const BATCH_LANE_COUNT = 2;
 const SINGLE_LANE_COUNT = 4;
 export const RUNNER_CONNECTION_COUNT = BATCH_LANE_COUNT + SINGLE_LANE_COUNT;
 
+/** Below this size, a batch's fixed cost is a large part of its time. */
+const EFFICIENT_BATCH_SIZE = 16;
 const MAX_BATCH_SIZE = 128;
 export const MAX_UNFINISHED_OPERATIONS = 2_000;
 const MAX_ATTEMPT_COUNT = 3;
 
 export interface Runner {
   /** Settles after COMMIT: with the result, or with a `RefusalError`. */
-  run: <Result>(operation: Operation<Result>, key?: IdempotencyKey) => Promise<Result>;
+  run: <Result>(operation: SpeculativeOperation<Result>, key?: IdempotencyKey) => Promise<Result>;
 }
 
 interface RunnerDependencies {
@@ -32,7 +34,7 @@ interface RunnerDependencies {
 }
 
 interface QueuedSubmission extends Submission, QueueItem {
-  decision: PromiseWithResolvers<Decision<unknown>>;
+  decision: PromiseWithResolvers<BatchDecision>;
 }
 
 function listConflictKeys({ operation, key }: Submission): string[] {
@@ -47,17 +49,17 @@ function listConflictKeys({ operation, key }: Submission): string[] {
 export function createRunner(dependencies: RunnerDependencies): Runner {
   const queue = createConflictQueue<QueuedSubmission>();
   const singleLanes = new Semaphore(SINGLE_LANE_COUNT);
-  let freeBatchLaneCount = BATCH_LANE_COUNT;
+  const runningBatches = new Set<QueuedSubmission[]>();
   let unfinishedCount = 0;
   let isDispatchScheduled = false;
 
-  async function runAlone(submission: Submission): Promise<Decision<unknown>> {
+  async function runAlone(submission: Submission): Promise<BatchDecision> {
     await singleLanes.acquire();
     try {
       for (let attempt = 1; ; attempt += 1) {
         try {
           const decisions = await runBatch([submission], 'wait', dependencies);
-          return decisions.get(submission) as Decision<unknown>;
+          return decisions.get(submission) as BatchDecision;
         } catch (error) {
           // A unique violation means that another process stored the key first: a rerun replays it.
           const isRetryable = isUniqueViolation(error) || isDeadlock(error);
@@ -70,7 +72,7 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
   }
 
   async function runBatchLane(batch: QueuedSubmission[]): Promise<void> {
-    freeBatchLaneCount -= 1;
+    runningBatches.add(batch);
     try {
       const decisions = await runBatch(batch, 'skip_locked', dependencies);
       for (const item of batch) item.decision.resolve(decisions.get(item) ?? runAlone(item));
@@ -81,9 +83,19 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
         else item.decision.resolve(runAlone(item));
       }
     } finally {
-      freeBatchLaneCount += 1;
+      runningBatches.delete(batch);
       scheduleDispatch();
     }
+  }
+
+  /** A few operations do not start beside a larger batch: they wait for its end, or for more. */
+  function canStartBatch(): boolean {
+    if (runningBatches.size === BATCH_LANE_COUNT) return false;
+    const queuedCount = queue.countQueuedItems();
+    return (
+      queuedCount >= EFFICIENT_BATCH_SIZE ||
+      runningBatches.values().every((batch) => batch.length <= queuedCount)
+    );
   }
 
   function scheduleDispatch(): void {
@@ -92,7 +104,7 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
     // Lets the requests of this turn of the event loop join the batch.
     setImmediate(() => {
       isDispatchScheduled = false;
-      while (freeBatchLaneCount > 0) {
+      while (canStartBatch()) {
         const batch = queue.take(MAX_BATCH_SIZE);
         if (batch.length === 0) return;
         void runBatchLane(batch);
@@ -100,32 +112,40 @@ export function createRunner(dependencies: RunnerDependencies): Runner {
     });
   }
 
-  return {
-    async run<Result>(operation: Operation<Result>, key?: IdempotencyKey) {
-      if (unfinishedCount >= MAX_UNFINISHED_OPERATIONS) {
-        throw new UnavailableError('The operation queue is full');
-      }
-      const item: QueuedSubmission = {
-        operation,
-        key,
-        conflictKeys: listConflictKeys({ operation, key }),
-        decision: Promise.withResolvers(),
-      };
-      unfinishedCount += 1;
-      queue.add(item);
+  async function queueSubmission({ operation, key }: Submission): Promise<BatchDecision> {
+    if (unfinishedCount >= MAX_UNFINISHED_OPERATIONS) {
+      throw new UnavailableError('The operation queue is full');
+    }
+    const item: QueuedSubmission = {
+      operation,
+      key,
+      conflictKeys: listConflictKeys({ operation, key }),
+      decision: Promise.withResolvers(),
+    };
+    unfinishedCount += 1;
+    queue.add(item);
+    scheduleDispatch();
+    let outcome = 'error';
+    try {
+      const decision = await item.decision.promise;
+      outcome = decision.outcome;
+      return decision;
+    } finally {
+      dependencies.metrics.operationCount.inc({ operation: operation.name, outcome });
+      unfinishedCount -= 1;
+      queue.release(item);
       scheduleDispatch();
-      let outcome = 'error';
-      try {
-        const decision = await item.decision.promise;
-        outcome = decision.outcome;
-        if (decision.outcome === 'refused') throw new RefusalError(decision.refusal);
-        return decision.result as Result;
-      } finally {
-        dependencies.metrics.operationCount.inc({ operation: operation.name, outcome });
-        unfinishedCount -= 1;
-        queue.release(item);
-        scheduleDispatch();
+    }
+  }
+
+  return {
+    async run<Result>(operation: SpeculativeOperation<Result>, key?: IdempotencyKey) {
+      let decision = await queueSubmission({ operation, key });
+      while (decision.outcome === 'replaced') {
+        decision = await queueSubmission({ operation: decision.operation, key });
       }
+      if (decision.outcome === 'refused') throw new RefusalError(decision.refusal);
+      return decision.result as Result;
     },
   };
 }

@@ -16,7 +16,7 @@ export function createMetrics(): Metrics {
     registry,
     operationCount: new Counter({
       name: 'fuel_card_operations_total',
-      help: 'Operations that the runner finished, by outcome: done, refused or error',
+      help: 'Operations that the runner finished, by outcome: done, refused, replaced or error',
       labelNames: ['operation', 'outcome'],
       registers: [registry],
     }),

@@ -176,6 +176,13 @@ describe('a request', () => {
     expect((await confirmRequest(otherHolder, request)).body.code).toBe('not_found');
   });
 
+  test('stays pending when another holder declines it', async () => {
+    const request = await openRequest(holder, terminal, 3_000);
+    const otherHolder = await createHolder(server);
+    await otherHolder.post(`/payment-requests/${request.id}/decline`);
+    expect(await readRequestStatus(terminal, request)).toBe('pending');
+  });
+
   test("is not_found for another station's terminal", async () => {
     const { id } = await openRequest(holder, terminal, 3_000);
     const otherTerminal = await createTerminal(server);

@@ -1,7 +1,6 @@
 import { RefusalError } from '@fuel-card/domain/refusal';
 import { countSecondsUntil } from '@fuel-card/domain/time';
 import type { Transaction } from '@fuel-card/domain/transaction';
-import { defineTable } from '../../platform/database/table.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import type { Services } from '../../services.ts';
 import { paymentRequestsTable, type PaymentRequestRow } from '../../tables/payment-requests.ts';
@@ -12,17 +11,10 @@ import {
   type PaymentTokenRow,
 } from '../../tables/payment-tokens.ts';
 import { transactionsTable } from '../../tables/transactions.ts';
-import { toPaymentRequest, type SaleIds } from '../../wallet/sale.ts';
+import { toPaymentRequest } from '../../wallet/sale.ts';
 import type { PaymentTokenState } from './contract.ts';
 import { toSaleReceipt } from './sale-receipt.ts';
 import { hashShortCode, isShortCode } from './short-code.ts';
-
-/** Only the columns that name a sale's rows. Its operation rereads the request under the lock. */
-const saleIdsTable = defineTable<SaleIds>()({
-  name: paymentRequestsTable.name,
-  columns: { id: 'uuid', holderCardId: 'uuid', payingCardId: 'uuid' },
-  mutableFields: [],
-});
 
 /** `code` is a token or its short code. */
 export function findPaymentToken(
@@ -32,17 +24,6 @@ export function findPaymentToken(
   return isShortCode(code)
     ? loader.findRow(activeTokenByShortCodeHash, hashShortCode(code, config))
     : loader.findRow(paymentTokenByHash, hashToken(code));
-}
-
-/** Another holder's request is `not_found`. */
-export async function getHolderSaleIds(
-  requestId: string,
-  cardId: string,
-  { loader }: Services,
-): Promise<SaleIds> {
-  const saleIds = await loader.findRow(saleIdsTable.byId, requestId);
-  if (saleIds?.holderCardId !== cardId) throw new RefusalError({ code: 'not_found' });
-  return saleIds;
 }
 
 /** A fixed sale's receipt is the answer to its confirmation, so it needs no second read. */

@@ -6,6 +6,7 @@ import { defineRoute, type Routes } from '../../http/route.ts';
 import { amountSchema, pinSchema, uuidSchema, waitSchema } from '../../http/schemas.ts';
 import { waitForChange } from '../../notices/long-poll.ts';
 import { readingSchemas } from '../../wallet/fleet/reading-schemas.ts';
+import { answerSale } from './answer-sale.ts';
 import { approveFill } from './approve-fill.ts';
 import { fuelAuditChecks } from './audit-checks.ts';
 import { closePaymentRequest } from './close-payment-request.ts';
@@ -14,7 +15,7 @@ import type { FuelApi } from './contract.ts';
 import { expireDueRequests, expireDueTokens } from './expire-due.ts';
 import { issueDriverToken } from './issue-driver-token.ts';
 import { issuePaymentToken } from './issue-payment-token.ts';
-import { getHolderSaleIds, readTokenState } from './read-payments.ts';
+import { readTokenState } from './read-payments.ts';
 import { terminalRoutes } from './terminal-routes.ts';
 
 const holderRoutes: Routes<FuelApi> = {
@@ -52,10 +53,12 @@ const holderRoutes: Routes<FuelApi> = {
     access: holderAccess,
     idempotent: true,
     body: { amountUv: amountSchema.required(), pin: pinSchema.required() },
-    async handle({ caller, params, body, key }, services) {
-      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
-      const pinAttempt = createPinAttempt(body.pin, caller, services.config);
-      return services.runner.run(confirmPayment(saleIds, body.amountUv, pinAttempt), key);
+    handle({ caller, params, body, key }, { runner, config }) {
+      const pinAttempt = createPinAttempt(body.pin, caller, config);
+      const answer = answerSale(params.id, caller.cardId, (saleIds) =>
+        confirmPayment(saleIds, body.amountUv, pinAttempt),
+      );
+      return runner.run(answer, key);
     },
   }),
 
@@ -64,19 +67,23 @@ const holderRoutes: Routes<FuelApi> = {
     access: holderAccess,
     idempotent: true,
     body: { ceilingUv: amountSchema.required(), pin: pinSchema.required() },
-    async handle({ caller, params, body, key }, services) {
-      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
-      const pinAttempt = createPinAttempt(body.pin, caller, services.config);
-      return services.runner.run(approveFill(saleIds, body.ceilingUv, pinAttempt), key);
+    handle({ caller, params, body, key }, { runner, config }) {
+      const pinAttempt = createPinAttempt(body.pin, caller, config);
+      const answer = answerSale(params.id, caller.cardId, (saleIds) =>
+        approveFill(saleIds, body.ceilingUv, pinAttempt),
+      );
+      return runner.run(answer, key);
     },
   }),
 
   'POST /payment-requests/:id/decline': defineRoute({
     summary: "Decline a terminal's request",
     access: holderAccess,
-    async handle({ caller, params }, services) {
-      const saleIds = await getHolderSaleIds(params.id, caller.cardId, services);
-      return services.runner.run(closePaymentRequest(saleIds, 'declined'));
+    handle({ caller, params }, { runner }) {
+      const answer = answerSale(params.id, caller.cardId, (saleIds) =>
+        closePaymentRequest(saleIds, 'declined'),
+      );
+      return runner.run(answer);
     },
   }),
 };
