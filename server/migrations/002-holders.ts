@@ -10,27 +10,35 @@ create table users (
   constraint pro_has_a_company check (account_type <> 'pro' or company_name is not null)
 );
 
+-- The tables that a payment writes check single columns through domains. PostgreSQL compiles a
+-- domain's CHECK once for each connection, and a table's for every statement.
+create domain non_negative_bigint as bigint check (value >= 0);
+create domain positive_bigint as bigint check (value > 0);
+create domain card_status as text check (value in ('active', 'frozen', 'closed'));
+create domain language_code as text check (value in ('fr', 'en'));
+create domain budget_mode as text check (value in ('warn', 'block'));
+
 -- Everything that a debit decides on is in this one row, so that one lock covers it.
 create table cards (
   id uuid primary key,
   user_id uuid not null unique references users,
-  status text not null default 'active' check (status in ('active', 'frozen', 'closed')),
+  status card_status not null default 'active',
   balance_uv bigint not null default 0,
   held_uv bigint not null default 0,
-  points_balance bigint not null default 0 check (points_balance >= 0),
+  points_balance non_negative_bigint not null default 0,
   pin_hash text,
   failed_pin_count integer not null default 0,
   blocked_until timestamptz,
   wrong_pin_streak integer not null default 0,
   failed_sign_in_count integer not null default 0,
   pump_only_until timestamptz,
-  language text not null check (language in ('fr', 'en')),
+  language language_code not null,
   time_zone text not null,
   month text collate "C" not null,
-  month_spend_uv bigint not null default 0 check (month_spend_uv >= 0),
-  monthly_limit_uv bigint check (monthly_limit_uv > 0),
-  per_tx_limit_uv bigint check (per_tx_limit_uv > 0),
-  budget_mode text not null default 'warn' check (budget_mode in ('warn', 'block')),
+  month_spend_uv non_negative_bigint not null default 0,
+  monthly_limit_uv positive_bigint,
+  per_tx_limit_uv positive_bigint,
+  budget_mode budget_mode not null default 'warn',
   budget_alert_month text,
   constraint balance_covers_holds check (balance_uv >= held_uv and held_uv >= 0)
 ) with (fillfactor = 70);

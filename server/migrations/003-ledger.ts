@@ -1,13 +1,16 @@
 export const sql = `
+create domain transaction_status as text
+  check (value in ('pending', 'succeeded', 'failed', 'expired'));
+
 create table transactions (
   id uuid primary key,
   -- Assigned under the card's lock, so it orders one card's rows whatever the clocks say.
   sequence bigint generated always as identity,
   card_id uuid not null references cards,
   type text not null,
-  status text not null check (status in ('pending', 'succeeded', 'failed', 'expired')),
+  status transaction_status not null,
   amount_uv bigint not null,
-  fee_uv bigint not null check (fee_uv >= 0),
+  fee_uv non_negative_bigint not null,
   balance_after_uv bigint,
   month text collate "C" not null,
   spend_uv bigint not null,
@@ -36,17 +39,20 @@ create table transactions (
 );
 create index transactions_by_card on transactions (card_id, month, sequence);
 
+create domain ledger_account_type as text check (
+  value in ('card', 'station', 'operator', 'fees', 'shop', 'loyalty', 'refunds_owed', 'bank', 'adjustments')
+);
+create domain ledger_unit as text check (value in ('uv', 'points'));
+create domain non_zero_bigint as bigint check (value <> 0);
+
 create table ledger_entries (
   id bigint generated always as identity primary key,
   posting_id uuid not null,
   reverses_posting_id uuid,
-  account_type text not null check (
-    account_type in
-      ('card', 'station', 'operator', 'fees', 'shop', 'loyalty', 'refunds_owed', 'bank', 'adjustments')
-  ),
+  account_type ledger_account_type not null,
   account_id uuid,
-  unit text not null check (unit in ('uv', 'points')),
-  amount bigint not null check (amount <> 0),
+  unit ledger_unit not null,
+  amount non_zero_bigint not null,
   balance_after bigint,
   transaction_id uuid,
   created_at timestamptz not null,
@@ -68,11 +74,13 @@ create table holds (
 );
 create index on holds (card_id) where released_at is null;
 
+create domain operation_outcome as text check (value in ('done', 'refused', 'cancelled'));
+
 create table operations (
   -- "<caller id>:<idempotency key>"
   id text collate "C" primary key,
   fingerprint text,
-  outcome text not null check (outcome in ('done', 'refused', 'cancelled')),
+  outcome operation_outcome not null,
   answer json,
   created_at timestamptz not null
 );

@@ -15,9 +15,17 @@ create index on payment_tokens (expires_at) where status = 'active' and expires_
 create unique index on payment_tokens (short_code_hash)
   where status = 'active' and short_code_hash is not null;
 
+create domain sale_kind as text check (value in ('fixed', 'fill', 'pass'));
+create domain fuel_type as text check (value in ('petrol', 'diesel'));
+create domain non_negative_numeric as numeric check (value >= 0);
+create domain payment_request_status as text check (
+  value in ('pending', 'authorized', 'paid', 'declined', 'cancelled', 'expired', 'voided', 'lapsed',
+    'in_review', 'written_off', 'rejected')
+);
+
 create table payment_requests (
   id uuid primary key,
-  kind text not null check (kind in ('fixed', 'fill', 'pass')),
+  kind sale_kind not null,
   token_id uuid,
   holder_card_id uuid not null references cards,
   paying_card_id uuid not null references cards,
@@ -27,16 +35,13 @@ create table payment_requests (
   shift_id uuid not null,
   attendant_id uuid not null,
   station_name text not null,
-  fuel_type text not null check (fuel_type in ('petrol', 'diesel')),
-  litres numeric not null check (litres >= 0),
+  fuel_type fuel_type not null,
+  litres non_negative_numeric not null,
   unit_price_uv bigint not null,
-  amount_uv bigint not null check (amount_uv >= 0),
+  amount_uv non_negative_bigint not null,
   hold_id uuid references holds,
   ceiling_uv bigint,
-  status text not null check (
-    status in ('pending', 'authorized', 'paid', 'declined', 'cancelled', 'expired', 'voided',
-      'lapsed', 'in_review', 'written_off', 'rejected')
-  ),
+  status payment_request_status not null,
   transaction_id uuid,
   created_at timestamptz not null,
   expires_at timestamptz not null,

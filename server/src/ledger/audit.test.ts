@@ -74,6 +74,8 @@ test.each([
   ['delete from ledger_entries', 'not allowed'],
   ['truncate ledger_entries', 'not allowed'],
   ['update cards set balance_uv = -1', 'balance_covers_holds'],
+  ['update cards set points_balance = -1', 'non_negative_bigint'],
+  [`update transactions set status = 'lost'`, 'transaction_status'],
   ['update points_rule set points_per_uv_spent = 0.2, uv_per_point = 5', 'points_are_worth_less'],
   ['delete from points_rule', 'not allowed'],
   [`update stations set fuels = '[{"fuelType": "diesel", "priceUv": 0}]'`, 'stations_fuels_check'],

@@ -2,11 +2,16 @@ import { difference, uniq } from 'es-toolkit';
 import { queryRows } from '../../src/platform/database/connection.ts';
 import { listUnionValues } from './union-values.ts';
 
+/** A list is on its column, or on the column's domain. */
 const CHECK_LISTS_SQL = `
-  select conrelid::regclass::text as relation, parts[1] as expression,
-    array(select (regexp_matches(parts[2], '''([^'']*)''', 'g'))[1]) as values
-  from pg_constraint,
-    regexp_match(pg_get_constraintdef(oid, true), '^CHECK \\((\\w+) = ANY \\(ARRAY(.*)\\)\\)$') parts
+  select relname as relation, attname as expression,
+    array(select (regexp_matches(parts[1], '''([^'']*)''', 'g'))[1]) as values
+  from pg_constraint
+    join pg_attribute on atttypid = contypid or (attrelid = conrelid and attnum = conkey[1])
+    join pg_class on pg_class.oid = attrelid and relkind = 'r',
+    regexp_match(
+      pg_get_constraintdef(pg_constraint.oid, true), '^CHECK \\(\\w+ = ANY \\(ARRAY(.*)\\)\\)$'
+    ) parts
   where connamespace = 'public'::regnamespace and parts is not null`;
 
 const COLUMNS_SQL = `
