@@ -6,6 +6,7 @@ import type {
   TDocumentDefinitions,
 } from 'pdfmake/interfaces.js';
 import type { PdfCell, PdfColumn, PdfReport, PdfTable } from './pdf-report.ts';
+import { toPdfText } from './pdf-text.ts';
 
 // The light palette of client/src/design-tokens.ts, which the server may not import.
 const COLORS = {
@@ -60,8 +61,8 @@ function layOutFigures(figures: PdfReport['figures']): Content {
   if (figures.length === 0) return [];
   const cells = figures.map(({ label, value }): TableCell => ({
     stack: [
-      { text: label, color: COLORS.textMuted },
-      { text: value, fontSize: 14, bold: true },
+      { ...toPdfText(label), color: COLORS.textMuted },
+      { ...toPdfText(value), fontSize: 14, bold: true },
     ],
     fillColor: COLORS.background,
     margin: [10, 8, 0, 8],
@@ -76,22 +77,31 @@ function layOutFigures(figures: PdfReport['figures']): Content {
 function layOutCell(cell: PdfCell, { alignment }: PdfColumn): TableCell {
   // Only columns of figures get tabular digits: pdfkit caches no word that has a font feature.
   const style: Style = alignment === 'right' ? { alignment, fontFeatures: ['tnum'] } : {};
-  if (typeof cell === 'string') return { text: cell, ...style };
-  const detail = { text: cell.detail, fontSize: 8.5, color: COLORS.textMuted };
-  return { stack: [cell.text, detail], ...style };
+  if (typeof cell === 'string') return { ...toPdfText(cell), ...style };
+  const detail = { ...toPdfText(cell.detail), fontSize: 8.5, color: COLORS.textMuted };
+  return { stack: [toPdfText(cell.text), detail], ...style };
 }
 
 function layOutTable({ title, columns, rows, emptyText }: PdfTable): Content {
-  const heading: Content = title ? { text: title, fontSize: 13, bold: true, marginBottom: 4 } : [];
+  const heading: Content = title
+    ? { ...toPdfText(title), fontSize: 13, bold: true, marginBottom: 4 }
+    : [];
   if (rows.length === 0) {
-    return { stack: [heading, { text: emptyText, color: COLORS.textMuted }], marginTop: 20 };
+    return {
+      stack: [heading, { ...toPdfText(emptyText), color: COLORS.textMuted }],
+      marginTop: 20,
+    };
   }
   const table = {
     headerRows: 1,
     dontBreakRows: true,
     widths: columns.map(({ width }) => width),
     body: [
-      columns.map((column) => ({ text: column.title, alignment: column.alignment, bold: true })),
+      columns.map((column) => ({
+        ...toPdfText(column.title),
+        alignment: column.alignment,
+        bold: true,
+      })),
       ...rows.map((row) => columns.map((column, index) => layOutCell(row[index] ?? '', column))),
     ],
   };
@@ -109,7 +119,7 @@ export function layOutReport(report: PdfReport): TDocumentDefinitions {
     background: (pageNumber, { width }) => (pageNumber === 1 ? drawBanner(width) : null),
     footer: (pageNumber, pageCount) => ({
       columns: [
-        report.footer,
+        toPdfText(report.footer),
         { text: `${pageNumber} / ${pageCount}`, width: 50, alignment: 'right' },
       ],
       fontSize: 8.5,
@@ -117,10 +127,14 @@ export function layOutReport(report: PdfReport): TDocumentDefinitions {
       margin: [PAGE_MARGIN, 16],
     }),
     content: [
-      { text: networkName, fontSize: 12, bold: true, color: COLORS.onBrandMuted },
-      { text: title, fontSize: 26, bold: true, color: COLORS.onBrand },
-      { text: subtitle, fontSize: 14, color: COLORS.onBrand, marginBottom: 56 },
-      report.addressLines.map((text, index) => ({ text, fontSize: 11, bold: index === 0 })),
+      { ...toPdfText(networkName), fontSize: 12, bold: true, color: COLORS.onBrandMuted },
+      { ...toPdfText(title), fontSize: 26, bold: true, color: COLORS.onBrand },
+      { ...toPdfText(subtitle), fontSize: 14, color: COLORS.onBrand, marginBottom: 56 },
+      report.addressLines.map((text, index) => ({
+        ...toPdfText(text),
+        fontSize: 11,
+        bold: index === 0,
+      })),
       layOutFigures(report.figures),
       report.tables.map(layOutTable),
     ],

@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { toPrintableText } from './pdf-text.ts';
+import { toPdfText } from './pdf-text.ts';
 
 test.each([
-  ['Sènami Ɖɔsu', 'Sènami Dosu'],
-  ['Merci🙏🏿', 'Merci'],
-  ['=1+1 <b> #2', '=1+1 <b> #2'],
-])('%s is printed as %s', (text, expected) => {
-  expect(toPrintableText(text)).toBe(expected);
+  ['Sènami Ɖɔsu', 'Sènami Ɖɔsu', 'NotoSans'],
+  ['Se\u0300nami d’Almeida', 'Sènami d’Almeida', 'Barlow'],
+  ['Merci🙏🏿', 'Merci', 'Barlow'],
+  ['=1+1 <b> #2', '=1+1 <b> #2', 'Barlow'],
+])('%s is printed as %s in %s', (source, text, font) => {
+  expect(toPdfText(source)).toEqual({ text, font });
 });

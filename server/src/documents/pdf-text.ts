@@ -1,16 +1,16 @@
-// Letters of West African alphabets that Barlow lacks, each above its nearest Latin letter.
-const MISSING_LETTERS = 'ɓƁɖƉɗƊɛƐɣƔɩƖƙƘɲƝɔƆʋƲƴƳṣṢ';
-const NEAREST_LETTERS = 'bBdDdDeEgGiIkKnNoOvVyYsS';
+/** Anything but Western European text, such as the ɔ and ɖ of West African names. */
+const BEYOND_BARLOW_PATTERN = /[^\n -~\u00A0-ÿŒœŸ–—‘’“”•…€−]/u;
 
-const MISSING_LETTER_PATTERN = new RegExp(`[${MISSING_LETTERS}]`, 'gu');
+export interface PdfText {
+  text: string;
+  font: 'Barlow' | 'NotoSans';
+}
 
-/** Replaces what the font would draw as a box, and drops emoji. */
-export function toPrintableText(text: string): string {
-  return text
+/** Picks a font that has the text's letters, and drops emoji, which neither has. */
+export function toPdfText(source: string): PdfText {
+  const text = source
     .normalize('NFC')
     .replaceAll('\u202F', '\u00A0')
-    .replace(/\p{RGI_Emoji}/gv, '')
-    .replace(MISSING_LETTER_PATTERN, (letter) =>
-      NEAREST_LETTERS.charAt(MISSING_LETTERS.indexOf(letter)),
-    );
+    .replace(/\p{RGI_Emoji}/gv, '');
+  return { text, font: BEYOND_BARLOW_PATTERN.test(text) ? 'NotoSans' : 'Barlow' };
 }

@@ -1,25 +1,24 @@
 import { fileURLToPath } from 'node:url';
 import { parentPort, workerData } from 'node:worker_threads';
-import { cloneDeepWith } from 'es-toolkit';
 import pdfmake from 'pdfmake';
 import { layOutReport } from './pdf-layout.ts';
 import type { PdfReport } from './pdf-report.ts';
-import { toPrintableText } from './pdf-text.ts';
 
-function resolveFontPath(weight: string): string {
-  return fileURLToPath(
-    import.meta.resolve(`@expo-google-fonts/barlow/${weight}/Barlow_${weight}.ttf`),
-  );
+function resolveFontPaths(packageName: string, family: string): { normal: string; bold: string } {
+  const resolveWeight = (weight: string): string =>
+    fileURLToPath(import.meta.resolve(`${packageName}/${weight}/${family}_${weight}.ttf`));
+  return { normal: resolveWeight('400Regular'), bold: resolveWeight('600SemiBold') };
 }
 
-const fontPaths = { normal: resolveFontPath('400Regular'), bold: resolveFontPath('600SemiBold') };
+const fonts = {
+  Barlow: resolveFontPaths('@expo-google-fonts/barlow', 'Barlow'),
+  NotoSans: resolveFontPaths('@expo-google-fonts/noto-sans', 'NotoSans'),
+};
+const fontPaths = Object.values(fonts).flatMap(({ normal, bold }) => [normal, bold]);
 
-pdfmake.setFonts({ Barlow: fontPaths });
+pdfmake.setFonts(fonts);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((path) => Object.values(fontPaths).includes(path));
+pdfmake.setLocalAccessPolicy((path) => fontPaths.includes(path));
 
-const report = cloneDeepWith(workerData as PdfReport, (value: unknown) =>
-  typeof value === 'string' ? toPrintableText(value) : undefined,
-);
-const pdf = pdfmake.createPdf(layOutReport(report));
+const pdf = pdfmake.createPdf(layOutReport(workerData as PdfReport));
 parentPort?.postMessage(await pdf.getBuffer());

@@ -115,6 +115,12 @@ describe('a card with a top-up, a sale, a transfer and a failed transfer', () =>
   });
 });
 
+test('a PDF statement embeds a font for the West African letters of a name', async () => {
+  const holder = await createHolder(server, { fullName: 'Sènami Ɖɔsu' });
+  const { body } = await holder.get('/statement?month=2027-02&format=pdf');
+  expect(Buffer.from(body.base64, 'base64').toString('latin1')).toContain('NotoSans');
+});
+
 test('a French statement has French headings and decimal commas', async () => {
   const holder = await createHolder(server, { balanceUv: 5_000, language: 'fr' });
   await payForFuel(holder, terminal, 1_875);
