@@ -83,7 +83,7 @@ export function ApprovalDecision({ approval }: { approval: Approval }): ReactEle
         variant="text"
         size="small"
         description={strings.rejectDescription}
-        successText={strings.rejected}
+        successText={isOwnRequest ? strings.withdrawn : strings.rejected}
         onSubmit={(body) =>
           api.request('POST /staff/approval-rejections/:id', { params: { id }, body })
         }

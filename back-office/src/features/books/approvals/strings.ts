@@ -16,6 +16,7 @@ export const approvalStrings = defineStrings({
     withdraw: 'Retirer',
     rejectDescription: 'Aucun argent ne bouge, et la référence redevient libre.',
     rejected: 'Demande rejetée',
+    withdrawn: 'Demande retirée',
     adjust: 'Régulariser une carte',
     adjustDescription:
       'Pour une recharge payée mais non créditée, passez par les écarts\u00A0: elle ne pourra pas être créditée deux fois.',
@@ -37,6 +38,7 @@ export const approvalStrings = defineStrings({
     withdraw: 'Withdraw',
     rejectDescription: 'No money moves, and the reference can be used again.',
     rejected: 'Request rejected',
+    withdrawn: 'Request withdrawn',
     adjust: 'Adjust a card',
     adjustDescription:
       'For a top-up that was paid but not credited, use the review queue, where it cannot be credited twice.',
