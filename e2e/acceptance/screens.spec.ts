@@ -6,7 +6,7 @@ import { expect, SMALL_FRENCH_DARK_PHONE, test, type Phone } from '../harness/ph
 
 const VARIANTS = [
   { name: 'light', options: {} },
-  { name: 'small-french-dark', options: SMALL_FRENCH_DARK_PHONE, tag: '@sweep' },
+  { name: 'small-french-dark', options: SMALL_FRENCH_DARK_PHONE },
 ];
 
 async function auditSignUp(phone: Phone, server, auditScreen) {
@@ -65,8 +65,8 @@ async function auditPayment(phone: Phone, server, auditScreen) {
   await phone.pressButton(/Done|Terminé/);
 }
 
-for (const { name: variantName, options, tag } of VARIANTS) {
-  test.describe(variantName, { tag }, () => {
+for (const { name: variantName, options } of VARIANTS) {
+  test.describe(variantName, { tag: '@extended' }, () => {
     test.use(options);
 
     test('axe finds nothing from Welcome to the first receipt', async ({ phone, server }) => {

@@ -18,7 +18,7 @@ test.use({ viewport: VIEWPORT, locale: 'fr-FR', colorScheme: 'dark' });
 
 test(
   'the pages are accessible and fit 320 points, in French and in the dark theme',
-  { tag: '@sweep' },
+  { tag: '@extended' },
   async ({ page, server, backOfficeUrl }) => {
     await openBackOffice(page, backOfficeUrl, await createStaff(server), '/terminals');
     for (const title of PAGE_TITLES) {

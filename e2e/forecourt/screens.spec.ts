@@ -26,7 +26,7 @@ async function readRequest(holder, { id }) {
 
 test(
   'every screen is accessible, and fits 320 points in French',
-  { tag: '@sweep' },
+  { tag: '@extended' },
   async ({ page, server, terminal, terminalApi, holder }) => {
     const { pressButton, expectHeading, openTab } = terminal;
     const item = await createShopItem(server, { name: 'Huile moteur 15W-40, bidon de 5 L' });

@@ -10,7 +10,7 @@ import { expect, SMALL_FRENCH_DARK_PHONE, test, type Phone } from '../harness/ph
 
 const VARIANTS = [
   { name: 'light', language: 'en', options: {} },
-  { name: 'small-french-dark', language: 'fr', options: SMALL_FRENCH_DARK_PHONE, tag: '@sweep' },
+  { name: 'small-french-dark', language: 'fr', options: SMALL_FRENCH_DARK_PHONE },
 ];
 
 /** The current month first. */
@@ -111,8 +111,8 @@ const AUDITS = {
   settings: auditSettings,
 };
 
-for (const { name: variantName, language, options, tag } of VARIANTS) {
-  test.describe(variantName, { tag }, () => {
+for (const { name: variantName, language, options } of VARIANTS) {
+  test.describe(variantName, { tag: '@extended' }, () => {
     test.use(options);
 
     for (const [areaName, auditArea] of Object.entries(AUDITS)) {
