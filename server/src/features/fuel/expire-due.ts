@@ -1,5 +1,5 @@
 import { publishWakeTopics } from '../../notices/wake-channel.ts';
-import { selectDueRows, type ProcessRows } from '../../platform/due-work.ts';
+import { matchDueRows, selectDueRows, type ProcessRows } from '../../platform/due-work.ts';
 import type { Services } from '../../services.ts';
 import type { PaymentRequestRow } from '../../tables/payment-requests.ts';
 import type { PaymentTokenRow } from '../../tables/payment-tokens.ts';
@@ -9,7 +9,7 @@ import { closePaymentRequest } from './close-payment-request.ts';
 export async function expireDueTokens({ database }: Services, now: Date): Promise<number> {
   const dueTokens = selectDueRows<PaymentTokenRow>(database, 'paymentTokens', 'expiresAt', now);
   const tokens = await database<PaymentTokenRow>('paymentTokens')
-    .whereIn('id', dueTokens.where({ status: 'active' }).select('id'))
+    .where(matchDueRows(dueTokens.where({ status: 'active' })))
     .update({ status: 'expired' }, ['id']);
   const tokenIds = tokens.map(({ id }) => id);
   await publishWakeTopics(database, tokenIds);
