@@ -43,7 +43,7 @@ export function buildArrayPlaceholder(columnType: string): string {
 
 /**
  * Encodes one column of a batch as PostgreSQL's `array_recv` reads it. pg's own encoder writes
- * text, and escaping and parsing that took over a tenth of a payment's time.
+ * text, and escaping and parsing text takes about a tenth of a payment's time.
  */
 export function encodeArray(values: readonly ColumnValue[], columnType: string): Buffer {
   const elements = values.map((value) => toElement(value, columnType));
