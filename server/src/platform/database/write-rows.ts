@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { isNull, sortBy } from 'es-toolkit';
 import type pg from 'pg';
 import { buildArrayPlaceholder, encodeArray, type ColumnValue } from './array-parameter.ts';
 import { toColumnName, type Database } from './connection.ts';
@@ -18,26 +18,28 @@ function listFields(change: TableChange): string[] {
   return change.kind === 'insert' ? Object.keys(change.table.columns) : ['id', ...change.fields];
 }
 
-/** Each column travels as one array, and `unnest` turns the arrays back into rows. */
+/**
+ * Each column travels as one array, and `unnest` turns the arrays back into rows. It is in the
+ * select list because in FROM it would first copy each array to a tuple store.
+ */
 function buildChangeSql(change: TableChange): string {
   const { table } = change;
   const fields = listFields(change);
   const columns = fields.map((field) => `"${toColumnName(field)}"`);
   const placeholders = fields.map((field) => buildArrayPlaceholder(getColumnType(table, field)));
-  const source = `unnest(${placeholders.join()})`;
-  if (change.kind === 'insert')
-    return `insert into ${table.name} (${columns.join()}) select * from ${source}`;
+  const source = `select ${placeholders.map((placeholder) => `unnest(${placeholder})`).join()}`;
+  if (change.kind === 'insert') return `insert into ${table.name} (${columns.join()}) ${source}`;
   const assignments = columns.slice(1).map((column) => `${column} = source.${column}`);
   return `update ${table.name} target set ${assignments.join()}
-    from ${source} as source(${columns.join()}) where target.id = source.id`;
+    from (${source}) as source(${columns.join()}) where target.id = source.id`;
 }
 
 function encodeColumns(change: TableChange): Buffer[] {
   const rows = change.rows as Record<string, ColumnValue>[];
   return listFields(change).map((field) => {
+    const values = rows.map((row) => row[field]);
     // `unnest` pads a shorter array with nulls, so a column without values needs no elements.
-    const values = rows.every((row) => row[field] === null) ? [] : rows.map((row) => row[field]);
-    return encodeArray(values, getColumnType(change.table, field));
+    return encodeArray(values.every(isNull) ? [] : values, getColumnType(change.table, field));
   });
 }
 
