@@ -53,7 +53,9 @@ test.each([
 test.each([
   ['bigint', 1.5, 'not an integer'],
   ['integer', 1.5, 'invalid input syntax'],
-  ['uuid', '0199-not-a-uuid', 'insufficient data'],
+  ['uuid', '0199-not-a-uuid', 'non-hexadecimal digit'],
+  ['uuid', '01a2fc1a-1733-7463-b1ff', 'must have 16 bytes'],
+  ['uuid', '01a2fc1a-1733-7463-b1ff-3999a4cb1d3400', 'must have 16 bytes'],
   ['timestamptz', new Date(NaN), 'not an integer'],
 ])('a %s array refuses %p', async (columnType, value, message) => {
   await expect(readBack([value], columnType)).rejects.toThrow(message);
