@@ -1,7 +1,7 @@
 import { MINUTE_SECONDS } from '@fuel-card/domain/time';
 import { expect, test } from '@jest/globals';
 import { useBooks } from '../../../testing/books-fixtures.ts';
-import { completeTopUp } from '../../../testing/fixtures.ts';
+import { completeTopUp, PIN, setPointsRule } from '../../../testing/fixtures.ts';
 import { correctSale, createTerminal, sellFuel } from '../../../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../../../testing/http-client.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
@@ -29,6 +29,25 @@ test('sales by day, fuel and station are net of corrections', async () => {
     topStations: [{ id: terminal.stationId, amountUv: 7_875 }],
   });
 });
+
+test.each([
+  ['part', 6_000, '8'],
+  ['all', 14_996, '19.99'],
+])(
+  'a correction lowers the litres once when converted points take %s of its refund',
+  async (_, amountUv, litres) => {
+    await setPointsRule(server);
+    await books.creditTopUp(50_000);
+    const terminal = await createTerminal(server);
+    const sale = await sellFuel(books.holder, terminal, 15_000);
+    await requireSuccess(
+      books.holder.post('/points/conversions', { points: 150, amountUv: 750, pin: PIN }),
+    );
+    await requireSuccess(correctSale(terminal, sale, amountUv));
+
+    expect((await readDashboard()).dailySales).toMatchObject([{ amountUv, litres, saleCount: 1 }]);
+  },
+);
 
 test("a late success counts in an operator's rate, but not in its delay", async () => {
   const [prompt, late, failed] = [
