@@ -11,12 +11,14 @@ export const accountTotalsSummary: LedgerSummary = {
   tableName: 'account_totals',
   keyColumns: ['grain', 'first_day', 'account_type', 'account_id'],
   sumColumns: ['debit_uv', 'credit_uv'],
-  sql: `select grain, date_trunc(grain, day::timestamp)::date as first_day,
-      account_type collate "C" as account_type,
-      case when account_type in ('station', 'operator') then account_id else '${NIL_ID}' end as account_id,
-      sum(greatest(-amount, 0))::bigint as debit_uv, sum(greatest(amount, 0))::bigint as credit_uv
-    from entries cross join (values ('day'), ('month')) grains (grain)
-    where unit = 'uv' group by 1, 2, 3, 4`,
+  sql: `select grain, date_trunc(grain, day::timestamp)::date as first_day, account_type, account_id,
+      sum(debit_uv)::bigint as debit_uv, sum(credit_uv)::bigint as credit_uv
+    from (
+      select day, account_type collate "C" as account_type,
+        case when account_type in ('station', 'operator') then account_id else '${NIL_ID}' end as account_id,
+        sum(greatest(-amount, 0)) as debit_uv, sum(greatest(amount, 0)) as credit_uv
+      from entries where unit = 'uv' group by 1, 2, 3
+    ) days cross join (values ('day'), ('month')) grains (grain) group by 1, 2, 3, 4`,
 };
 
 /** A balance is credits less debits: what the network owes the account. */
