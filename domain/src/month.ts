@@ -4,7 +4,9 @@ export type Month = string;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
+  // A zone is valid in any letter case, so the number of its spellings is almost unbounded.
+  const cacheKey = timeZone.toLowerCase();
+  let formatter = formattersByTimeZone.get(cacheKey);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -12,7 +14,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       month: '2-digit',
       day: '2-digit',
     });
-    formattersByTimeZone.set(timeZone, formatter);
+    formattersByTimeZone.set(cacheKey, formatter);
   }
   return formatter;
 }

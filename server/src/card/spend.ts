@@ -4,6 +4,7 @@ import {
   type Budget,
 } from '@fuel-card/domain/budget';
 import { getMonth, type Month } from '@fuel-card/domain/month';
+import { MINUTE_SECONDS } from '@fuel-card/domain/time';
 import { sendNotice } from '../notices/notice-writes.ts';
 import type { Write } from '../operations/operation.ts';
 import { updateCard, type CardRow } from '../tables/cards.ts';
@@ -24,13 +25,16 @@ export function getBudget(card: CardRow): Budget {
   return { monthlyLimitUv, perTxLimitUv, mode: budgetMode };
 }
 
-// A batch decides all its operations with one `now`, and a time zone conversion is slow.
-const monthsByInstant = new WeakMap<Date, Map<string, Month>>();
+// A time zone conversion is slow, and a month starts on a whole minute in every zone.
+const monthsByTimeZone = new Map<string, Month>();
+let cachedEpochMinute: number | undefined;
 
 function getCachedMonth(now: Date, timeZone: string): Month {
-  const monthsByTimeZone = monthsByInstant.get(now) ?? new Map<string, Month>();
+  const epochMinute = Math.floor(now.getTime() / (MINUTE_SECONDS * 1000));
+  if (epochMinute !== cachedEpochMinute) monthsByTimeZone.clear();
+  cachedEpochMinute = epochMinute;
   const month = monthsByTimeZone.get(timeZone) ?? getMonth(now, timeZone);
-  monthsByInstant.set(now, monthsByTimeZone.set(timeZone, month));
+  monthsByTimeZone.set(timeZone, month);
   return month;
 }
 
