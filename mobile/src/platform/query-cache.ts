@@ -15,7 +15,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Increment when a persisted response changes shape, to discard the older copies. */
+/** Another value discards all that is persisted, the cart included: convert old entries instead. */
 const CACHE_VERSION = '1';
 const PERSIST_THROTTLE_MS = 250;
 
