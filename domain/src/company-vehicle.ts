@@ -1,9 +1,7 @@
 import type { FuelType } from './fuel.ts';
-import type { DecimalLimits } from './typed-numbers.ts';
 
 export const MAX_COMPANY_VEHICLES = 500;
 export const MAX_PLATE_LENGTH = 16;
-export const TANK_LIMITS: DecimalLimits = { maxDecimals: 1, max: 2_000 };
 
 export interface CompanyVehicleFields {
   plate: string;

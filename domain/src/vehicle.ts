@@ -3,6 +3,8 @@ import type { DecimalLimits } from './typed-numbers.ts';
 
 /** In L/100 km. */
 export const CONSUMPTION_LIMITS: DecimalLimits = { maxDecimals: 2, max: 200 };
+/** In litres. */
+export const TANK_LIMITS: DecimalLimits = { maxDecimals: 1, max: 2_000 };
 
 export const MAX_VEHICLE_LABEL_LENGTH = 60;
 export const MAX_SAVED_VEHICLES = 20;

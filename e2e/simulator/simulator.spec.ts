@@ -77,12 +77,13 @@ test.describe('with a balance of 20,000', () => {
     await expect(phone.getText('Laboratory rating (Natural Resources Canada)')).toBeVisible();
 
     await phone.pressButton('Save this vehicle');
+    await phone.getField('Tank size (optional)').fill('50,5');
     await phone.pressButton('Save');
 
     await expect(page.getByRole('checkbox', { name: 'Toyota Corolla 2015' })).toBeChecked();
     const lPer100km = await phone.getField('Consumption').inputValue();
     expect((await holder.get('/vehicles')).body.items).toMatchObject([
-      { lPer100km, fuelType: 'petrol' },
+      { lPer100km, fuelType: 'petrol', tankLitres: '50.5' },
     ]);
   });
 

@@ -7,7 +7,7 @@ alter table vehicles
   add column plate_key text,
   add column tank_litres numeric check (tank_litres > 0),
   add column removed_at timestamptz,
-  add constraint company_vehicle_has_a_tank check ((plate_key is null) = (tank_litres is null)),
+  add constraint company_vehicle_has_a_tank check (plate_key is null or tank_litres is not null),
   add constraint saved_vehicle_has_a_rating
     check ((plate_key is null) = (litres_per_hundred_km is not null));
 create unique index on vehicles (card_id, plate_key) where plate_key is not null and removed_at is null;

@@ -10,7 +10,7 @@ export interface VehicleRow {
   /** For a company's vehicle, its plate. */
   label: string;
   plateKey: string | null;
-  /** Null for a saved vehicle. */
+  /** Optional for a saved vehicle. */
   tankLitres: string | null;
   /** Null for a company's vehicle. */
   litresPerHundredKm: string | null;

@@ -10,12 +10,20 @@ function openSimulator() {
   const handlers = {
     'GET /stations': () => STATION_LIST,
     'GET /vehicles': () => ({ items: vehicles }),
+    'PUT /vehicles/pickup': () => PICKUP,
     'DELETE /vehicles/pickup': () => {
       vehicles = [];
       return {};
     },
   };
   return renderWallet(handlers, { path: '/simulator' });
+}
+
+async function savePickupTank(tankText) {
+  await fireEvent.press(await screen.findByText('Pickup'));
+  await pressButton('Edit this vehicle');
+  await typeText('Tank size (optional)', tankText);
+  await pressButton('Save');
 }
 
 test("a typed price replaces the station's", async () => {
@@ -31,6 +39,20 @@ test('a saved vehicle sets the consumption and the fuel', async () => {
   await fireEvent.press(await screen.findByText('Pickup'));
   expect(screen.getByLabelText('Consumption')).toHaveDisplayValue('9.5');
   expect(screen.getByRole('radio', { name: 'Diesel' })).toBeChecked();
+});
+
+test('editing a saved vehicle gives it a tank size, and keeps its other fields', async () => {
+  const app = await openSimulator();
+  await savePickupTank('80');
+  expect(app.listBodies('PUT /vehicles/pickup')).toEqual([
+    { label: 'Pickup', lPer100km: '9.5', fuelType: 'diesel', tankLitres: '80' },
+  ]);
+});
+
+test('a tank size of 0 is refused', async () => {
+  await openSimulator();
+  await savePickupTank('0');
+  expect(await screen.findByText('Enter more than 0.')).toBeOnTheScreen();
 });
 
 test('a removed vehicle leaves the list', async () => {

@@ -28,7 +28,7 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
   const language = useLanguage();
   const { toFieldText, getFieldError } = useNumberText();
   const savedVehicles = useSavedVehicles();
-  const [dialog, setDialog] = useState<'picker' | 'save' | 'remove'>();
+  const [dialog, setDialog] = useState<'picker' | 'save' | 'edit' | 'remove'>();
   const { record, savedVehicle, fuelType } = form;
   const consumption = parseConsumption(form.consumptionText);
   const recordName = record ? formatVehicle(record, language) : '';
@@ -92,7 +92,10 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
         onPress={() => setDialog('picker')}
       />
       {savedVehicle && (
-        <Button variant="text" label={t('remove')} onPress={() => setDialog('remove')} />
+        <Column>
+          <Button variant="text" label={t('edit')} onPress={() => setDialog('edit')} />
+          <Button variant="text" label={t('remove')} onPress={() => setDialog('remove')} />
+        </Column>
       )}
       {!savedVehicle && consumption.isValid && consumption.value !== '0' && (
         <Button variant="text" label={t('save')} onPress={() => setDialog('save')} />
@@ -101,10 +104,13 @@ export function VehicleSection({ form, onChange }: TripSectionProps): ReactEleme
       {dialog === 'picker' && <VehiclePicker onSelect={selectVehicle} onClose={closeDialog} />}
       {dialog === 'save' && consumption.isValid && (
         <SaveVehicleSheet
-          fields={{ label: recordName, lPer100km: consumption.value, fuelType }}
+          vehicle={{ label: recordName, lPer100km: consumption.value, fuelType }}
           onSaved={selectVehicle}
           onClose={closeDialog}
         />
+      )}
+      {dialog === 'edit' && savedVehicle && (
+        <SaveVehicleSheet vehicle={savedVehicle} onSaved={selectVehicle} onClose={closeDialog} />
       )}
       {dialog === 'remove' && savedVehicle && (
         <RemoveVehicleSheet

@@ -133,7 +133,8 @@ export interface RefuelDetail extends Refuel {
 }
 
 export interface VehicleDetail extends VehicleChoice {
-  /** Present for a company's vehicle. */
+  isCompany: boolean;
+  /** Always present for a company's vehicle. */
   tankLitres?: string;
   isRemoved: boolean;
   /** Absent until the log has two full tanks. */

@@ -6,6 +6,8 @@ export interface VehicleFields {
   /** An exact decimal. */
   lPer100km: string;
   fuelType: FuelType;
+  /** An exact decimal. A sale of more litres then raises a warning. */
+  tankLitres?: string;
 }
 
 export interface Vehicle extends VehicleFields {

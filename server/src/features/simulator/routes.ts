@@ -1,4 +1,8 @@
-import { CONSUMPTION_LIMITS, MAX_VEHICLE_LABEL_LENGTH } from '@fuel-card/domain/vehicle';
+import {
+  CONSUMPTION_LIMITS,
+  MAX_VEHICLE_LABEL_LENGTH,
+  TANK_LIMITS,
+} from '@fuel-card/domain/vehicle';
 import { holderAccess } from '../../access/holder-access.ts';
 import type { Feature } from '../../feature.ts';
 import { defineRoute, type Routes } from '../../http/route.ts';
@@ -22,6 +26,7 @@ const routes: Routes<SimulatorApi> = {
       label: createTextSchema(MAX_VEHICLE_LABEL_LENGTH).required(),
       lPer100km: createDecimalSchema(CONSUMPTION_LIMITS).required(),
       fuelType: fuelTypeSchema.required(),
+      tankLitres: createDecimalSchema(TANK_LIMITS),
     },
     handle: ({ caller, params, body }, services) =>
       saveVehicle(caller.cardId, { ...body, id: params.id }, services),

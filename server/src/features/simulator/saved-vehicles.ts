@@ -20,12 +20,13 @@ export async function listVehicles(cardId: string, database: Database): Promise<
   const rows = await readSavedRows(cardId, database);
   const vehicleIds = rows.map(({ id }) => id);
   const logs = await readVehicleLogs(database, vehicleIds);
-  return rows.map(({ id, label, litresPerHundredKm, fuelType }) => ({
+  return rows.map(({ id, label, litresPerHundredKm, fuelType, tankLitres }) => ({
     id,
     label,
     lPer100km: litresPerHundredKm,
     measuredLPer100km: calculateConsumption(listTankIntervals(logs.get(id) ?? []))?.lPer100km,
     fuelType,
+    tankLitres: tankLitres ?? undefined,
   }));
 }
 
@@ -34,7 +35,7 @@ export async function saveVehicle(
   vehicle: Vehicle,
   { database, clock }: Services,
 ): Promise<Vehicle> {
-  const { id, label, lPer100km, fuelType } = vehicle;
+  const { id, label, lPer100km, fuelType, tankLitres = null } = vehicle;
   await database.transaction(async (transaction) => {
     // The card's lock keeps concurrent saves within the limit.
     const card = await transaction<CardRow>(cardsTable.name)
@@ -51,7 +52,7 @@ export async function saveVehicle(
         figures: { limit: MAX_SAVED_VEHICLES },
       });
     }
-    const fields = { label, litresPerHundredKm: lPer100km, fuelType };
+    const fields = { label, litresPerHundredKm: lPer100km, fuelType, tankLitres };
     const writtenRows = await transaction<VehicleRow>(vehiclesTable.name)
       .insert({ id, cardId, createdAt: clock.now(), ...fields }, ['id'])
       .onConflict('id')

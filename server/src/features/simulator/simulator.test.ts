@@ -50,6 +50,17 @@ test.each(['0', '201', 'six'])('a consumption of %s is refused', async (lPer100k
   });
 });
 
+test('a tank size is saved', async () => {
+  await saveVehicle(holder, { tankLitres: '42,5' });
+  expect(await listVehicles(holder)).toMatchObject([{ tankLitres: '42.5' }]);
+});
+
+test('saving again without a tank size clears it', async () => {
+  const { id } = await requireSuccess(saveVehicle(holder, { tankLitres: '50' }));
+  await saveVehicle(holder, { id });
+  expect(await listVehicles(holder)).toEqual([{ id, ...COROLLA }]);
+});
+
 test('a removed vehicle is no longer listed', async () => {
   const { id } = await requireSuccess(saveVehicle(holder));
   await holder.send('DELETE', `/vehicles/${id}`);

@@ -55,7 +55,7 @@ async function rejectAdjustment(context) {
 
 async function logPersonalRefuel({ holder, terminal }) {
   const vehicleId = randomUUID();
-  const vehicle = { label: 'Corolla', lPer100km: '7.1', fuelType: 'petrol' };
+  const vehicle = { label: 'Corolla', lPer100km: '7.1', fuelType: 'petrol', tankLitres: '50' };
   await requireSuccess(holder.put(`/vehicles/${vehicleId}`, vehicle));
   const { id } = await requireSuccess(payForFuel(holder, terminal, 3_000));
   const reading = { vehicleId, odometerKm: 84_000, isTankFull: false };

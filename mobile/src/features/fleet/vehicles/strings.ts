@@ -9,7 +9,6 @@ export const useVehicleStrings = defineStrings('fleet-vehicles', {
     fuel: 'Carburant',
     tank: 'Capacité du réservoir',
     tankDetail: 'Réservoir',
-    zeroTank: 'Saisissez plus de 0.',
     save: 'Enregistrer',
     consumption: 'Consommation mesurée',
     noConsumption:
@@ -33,7 +32,6 @@ export const useVehicleStrings = defineStrings('fleet-vehicles', {
     fuel: 'Fuel',
     tank: 'Tank size',
     tankDetail: 'Tank size',
-    zeroTank: 'Enter more than 0.',
     save: 'Save',
     consumption: 'Measured consumption',
     noConsumption:

@@ -29,8 +29,8 @@ export function VehicleScreen(): ReactElement {
   });
   if (!query.data) return <QueryStateScreen title={t('title')} query={query} />;
 
-  const { label: plate, fuelType, tankLitres, isRemoved } = query.data;
-  const companyVehicle = tankLitres === undefined ? undefined : { id, plate, fuelType, tankLitres };
+  const { label: plate, fuelType, tankLitres = '', isCompany, isRemoved } = query.data;
+  const companyVehicle = isCompany ? { id, plate, fuelType, tankLitres } : undefined;
   const actions = companyVehicle && !isRemoved && (
     <>
       <IconButton icon={Pencil} label={t('edit')} onPress={() => setDialog('edit')} />

@@ -1,12 +1,10 @@
 import {
   getPlateKey,
   MAX_PLATE_LENGTH,
-  TANK_LIMITS,
   type CompanyVehicle,
   type CompanyVehicleFields,
 } from '@fuel-card/domain/company-vehicle';
 import { FUEL_NAMES, FUEL_TYPES } from '@fuel-card/domain/fuel';
-import { parseDecimal } from '@fuel-card/domain/typed-numbers';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -22,6 +20,7 @@ import { Sheet } from '../../../ui/sheet.tsx';
 import { useInputProblemStrings } from '../../../ui/strings.ts';
 import { TextField } from '../../../ui/text-field.tsx';
 import { ConnectionGate } from '../../../wallet/connection-gate.tsx';
+import { useTankValidator } from '../../../wallet/tank-size.ts';
 import { ErrorBanner } from '../error-banner.tsx';
 import { useRefreshFleet } from '../queries.ts';
 import { useVehicleStrings } from './strings.ts';
@@ -37,6 +36,7 @@ interface VehicleSheetProps {
 export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElement {
   const t = useVehicleStrings();
   const tProblem = useInputProblemStrings();
+  const findTankError = useTankValidator();
   const fuelNames = FUEL_NAMES[useLanguage()];
   const { formatFieldNumber } = useFormatters();
   const { api } = useHolder();
@@ -47,12 +47,6 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactElem
       api.request('PUT /fleet/vehicles/:id', { params: { id }, body }),
     onSuccess: useRefreshFleet(),
   });
-
-  function findTankError(text: string): string | undefined {
-    const litres = parseDecimal(text, TANK_LIMITS);
-    if (!litres.isValid) return tProblem(litres.problem);
-    return litres.value === '0' ? t('zeroTank') : undefined;
-  }
 
   const { plate, fuelType, tankLitres } = vehicle ?? EMPTY_FIELDS;
   const form = useForm({

@@ -15,6 +15,7 @@ export async function readVehicleDetail(
   const intervals = listTankIntervals(await readVehicleLog(database, vehicle.id));
   return {
     ...toVehicleChoice(vehicle),
+    isCompany: vehicle.plateKey !== null,
     tankLitres: vehicle.tankLitres ?? undefined,
     isRemoved: vehicle.removedAt !== null,
     consumption: calculateConsumption(intervals),

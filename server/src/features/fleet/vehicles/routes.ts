@@ -1,5 +1,6 @@
-import { MAX_PLATE_LENGTH, TANK_LIMITS } from '@fuel-card/domain/company-vehicle';
+import { MAX_PLATE_LENGTH } from '@fuel-card/domain/company-vehicle';
 import { RefusalError } from '@fuel-card/domain/refusal';
+import { TANK_LIMITS } from '@fuel-card/domain/vehicle';
 import { holderAccess } from '../../../access/holder-access.ts';
 import { defineRoute, type Routes } from '../../../http/route.ts';
 import { createDecimalSchema, createTextSchema, fuelTypeSchema } from '../../../http/schemas.ts';

@@ -45,8 +45,8 @@ function saveReading(holder, sale, vehicle, odometerKm) {
 }
 
 const readVehicle = ({ owner, vehicle }) => requireSuccess(owner.get(`/vehicles/${vehicle.id}`));
-const saveVehicle = (holder) =>
-  requireSuccess(holder.put(`/vehicles/${randomUUID()}`, SAVED_VEHICLE));
+const saveVehicle = (holder, fields = {}) =>
+  requireSuccess(holder.put(`/vehicles/${randomUUID()}`, { ...SAVED_VEHICLE, ...fields }));
 
 test('consumption runs from full to full, and includes the partial fills between', async () => {
   const fleet = await createFleetWithVehicle();
@@ -203,6 +203,15 @@ test("the simulator offers an individual's measured consumption", async () => {
   expect(await listItems(holder, '/vehicles')).toMatchObject([
     { lPer100km: '6.4', measuredLPer100km: '8' },
   ]);
+});
+
+test("a sale of more litres than an individual's tank holds has a warning", async () => {
+  const holder = await createHolder(server, { balanceUv: 30_000 });
+  const vehicle = await saveVehicle(holder, { tankLitres: '35' });
+  const sale = await requireSuccess(payForFuel(holder, terminal, 40 * DIESEL_PRICE_UV));
+  const { body } = await saveReading(holder, sale, vehicle, 10_000);
+
+  expect(body.warnings).toEqual([{ kind: 'above_tank', litres: '40', tankLitres: '35' }]);
 });
 
 test('a reading added to a corrected sale uses its net figures', async () => {
