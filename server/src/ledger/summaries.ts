@@ -15,7 +15,10 @@ export interface LedgerSummary {
   tableName: string;
   keyColumns: string[];
   sumColumns: string[];
-  /** Selects the table's columns, in order, from `entries`: ledger entries with their `day`. */
+  /**
+   * Selects the table's columns, in order, from `entries`: ledger entries with their `day`. A run
+   * can end inside a posting, so each entry must count independently of the others.
+   */
   sql: string;
 }
 

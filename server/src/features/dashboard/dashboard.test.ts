@@ -5,12 +5,25 @@ import { completeTopUp, PIN, setPointsRule } from '../../../testing/fixtures.ts'
 import { correctSale, createTerminal, sellFuel } from '../../../testing/fuel-fixtures.ts';
 import { requireSuccess } from '../../../testing/http-client.ts';
 import { useTestServer } from '../../../testing/test-server.ts';
+import { dailyFuelSalesSummary } from './sales-summaries.ts';
 
 const server = useTestServer();
 const books = useBooks(server, { hasOwnMonth: true });
 
 function readDashboard() {
   return requireSuccess(books.requester.get('/staff/dashboard'));
+}
+
+/** Sells 20 L for 15,000 UV, and converts the sale's points before lowering it to `toAmountUv`. */
+async function correctSaleAfterConversion(toAmountUv) {
+  await setPointsRule(server);
+  await books.creditTopUp(50_000);
+  const terminal = await createTerminal(server);
+  const sale = await sellFuel(books.holder, terminal, 15_000);
+  await requireSuccess(
+    books.holder.post('/points/conversions', { points: 150, amountUv: 750, pin: PIN }),
+  );
+  await requireSuccess(correctSale(terminal, sale, toAmountUv));
 }
 
 test('sales by day, fuel and station are net of corrections', async () => {
@@ -36,18 +49,24 @@ test.each([
 ])(
   'a correction lowers the litres once when converted points take %s of its refund',
   async (_, amountUv, litres) => {
-    await setPointsRule(server);
-    await books.creditTopUp(50_000);
-    const terminal = await createTerminal(server);
-    const sale = await sellFuel(books.holder, terminal, 15_000);
-    await requireSuccess(
-      books.holder.post('/points/conversions', { points: 150, amountUv: 750, pin: PIN }),
-    );
-    await requireSuccess(correctSale(terminal, sale, amountUv));
+    await correctSaleAfterConversion(amountUv);
 
     expect((await readDashboard()).dailySales).toMatchObject([{ amountUv, litres, saleCount: 1 }]);
   },
 );
+
+test("the litres are the same if a correction's entries are summed in separate runs", async () => {
+  const [{ max: lastEarlierId }] = await server.database('ledgerEntries').max('id');
+  await correctSaleAfterConversion(6_000);
+  const { rows } = await server.database.raw(
+    `select sum(litres) as litres from ledger_entries entry, lateral (
+       with entries as (select entry.*, current_date as day) ${dailyFuelSalesSummary.sql}
+     ) sums where entry.id > ?`,
+    [lastEarlierId ?? 0],
+  );
+
+  expect(rows).toEqual([{ litres: '8' }]);
+});
 
 test("a late success counts in an operator's rate, but not in its delay", async () => {
   const [prompt, late, failed] = [
