@@ -56,6 +56,8 @@ const entriesTable = defineTable<EntryRow>()({
   mutableFields: [],
 });
 
+const BALANCE_FIELDS = { uv: 'balanceUv', points: 'pointsBalance' } as const;
+
 export function postToLedger(posting: Posting): PostingWrite {
   return { kind: 'posting', posting };
 }
@@ -83,18 +85,12 @@ interface PostingTarget {
 
 /** Turns a posting into its entries and the new balances of its cards. */
 export function applyPosting(posting: Posting, target: PostingTarget, now: Date): void {
-  /** Returns the new balance. */
-  function addToBalance(cardId: string, unit: Unit, amount: number): number {
-    const card = target.getLockedCard(cardId);
-    const balance = (unit === 'uv' ? card.balanceUv : card.pointsBalance) + amount;
-    const changes = unit === 'uv' ? { balanceUv: balance } : { pointsBalance: balance };
-    target.applyRowWrite(updateRow(cardsTable, cardId, changes));
-    return balance;
-  }
-
   function addEntry(account: Account, unit: Unit, amount: number): void {
-    const cardId = account.type === 'card' ? account.id : null;
-    const balanceAfter = cardId ? addToBalance(cardId, unit, amount) : null;
+    const card = account.type === 'card' && account.id ? target.getLockedCard(account.id) : null;
+    const balanceField = BALANCE_FIELDS[unit];
+    const balanceAfter = card && card[balanceField] + amount;
+    if (card)
+      target.applyRowWrite(updateRow(cardsTable, card.id, { [balanceField]: balanceAfter }));
     target.applyRowWrite(
       insertRow(entriesTable, {
         postingId: posting.id,
@@ -104,7 +100,7 @@ export function applyPosting(posting: Posting, target: PostingTarget, now: Date)
         unit,
         amount,
         balanceAfter,
-        transactionId: cardId && (posting.transactionIdsByCard?.[cardId] ?? posting.id),
+        transactionId: card && (posting.transactionIdsByCard?.[card.id] ?? posting.id),
         createdAt: now,
       }),
     );

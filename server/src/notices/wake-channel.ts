@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { chunk } from 'es-toolkit';
 import pg from 'pg';
 import { queryRows, type Database } from '../platform/database/connection.ts';
@@ -32,24 +33,20 @@ export async function startWakeListener(
   databaseUrl: string,
   logger: Logger,
 ): Promise<WakeListener> {
-  const subscribersByTopic = new Map<string, Set<() => void>>();
+  const subscribers = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  function wakeTopic(topic: string): void {
-    subscribersByTopic.get(topic)?.forEach((onWake) => onWake());
-  }
-
   function wakeAll(): void {
-    for (const topic of subscribersByTopic.keys()) wakeTopic(topic);
+    for (const topic of subscribers.eventNames()) subscribers.emit(topic);
   }
 
   async function connectClient(): Promise<void> {
     const newClient = new pg.Client({ ...SOCKET_OPTIONS, connectionString: databaseUrl });
     client = newClient;
     newClient.on('notification', ({ payload = '' }) => {
-      for (const topic of payload.split(',')) wakeTopic(topic);
+      for (const topic of payload.split(',')) subscribers.emit(topic);
     });
     newClient.on('error', (error) => logger.warn({ error }, 'wake listener disconnected'));
     newClient.once('end', () => {
@@ -69,11 +66,8 @@ export async function startWakeListener(
   await connectClient();
   return {
     subscribe(topic, onWake) {
-      const subscribers = subscribersByTopic.get(topic) ?? new Set();
-      subscribersByTopic.set(topic, subscribers.add(onWake));
-      return () => {
-        if (subscribers.delete(onWake) && subscribers.size === 0) subscribersByTopic.delete(topic);
-      };
+      subscribers.on(topic, onWake);
+      return () => subscribers.off(topic, onWake);
     },
     isStopped: () => isStopped,
     async stop() {
