@@ -4,9 +4,7 @@ export type Month = string;
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  // A zone is valid in any letter case, so the number of its spellings is almost unbounded.
-  const cacheKey = timeZone.toLowerCase();
-  let formatter = formattersByTimeZone.get(cacheKey);
+  let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -14,7 +12,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       month: '2-digit',
       day: '2-digit',
     });
-    formattersByTimeZone.set(cacheKey, formatter);
+    formattersByTimeZone.set(timeZone, formatter);
   }
   return formatter;
 }

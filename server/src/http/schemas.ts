@@ -76,10 +76,13 @@ export const fuelTypeSchema = Joi.string().valid(...FUEL_TYPES);
 
 export const languageSchema = Joi.string().valid(...LANGUAGES);
 
+/** Converts a zone to its canonical name, since every spelling would get its own cached formatter. */
 export const timeZoneSchema = Joi.string()
   .max(64)
   .custom((zone: string, helpers) =>
-    IANAZone.isValidZone(zone) ? zone : reportProblem(helpers, 'unknown_time_zone'),
+    IANAZone.isValidZone(zone)
+      ? new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone
+      : reportProblem(helpers, 'unknown_time_zone'),
   );
 
 export const monthSchema = Joi.string().pattern(/^2\d{3}-(?:0[1-9]|1[0-2])$/);

@@ -64,6 +64,11 @@ test('a change of language keeps the time zone', async () => {
   });
 });
 
+test('a time zone is stored under one spelling, whatever its letter case', async () => {
+  await holder.put('/preferences', { timeZone: 'africa/DAKAR' });
+  expect((await readHome(holder)).profile.timeZone).toBe('Africa/Dakar');
+});
+
 describe('a second device', () => {
   test('alerts the holder when it signs in', async () => {
     await addDevice(server, holder);
